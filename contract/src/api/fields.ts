@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.ts';
+import { type AmountRange, rangeError } from '../money.ts';
+import type { Parsed } from '../parsed.ts';
+import { parsePhone } from '../phone.ts';
+import { CODE_LENGTH, PIN_LENGTH, weakPinError } from '../pin.ts';
+
+/** Makes a refinement from a rule that the app's forms apply too. */
+export const rule =
+  <Value>(errorOf: (value: Value) => string | undefined) =>
+  (value: Value, context: z.RefinementCtx) => {
+    const message = errorOf(value);
+    if (message) context.addIssue({ code: 'custom', message });
+  };
+
+/** Makes a field from a parser that the app's forms use too. */
+export const typed = <Value>(parse: (text: string) => Parsed<Value>) =>
+  z
+    .string()
+    .max(100)
+    .transform((text, context) => {
+      const parsed = parse(text);
+      if (parsed.error === undefined) return parsed.value;
+      context.addIssue({ code: 'custom', message: parsed.error });
+      return z.NEVER;
+    });
+
+export const id = z.uuid().toLowerCase();
+
+export const kobo = z.int();
+
+export const koboWithin = (range: AmountRange) => kobo.superRefine(rule((value) => rangeError(value, range)));
+
+/** ISO 8601 on the wire, a `Date` on the server. */
+export const instant = z.codec(z.iso.datetime({ offset: true }), z.date().min(new Date(0)), {
+  decode: (text) => new Date(text),
+  encode: (date) => date.toISOString(),
+});
+
+export const phone = typed(parsePhone).describe('A Nigerian mobile number, spelled in any usual way.');
+
+const digits = (length: number, name: string) =>
+  z
+    .string()
+    .refine((value) => value.length === length && /^\d+$/.test(value), `${name} has ${length} digits.`);
+
+export const pin = digits(PIN_LENGTH, 'A PIN');
+export const newPin = pin.superRefine(rule(weakPinError));
+export const code = digits(CODE_LENGTH, 'A code');
+
+/** A person's words, kept as typed. PostgreSQL cannot store a NUL or half of a surrogate pair. */
+export const text = (maxLength: number) =>
+  z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine(
+      (value) => !/[^\P{Cc}\t\n\r]|\p{Cs}/u.test(value),
+      'The text has a character that cannot be stored.',
+    );
+
+/** `true` or `false` in a query string. */
+export const flag = z.union([z.boolean(), z.stringbool()]);
+
+export const pageQuery = z.object({
+  cursor: id.optional(),
+  limit: z.coerce.number<number>().int().min(1).max(LIMITS.pageItems).default(50),
+});
+
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { activityEndpoints } from './activity.ts';
+import { identityEndpoints } from './identity.ts';
+import { noticeEndpoints } from './notices.ts';
+import { paymentEndpoints } from './payments.ts';
+import { storeEndpoints } from './stores.ts';
+import { fundRequest, walletEndpoints } from './wallet.ts';
+
+const paymentRequest = z.discriminatedUnion('kind', [fundRequest]);
+
+export const checkoutEndpoints = paymentEndpoints(paymentRequest);
+
+/** The whole API under `/v1`. Validation, access, OpenAPI and the app's client all come from this table. */
+export const endpoints = {
+  ...identityEndpoints,
+  ...checkoutEndpoints,
+  ...noticeEndpoints,
+  ...storeEndpoints,
+  ...walletEndpoints,
+  ...activityEndpoints,
+};
+
+export type Api = typeof endpoints;
+export type Route = keyof Api;
+
+/** The names of a route's path parameters: `'id'` for `'GET /payments/:id'`. */
+export type ParamName<Path> = Path extends `${string}:${infer Rest}`
+  ? Rest extends `${infer Name}/${infer Tail}`
+    ? Name | ParamName<Tail>
+    : Rest
+  : never;
+
+/** A request for a quote as the app sends it, and as the server has read it. */
+export type PaymentRequest = z.input<typeof paymentRequest>;
+export type PaymentKind = PaymentRequest['kind'];
+export type RequestOf<Kind extends PaymentKind> = Extract<z.output<typeof paymentRequest>, { kind: Kind }>;

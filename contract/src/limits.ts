@@ -1,0 +1,26 @@
+import { HOUR_MS, MINUTE_MS } from './time.ts';
+
+/** Every bound on size and count. Each sits well above real use. */
+export const LIMITS = {
+  bodyBytes: 64 * 1024,
+  pageItems: 100,
+  nameLength: 60,
+  noteLength: 140,
+  seatsPerHold: 10,
+  heldSeatsPerCustomer: 40,
+  cardsPerCustomer: 10,
+  streamsPerCustomer: 20,
+  waitingPinChecks: 256,
+} as const;
+
+/** Every bound on rate: so many calls in a window, counted across all servers. */
+export const RATES = {
+  codesPerPhone: { count: 5, windowMs: HOUR_MS },
+  // A mobile network puts thousands of phones behind one address.
+  codesPerAddress: { count: 1000, windowMs: HOUR_MS },
+  codesOverall: { count: 50_000, windowMs: HOUR_MS },
+  cardSetups: { count: 20, windowMs: HOUR_MS },
+  quotes: { count: 600, windowMs: 10 * MINUTE_MS },
+  recipientLookUps: { count: 60, windowMs: 10 * MINUTE_MS },
+  invitations: { count: 30, windowMs: HOUR_MS },
+} as const;
