@@ -1,0 +1,77 @@
+import { endpoints } from '@faaji/contract/api';
+import type { Access, Endpoint } from '@faaji/contract/api/endpoint';
+import { APP_NAME } from '@faaji/contract/words';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { z } from 'zod';
+import { notFound, Refusal } from '../platform/errors.ts';
+import { describeApi } from '../platform/openapi.ts';
+import { readRoute, toJsonSchema, validate } from '../platform/schemas.ts';
+import type { Caller, Context } from './context.ts';
+import { authenticate } from './identity/sessions.ts';
+import { requireMember } from './stores/members.ts';
+
+type ApiRequest = FastifyRequest<{ Params: { storeId?: string } }>;
+
+/** Serves each endpoint of the contract with its module's handler. */
+export function serveApi(http: FastifyInstance, ctx: Context): void {
+  const handlers = new Map(ctx.modules.flatMap((module) => Object.entries(module.handlers)));
+  http.decorateRequest('caller');
+
+  for (const [route, endpoint] of Object.entries<Endpoint>(endpoints)) {
+    const { method, path, params } = readRoute(route);
+    const handle = handlers.get(route);
+    if (!handle) throw new Error(`No module handles ${route}`);
+    // The serialiser writes only the fields that the contract names, so no other column can leak.
+    const schema: FastifySchema = { response: endpoint.answer && { 200: toJsonSchema(endpoint.answer) } };
+
+    http.route({
+      method,
+      url: `/v1${path}`,
+      schema,
+      // This runs before the body is read.
+      async onRequest(request: ApiRequest, reply) {
+        reply.header('cache-control', 'no-store');
+        request.setDecorator('caller', await admit(ctx, request, endpoint.access, params));
+      },
+      async handler(request: ApiRequest, reply) {
+        const call = {
+          caller: request.getDecorator('caller'),
+          params: request.params,
+          query: endpoint.query && validate(endpoint.query, withoutBlanks(request.query)),
+          body: endpoint.body && validate(endpoint.body, request.body ?? {}),
+          request,
+          reply,
+        };
+        // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- built from this handler's own endpoint
+        const answer = await handle(ctx, call as never);
+        if (endpoint.produces) return reply.type(endpoint.produces).send(answer);
+        return endpoint.answer ? answer : reply.code(204).send();
+      },
+    });
+  }
+
+  let reference: object | undefined;
+  http.get('/v1/openapi.json', () => (reference ??= describeApi(`${APP_NAME} API`, endpoints)));
+  http.all('/v1/*', (_request, reply) => reply.callNotFound());
+}
+
+async function admit(
+  ctx: Context,
+  request: ApiRequest,
+  access: Access,
+  params: z.ZodObject,
+): Promise<Caller | undefined> {
+  const caller = access === 'anyone' ? undefined : await authenticate(ctx, request.headers.authorization);
+  if (access === 'admin' && !caller?.isAdmin) throw new Refusal('forbidden', 'Only an admin can do that.');
+  const named = params.safeParse(request.params);
+  if (!named.success) throw notFound('address')();
+  request.params = named.data;
+  if (caller && (access === 'staff' || access === 'owner')) {
+    await requireMember(ctx, caller.id, request.params.storeId ?? '', access);
+  }
+  return caller;
+}
+
+/** `?city=` means the same as no `city`. */
+const withoutBlanks = (query: unknown): object =>
+  Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ''));

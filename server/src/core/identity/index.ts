@@ -1,0 +1,63 @@
+import type { identityEndpoints } from '@faaji/contract/api/identity';
+import { SECOND_MS } from '@faaji/contract/time';
+import type { FastifyReply } from 'fastify';
+import { clearRateCounts, countCall } from '../../platform/rates.ts';
+import { transact } from '../../platform/scope.ts';
+import type { Handlers, Module } from '../context.ts';
+import { clearCodes, sendCode, spendCode } from './codes.ts';
+import { setPin } from './pins.ts';
+import {
+  clearSessions,
+  endSession,
+  openSession,
+  refreshSession,
+  SESSION_IDLE_MS,
+  type Tokens,
+} from './sessions.ts';
+import { describeUser, ensureUser, findRecipient } from './users.ts';
+
+const COOKIE = 'refreshToken';
+const COOKIE_OPTIONS = { path: '/v1/auth', httpOnly: true, sameSite: 'strict', secure: 'auto' } as const;
+
+/** Puts the refresh token where a page's scripts cannot read it. */
+function inCookie(reply: FastifyReply, { accessToken, refreshToken }: Tokens): { accessToken: string } {
+  reply.setCookie(COOKIE, refreshToken, { ...COOKIE_OPTIONS, maxAge: SESSION_IDLE_MS / SECOND_MS });
+  return { accessToken };
+}
+
+const handlers: Handlers<typeof identityEndpoints> = {
+  'POST /auth/codes': (ctx, { body, request }) => sendCode(ctx, body.phone, request.ip),
+
+  'POST /auth/sessions': async (ctx, { body, reply }) => {
+    await spendCode(ctx, body.phone, body.code);
+    const userId = await transact(ctx, (tx) => ensureUser(tx, body.phone));
+    const tokens = await openSession(ctx, userId, body.device);
+    return { ...(body.cookie ? inCookie(reply, tokens) : tokens), me: await describeUser(ctx, userId) };
+  },
+
+  'POST /auth/refresh': async (ctx, { body, request, reply }) =>
+    body.refreshToken
+      ? refreshSession(ctx, body.refreshToken)
+      : inCookie(reply, await refreshSession(ctx, request.cookies[COOKIE] ?? '')),
+
+  'POST /auth/sign-out': async (ctx, { body, request, reply }) => {
+    await endSession(ctx, body.refreshToken ?? request.cookies[COOKIE] ?? '');
+    reply.clearCookie(COOKIE, COOKIE_OPTIONS);
+  },
+
+  'GET /me': (ctx, { caller }) => describeUser(ctx, caller.id),
+
+  'PATCH /me': async (ctx, { caller, body }) => {
+    await ctx.db.updateTable('users').set(body).where('id', '=', caller.id).execute();
+    return describeUser(ctx, caller.id);
+  },
+
+  'PUT /me/pin': (ctx, { caller, body }) => setPin(ctx, caller.id, body.pin, body.currentPin),
+
+  'GET /recipients': async (ctx, { caller, query: { phone } }) => {
+    await countCall(ctx, 'recipientLookUps', caller.id);
+    return { phone, name: (await findRecipient(ctx, phone))?.name ?? null };
+  },
+};
+
+export const identity: Module = { handlers, sweeps: [clearCodes, clearSessions, clearRateCounts] };

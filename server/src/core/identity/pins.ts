@@ -1,0 +1,72 @@
+import { addMs, formatTime, MINUTE_MS } from '@faaji/contract/time';
+import { plural } from '@faaji/contract/words';
+import { sql } from 'kysely';
+import { Refusal } from '../../platform/errors.ts';
+import { describeWait } from '../../platform/rates.ts';
+import type { Context } from '../context.ts';
+import { hashPin, pinMatches } from './pin-hash.ts';
+
+const MAX_FAILURES = 5;
+const LOCK_MS = 30 * MINUTE_MS;
+
+/** Refuses unless this is the person's PIN. Call it outside a transaction, so that a wrong try stays counted. */
+export async function checkPin(ctx: Context, userId: string, pin: string): Promise<void> {
+  const { pinHash } = await readUnlocked(ctx, userId);
+  if (!pinHash) throw new Refusal('pin_required', 'Set your PIN first.');
+  if (!(await pinMatches(pinHash, pin, ctx.settings.pinPepper))) return refuseWrongPin(ctx, userId);
+
+  // Guesses sent together may have brought the lock down while this one was being hashed.
+  const { pinFailures } = await readUnlocked(ctx, userId);
+  if (pinFailures > 0)
+    await ctx.db.updateTable('users').set({ pinFailures: 0 }).where('id', '=', userId).execute();
+}
+
+async function readUnlocked(
+  ctx: Context,
+  userId: string,
+): Promise<{ pinHash: string | null; pinFailures: number }> {
+  const user = await ctx.db
+    .selectFrom('users')
+    .select(['pinHash', 'pinFailures', 'pinLockedUntil'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const untilMs = user.pinLockedUntil?.getTime() ?? 0;
+  const waitMs = untilMs - ctx.clock.now().getTime();
+  if (waitMs <= 0) return user;
+  throw new Refusal(
+    'pin_locked',
+    `Too many wrong PINs. Payments are locked for ${describeWait(waitMs)}, until ${formatTime(untilMs)}.`,
+    waitMs,
+  );
+}
+
+async function refuseWrongPin(ctx: Context, userId: string): Promise<never> {
+  const now = ctx.clock.now();
+  const counted = await ctx.db
+    .updateTable('users')
+    .set({
+      pinFailures: sql`(pin_failures + 1) % ${MAX_FAILURES}`,
+      pinLockedUntil: sql`case when pin_failures + 1 = ${MAX_FAILURES} then ${addMs(now, LOCK_MS)}::timestamptz end`,
+    })
+    .where('id', '=', userId)
+    .where((eb) => eb('pinLockedUntil', 'is', null).or('pinLockedUntil', '<=', now))
+    .returning('pinFailures')
+    .executeTakeFirst();
+  if (!counted) await readUnlocked(ctx, userId);
+
+  const next = counted?.pinFailures
+    ? `You have ${plural(MAX_FAILURES - counted.pinFailures, 'try', 'tries')} left.`
+    : `Payments are now locked for ${describeWait(LOCK_MS)}.`;
+  throw new Refusal('wrong_pin', `Wrong PIN. ${next}`);
+}
+
+export async function setPin(ctx: Context, userId: string, pin: string, currentPin?: string): Promise<void> {
+  if (currentPin) await checkPin(ctx, userId, currentPin);
+  await ctx.db
+    .updateTable('users')
+    .set({ pinHash: await hashPin(pin, ctx.settings.pinPepper) })
+    .where('id', '=', userId)
+    .$if(!currentPin, (query) => query.where('pinHash', 'is', null))
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal('pin_required', 'Enter your current PIN to change it.'));
+}

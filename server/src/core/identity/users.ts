@@ -1,0 +1,71 @@
+import { publicName } from '@faaji/contract/phone';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { lockName } from '../../platform/scope.ts';
+import type { Context, Transaction } from '../context.ts';
+
+export interface Recipient {
+  id: string;
+  name: string;
+}
+
+export async function findRecipient(ctx: Context, phone: string): Promise<Recipient | undefined> {
+  const user = await ctx.db
+    .selectFrom('users')
+    .select(['id', 'phone', 'displayName'])
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+  return user && { id: user.id, name: publicName(user) };
+}
+
+/** Finds a number's account and keeps that answer true until the transaction ends: it cannot sign up meanwhile. */
+export async function lockRecipient(tx: Transaction, phone: string): Promise<Recipient | undefined> {
+  await lockName(tx, `phone:${phone}`);
+  return findRecipient(tx, phone);
+}
+
+/** Makes one customer's debits and transfers take turns, so that a limit can be summed and then relied on. */
+export async function lockCustomer(tx: Transaction, userId: string): Promise<void> {
+  await tx.db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+}
+
+/** Returns the id of the number's account, opening one with a wallet if there is none. */
+export async function ensureUser(tx: Transaction, phone: string): Promise<string> {
+  const existing = await lockRecipient(tx, phone);
+  if (existing) return existing.id;
+
+  const now = tx.clock.now();
+  const { id } = await tx.db
+    .insertInto('users')
+    .values({ phone, createdAt: now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await tx.db.insertInto('wallets').values({ userId: id, updatedAt: now }).execute();
+  for (const module of tx.modules) await module.onSignUp?.(tx, { id, phone });
+  return id;
+}
+
+export async function describeUser(ctx: Context, userId: string) {
+  const { isAdmin, pinHash, ...user } = await ctx.db
+    .selectFrom('users')
+    .select((eb) => [
+      'id',
+      'phone',
+      'displayName',
+      'isAdmin',
+      'pinHash',
+      'pinLockedUntil',
+      jsonArrayFrom(
+        eb
+          .selectFrom('storeMembers')
+          .innerJoin('stores', 'stores.id', 'storeMembers.storeId')
+          .select(['stores.id', 'name', 'area', 'kind', 'role'])
+          .whereRef('userId', '=', 'users.id')
+          .orderBy('name'),
+      ).as('stores'),
+    ])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+
+  const workRole = user.stores.length > 0 ? ('merchant' as const) : ('customer' as const);
+  return { ...user, role: isAdmin ? ('admin' as const) : workRole, hasPin: pinHash !== null };
+}

@@ -1,0 +1,20 @@
+/**
+ * Where money can be. A wallet's or a store's name is also the topic that its streams follow.
+ * - `cards`: the outside world, from which card charges come
+ * - `clearing`: taken from a customer, and waiting for a provider's answer
+ * - `providers`: owed for airtime, bills and the like
+ * - `fees`: earned by the operator
+ * - `rewards`: the operator's cost of points on sales that have no store
+ */
+export type Account =
+  | `wallet:${string}`
+  | `points:${string}`
+  | `store:${string}`
+  | 'cards'
+  | 'clearing'
+  | 'providers'
+  | 'fees'
+  | 'rewards';
+
+export const walletAccount = (userId: string): Account => `wallet:${userId}`;
+export const storeAccount = (storeId: string): Account => `store:${storeId}`;

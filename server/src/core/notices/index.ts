@@ -1,0 +1,24 @@
+import type { noticeEndpoints } from '@faaji/contract/api/notices';
+import { page } from '../../platform/pages.ts';
+import type { Handlers, Module } from '../context.ts';
+import { noticesOf } from './notices.ts';
+import { followNotices } from './streams.ts';
+import { clearTexts, sendTexts } from './texts.ts';
+
+const handlers: Handlers<typeof noticeEndpoints> = {
+  'GET /notices': (ctx, { caller, query }) =>
+    page(noticesOf(ctx, caller.id), query, 'notices.position', 'desc'),
+
+  'POST /notices/read': async (ctx, { caller }) => {
+    await ctx.db
+      .updateTable('notices')
+      .set({ read: true })
+      .where('userId', '=', caller.id)
+      .where('read', '=', false)
+      .execute();
+  },
+
+  'GET /stream': (ctx, { caller, request }) => followNotices(ctx, caller, request.headers['last-event-id']),
+};
+
+export const notices: Module = { handlers, sweeps: [sendTexts, clearTexts] };

@@ -1,0 +1,32 @@
+import type { StoreRole } from '@faaji/contract/api/stores';
+import { Refusal } from '../../platform/errors.ts';
+import type { Context } from '../context.ts';
+
+export async function requireMember(
+  ctx: Context,
+  userId: string,
+  storeId: string,
+  needed: StoreRole,
+): Promise<void> {
+  const { role } = await ctx.db
+    .selectFrom('storeMembers')
+    .select('role')
+    .where('userId', '=', userId)
+    .where('storeId', '=', storeId)
+    .executeTakeFirstOrThrow(() => new Refusal('forbidden', 'You are not on this store’s staff.'));
+  if (needed === 'owner' && role !== 'owner')
+    throw new Refusal('forbidden', 'Only the store’s owner can do that.');
+}
+
+export async function setMember(
+  ctx: Context,
+  userId: string,
+  storeId: string,
+  role: StoreRole,
+): Promise<void> {
+  await ctx.db
+    .insertInto('storeMembers')
+    .values({ userId, storeId, role })
+    .onConflict((conflict) => conflict.columns(['userId', 'storeId']).doUpdateSet({ role }))
+    .execute();
+}

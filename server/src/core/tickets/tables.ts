@@ -1,0 +1,33 @@
+import type { Generated } from 'kysely';
+
+declare module '../../platform/database.ts' {
+  interface Tables {
+    shows: {
+      id: Generated<string>;
+      kind: 'movie' | 'event';
+      storeId: string;
+      title: string;
+      venue: string;
+      /** The cinema's screen. */
+      room: string | null;
+      imageUrl: string | null;
+      capacity: number;
+      startsAt: Date;
+      endsAt: Date;
+      cancelled: Generated<boolean>;
+    };
+    tickets: {
+      id: Generated<string>;
+      showId: string;
+      paymentId: string;
+      ownerId: string | null;
+      seat: string | null;
+      /** A film's format, or an event's tier. */
+      tier: string;
+      status: Generated<'active' | 'transferred' | 'used' | 'refunded'>;
+      qrCode: string;
+      shortCode: string;
+      createdAt: Date;
+    };
+  }
+}

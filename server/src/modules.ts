@@ -1,0 +1,14 @@
+import { checkout } from './core/checkout/index.ts';
+import type { Kinds } from './core/checkout/kind.ts';
+import type { Module } from './core/context.ts';
+import { identity } from './core/identity/index.ts';
+import { notices } from './core/notices/index.ts';
+import { stores } from './core/stores/index.ts';
+import { activity } from './features/activity/index.ts';
+import { fundKind, wallet } from './features/wallet/index.ts';
+
+export const modules: Module[] = [identity, checkout, stores, wallet, activity, notices];
+
+export const kinds: Kinds = {
+  fund: fundKind,
+};

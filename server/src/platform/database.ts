@@ -1,0 +1,61 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** Each module adds its own tables to this, in its `tables.ts`. */
+export interface Tables {
+  rateCounts: { key: string; count: number; expiresAt: Date };
+}
+
+export type Database = Kysely<Tables>;
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+/** pg hands `bigint` and `numeric` over as text. Numbers are exact up to ₦90 trillion. */
+function parseInteger(text: string): number {
+  const value = Number(text);
+  if (!Number.isSafeInteger(value)) throw new RangeError(`${text} is not an exact integer`);
+  return value;
+}
+
+export function openDatabase<Schema = Tables>(url: string, poolSize: number, log: Logger): Kysely<Schema> {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, parseInteger);
+  types.setTypeParser(pg.types.builtins.NUMERIC, parseInteger);
+
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    types,
+  });
+  // Unheard, a dropped connection's error would end the process. The pool hears only idle clients.
+  pool.on('connect', (client) =>
+    client.on('error', (error) => log.warn(`Lost a database connection: ${error.message}`)),
+  );
+  pool.on('error', () => undefined);
+
+  return new Kysely<Schema>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** For `.catch`: turns the breach of a named constraint into the refusal that it stands for. */
+export const onViolation =
+  (constraint: string, refusal: () => Error) =>
+  (error: unknown): never => {
+    throw error instanceof pg.DatabaseError && error.constraint === constraint ? refusal() : error;
+  };
+
+/** Whether PostgreSQL is down, restarting or out of connections, so that trying later may work. */
+export function isDatabaseAway(error: Error): boolean {
+  const code = 'code' in error ? String(error.code) : '';
+  return (
+    /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
+    // pg gives these no code.
+    /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/.test(
+      error.message,
+    )
+  );
+}

@@ -1,0 +1,35 @@
+import { RATES } from '@faaji/contract/limits';
+import { addMs, MINUTE_MS, SECOND_MS } from '@faaji/contract/time';
+import { plural } from '@faaji/contract/words';
+import { sql } from 'kysely';
+import { Refusal } from './errors.ts';
+import type { Scope } from './scope.ts';
+import { clearing } from './sweeps.ts';
+
+export const describeWait = (waitMs: number): string =>
+  waitMs > MINUTE_MS
+    ? plural(Math.ceil(waitMs / MINUTE_MS), 'minute')
+    : plural(Math.ceil(waitMs / SECOND_MS), 'second');
+
+export const tooSoon = (waitMs: number): Refusal =>
+  new Refusal('rate_limited', `Too many tries. Try again in ${describeWait(waitMs)}.`, waitMs);
+
+/** Counts one call by `who` against a rate, and refuses it if the window is full. */
+export async function countCall(scope: Scope, rate: keyof typeof RATES, who: string): Promise<void> {
+  const now = scope.clock.now();
+  const lapsed = sql`rate_counts.expires_at <= ${now}`;
+  const { count, expiresAt } = await scope.db
+    .insertInto('rateCounts')
+    .values({ key: `${rate}:${who}`, count: 1, expiresAt: addMs(now, RATES[rate].windowMs) })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet({
+        count: sql`case when ${lapsed} then 1 else rate_counts.count + 1 end`,
+        expiresAt: sql`case when ${lapsed} then excluded.expires_at else rate_counts.expires_at end`,
+      }),
+    )
+    .returning(['count', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+  if (count > RATES[rate].count) throw tooSoon(expiresAt.getTime() - now.getTime());
+}
+
+export const clearRateCounts = clearing('rateCounts', 'expiresAt');

@@ -1,0 +1,99 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { addMs, MINUTE_MS } from '@faaji/contract/time';
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import pLimit from 'p-limit';
+import pMap from 'p-map';
+import type { Database, Tables } from './database.ts';
+import { type Scope, transact, type Within } from './scope.ts';
+
+/** Work that falls due by the clock. Every server runs every sweep, so a sweep locks the rows it takes. */
+export interface Sweep<Context extends Scope> {
+  name: string;
+  everyMs: number;
+  run: (context: Context) => Promise<void>;
+}
+
+export interface Sweeper {
+  /** Runs the named sweep, or each in turn, and resolves once what is due now has been done. */
+  runNow(name?: string): Promise<void>;
+  stop(): Promise<void>;
+}
+
+const BATCH_ROWS = 200;
+const CLEARING_BATCH_ROWS = 5000;
+
+export function startSweeps<Context extends Scope>(context: Context, sweeps: Sweep<Context>[]): Sweeper {
+  const runners = sweeps.map((sweep) => {
+    const oneAtATime = pLimit(1);
+    const stopping = new AbortController();
+    const run = () =>
+      oneAtATime(sweep.run, context).catch((error: unknown) =>
+        context.log.error(error, `Sweep failed: ${sweep.name}`),
+      );
+    const repeat = async () => {
+      while (await sleep(sweep.everyMs, true, stopping).catch(() => false)) await run();
+    };
+    return { name: sweep.name, run, stopping, repeating: repeat() };
+  });
+
+  return {
+    async runNow(name) {
+      for (const runner of runners) if (!name || runner.name === name) await runner.run();
+    },
+    async stop() {
+      for (const runner of runners) runner.stopping.abort();
+      await Promise.all(runners.map((runner) => runner.repeating));
+    },
+  };
+}
+
+/**
+ * Gives each row that `due` selects from one table to `work`, locked, in a transaction of its own.
+ * A row that another server holds is skipped, and one that fails stops none of the others.
+ */
+export async function eachDue<Context extends Scope, From extends keyof Tables, Row extends { id: string }>(
+  context: Context,
+  due: (db: Database) => SelectQueryBuilder<Tables, From, Row>,
+  work: (tx: Within<Context>, row: Row) => Promise<unknown>,
+  concurrency = 4,
+): Promise<void> {
+  const id = sql.ref<string>('id');
+  const take = (rowId: string) =>
+    transact(context, async (tx) => {
+      const [row]: Row[] = await due(tx.db).where(id, '=', rowId).forNoKeyUpdate().skipLocked().execute();
+      if (row) await work(tx, row);
+    }).catch((error: unknown) => context.log.error(error, `A sweep failed on row ${rowId}`));
+
+  async function* dueIds() {
+    const first = due(context.db).clearSelect().select(id.as('id')).orderBy(id).limit(BATCH_ROWS);
+    for (let batch = first; ;) {
+      const ids = (await batch.execute()).map((row) => row.id);
+      yield* ids;
+      const last = ids[BATCH_ROWS - 1];
+      if (!last) return;
+      batch = first.where(id, '>', last);
+    }
+  }
+  await pMap(dueIds(), take, { concurrency });
+}
+
+/** A sweep that deletes a table's rows once the time in `column` is more than `keepMs` ago. */
+export function clearing<Table extends keyof Tables>(
+  table: Table,
+  column: keyof Tables[Table] & string,
+  keepMs = 0,
+  only: Expression<SqlBool> = sql`true`,
+): Sweep<Scope> {
+  return {
+    name: `clear ${table}`,
+    everyMs: 10 * MINUTE_MS,
+    async run({ db, clock }) {
+      const batch = sql`
+        delete from ${sql.table(table)} where ctid = any(array(
+          select ctid from ${sql.table(table)}
+          where ${sql.ref(column)} < ${addMs(clock.now(), -keepMs)} and ${only}
+          limit ${CLEARING_BATCH_ROWS} for update skip locked))`;
+      while (Number((await batch.execute(db)).numAffectedRows) === CLEARING_BATCH_ROWS);
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import type { Readable } from 'node:stream';
+
+/** What a provider says of one charge or vend. `reason` is shown to the customer. */
+export interface Outcome {
+  ref: string;
+  status: 'success' | 'failed' | 'pending';
+  token?: string | string[];
+  reason?: string;
+}
+
+export interface GatewayCard {
+  token: string;
+  /** The same for one card number whoever saves it, and no way back to the number. */
+  fingerprint: string;
+  brand: string;
+  last4: string;
+  expiry: string;
+}
+
+export type CardSetup = { status: 'success'; card: GatewayCard } | { status: 'failed' | 'pending' };
+
+/**
+ * Cards and everything bought from a provider. The same `reference` never acts twice.
+ * A call that throws has an unknown outcome; only `failed` means that nothing happened.
+ */
+export interface Gateway {
+  charge(cardToken: string, amountKobo: number, reference: string): Promise<Outcome>;
+  vend(type: string, target: string, amountKobo: number, reference: string): Promise<Outcome>;
+  status(reference: string): Promise<Outcome | { status: 'never_seen' }>;
+  /** Opens a hosted card form, which sends the browser to `returnUrl` when it is done. */
+  startCardSetup(reference: string, returnUrl: string): Promise<{ url: string }>;
+  cardSetup(reference: string): Promise<CardSetup>;
+}
+
+export interface Sms {
+  send(phone: string, text: string): Promise<void>;
+}
+
+export interface Clock {
+  now(): Date;
+}
+
+/** Stored media. Keys under `public/` are served at `/media/`. */
+export interface Files {
+  directory: string;
+  save(key: string, content: Readable | Buffer): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface Ports {
+  gateway: Gateway;
+  sms: Sms;
+  clock: Clock;
+  files: Files;
+}

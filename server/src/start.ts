@@ -1,0 +1,61 @@
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { pino } from 'pino';
+import { serveApi } from './core/api.ts';
+import type { Context } from './core/context.ts';
+import { kinds, modules } from './modules.ts';
+import { openDatabase } from './platform/database.ts';
+import { openEventStreams } from './platform/event-streams.ts';
+import { createHttp } from './platform/http.ts';
+import { migrate } from './platform/migrate.ts';
+import { serveMedia, serveWebApp } from './platform/static.ts';
+import { startSweeps, type Sweeper } from './platform/sweeps.ts';
+import { openTopics } from './platform/topics.ts';
+import type { Ports } from './ports.ts';
+import type { Settings } from './settings.ts';
+
+export interface Server {
+  url: string;
+  ctx: Context;
+  stop: () => Promise<void>;
+}
+
+/** An entry's own routes and data, added before the server listens. */
+export type Extension = (http: FastifyInstance, ctx: Context, sweeper: Sweeper) => Promise<void>;
+
+/** The one way to run the server. */
+export async function start(settings: Settings, ports: Ports, extend?: Extension): Promise<Server> {
+  await migrate(settings.databaseUrl, settings.databaseMark);
+
+  const log = pino({ level: settings.logLevel });
+  const db = openDatabase(settings.databaseUrl, settings.poolSize, log);
+  const topics = await openTopics(settings.databaseUrl, log);
+  const streams = openEventStreams();
+  const ctx: Context = { ...ports, settings, log, db, topics, wake: topics.wake, streams, modules, kinds };
+  const sweeper = startSweeps(
+    ctx,
+    modules.flatMap((module) => module.sweeps ?? []),
+  );
+  const http = await createHttp(ctx);
+
+  async function stop(): Promise<void> {
+    streams.close();
+    await Promise.all([http.close(), sweeper.stop()]);
+    await Promise.all([topics.close(), db.destroy()]);
+  }
+
+  try {
+    http.get('/health', async () => {
+      await sql`select 1`.execute(db);
+      return { status: 'ok' };
+    });
+    serveApi(http, ctx);
+    await serveMedia(http, ports.files);
+    if (settings.webDirectory) await serveWebApp(http, settings.webDirectory);
+    await extend?.(http, ctx, sweeper);
+    return { url: await http.listen({ host: settings.host, port: settings.port }), ctx, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
