@@ -1,0 +1,22 @@
+import type { Me } from '@faaji/contract/api/identity';
+import { type PropsWithChildren, useEffect } from 'react';
+import { useApi } from '../api/client';
+import { ToastHost } from '../ui/toast';
+import { useLiveNotices } from './notices/live';
+import { SignedInAs, useSession } from './session';
+
+/** What runs behind every screen for as long as someone is signed in. */
+export function SignedIn({ me, children }: PropsWithChildren<{ me: Me }>) {
+  const { data: fresh } = useApi('GET /me', {});
+  useEffect(() => {
+    if (fresh) useSession.setState({ me: fresh });
+  }, [fresh]);
+  useLiveNotices();
+
+  return (
+    <SignedInAs value={me}>
+      {children}
+      <ToastHost />
+    </SignedInAs>
+  );
+}

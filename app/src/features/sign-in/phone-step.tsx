@@ -1,0 +1,68 @@
+import { valueOf } from '@faaji/contract/parsed';
+import { formatPhone, parsePhone } from '@faaji/contract/phone';
+import { APP_NAME } from '@faaji/contract/words';
+import { useForm } from '@tanstack/react-form';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { Adire } from '../../ui/adire';
+import { Button } from '../../ui/button';
+import { Failure } from '../../ui/callout';
+import { PhoneField } from '../../ui/fields';
+import { bind, checkedBy } from '../../ui/form';
+import { IconDisc } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Heading, Text } from '../../ui/text';
+import { useColours } from '../../ui/theme';
+import { radius } from '../../ui/tokens';
+
+interface Props {
+  phone?: string;
+  sending: { isPending: boolean; error: Error | null };
+  onSubmit: (phone: string) => void;
+}
+
+export function PhoneStep({ phone = '', sending, onSubmit }: Props) {
+  const { brand } = useColours();
+  const form = useForm({
+    defaultValues: { phone: formatPhone(phone) },
+    onSubmit: ({ value }) => onSubmit(valueOf(parsePhone(value.phone))),
+  });
+
+  return (
+    <Screen
+      footer={
+        <Button
+          variant="main"
+          label="Send me a code"
+          busy={sending.isPending}
+          onPress={() => form.handleSubmit()}
+        />
+      }
+    >
+      <Column style={{ borderRadius: radius.sheet, overflow: 'hidden', backgroundColor: brand }}>
+        <Adire columns={9} rows={2} cell={52} />
+        <Column gap={8} padding={24}>
+          <Heading level={1} variant="display" colour="action">
+            {APP_NAME}
+          </Heading>
+          <Text variant="heading" colour="onBrand">
+            One wallet for going out and getting by.
+          </Text>
+        </Column>
+      </Column>
+      <Heading variant="heading">Sign in or open an account</Heading>
+      <form.Field name="phone" validators={checkedBy(parsePhone)}>
+        {(field) => (
+          <PhoneField {...bind(field)} autoComplete="tel" hint="Any Nigerian mobile number (+234)." />
+        )}
+      </form.Field>
+      <Failure error={sending.error} />
+      <Row gap={12}>
+        <IconDisc glyph={ShieldCheck} tone="good" />
+        <Text variant="small" colour="muted" grow>
+          You get what you paid for, or your money comes back. Every receipt shows where it is.
+        </Text>
+      </Row>
+    </Screen>
+  );
+}

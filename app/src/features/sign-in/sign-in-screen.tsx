@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { send } from '../../api/transport';
+import { CodeStep } from './code-step';
+import { PhoneStep } from './phone-step';
+import { inSignInWords } from './words';
+
+export function SignInScreen() {
+  const [sent, setSent] = useState<{ phone: string; resendAt: string }>();
+  const [step, setStep] = useState<'phone' | 'code'>('phone');
+  const sending = useMutation({
+    mutationFn: (phone: string) => send('POST /auth/codes', { body: { phone } }).catch(inSignInWords),
+    onSuccess({ resendAt }, phone) {
+      setSent({ phone, resendAt });
+      setStep('code');
+    },
+  });
+
+  if (sent && step === 'code')
+    return <CodeStep {...sent} sending={sending} onBack={() => setStep('phone')} />;
+  // Coming back with the same number needs no second SMS.
+  return (
+    <PhoneStep
+      phone={sent?.phone}
+      sending={sending}
+      onSubmit={(phone) => (phone === sent?.phone ? setStep('code') : sending.mutate(phone))}
+    />
+  );
+}

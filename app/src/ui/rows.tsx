@@ -1,0 +1,71 @@
+import { Children, Fragment, type PropsWithChildren, type ReactNode, isValidElement } from 'react';
+import { Card, Column, Divider, Row } from './layout';
+import { Heading, Text } from './text';
+import type { Colour } from './tokens';
+import { Touchable } from './touchable';
+
+interface ItemProps {
+  title: string;
+  subtitle?: string;
+  before?: ReactNode;
+  after?: ReactNode;
+  onPress?: () => void;
+}
+
+export function Item({ title, subtitle, before, after, onPress }: ItemProps) {
+  const content = (
+    <Row gap={12} style={{ paddingVertical: 12 }}>
+      {before}
+      <Column grow>
+        <Text strong numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" colour="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {after}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+/** A few items on one card, with lines between. For more than a screenful, use `PagedList`. */
+export const ItemCard = ({ children }: PropsWithChildren) => (
+  <Card gap={0} style={{ paddingVertical: 0 }}>
+    {Children.toArray(children).map((child, index) => (
+      <Fragment key={isValidElement(child) ? child.key : index}>
+        {index > 0 && <Divider />}
+        {child}
+      </Fragment>
+    ))}
+  </Card>
+);
+
+/** A label and its value, as on a receipt. */
+export const Fact = ({ label, value, colour }: { label: string; value: string; colour?: Colour }) => (
+  <Row gap={16} align="flex-start">
+    <Text variant="small" colour="muted" style={{ maxWidth: '60%' }}>
+      {label}
+    </Text>
+    <Text variant="small" strong colour={colour} align="right" grow selectable>
+      {value}
+    </Text>
+  </Row>
+);
+
+export const Section = ({
+  title,
+  action,
+  children,
+}: PropsWithChildren<{ title: string; action?: ReactNode }>) => (
+  <Column gap={action ? 0 : 8}>
+    <Row>
+      <Heading grow>{title}</Heading>
+      {action}
+    </Row>
+    {children}
+  </Column>
+);

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { OfflineBanner } from './offline-banner';
+import { Heading, Text } from './text';
+import { useColours } from './theme';
+import { size } from './tokens';
+
+export const CENTRED_COLUMN = { width: '100%', maxWidth: size.column, alignSelf: 'center' } as const;
+
+export const useColumnWidth = (): number => Math.min(useWindowDimensions().width, size.column);
+
+/** A screen that was opened by a link has nothing behind it. */
+export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+
+interface Props {
+  /** Without a title there is no header, and the screen draws its own. */
+  title?: string;
+  subtitle?: ReactNode;
+  /** One of the bottom tabs: a large title, and no way back. */
+  tab?: boolean;
+  /** Shows a close button in place of the back button. */
+  onClose?: () => void;
+  action?: ReactNode;
+  /** Stays in view under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content scrolls and pads itself, as a list does. */
+  scroll?: boolean;
+  /** What still works here when offline. */
+  offlineNote?: string;
+}
+
+export function Screen({
+  footer,
+  scroll = true,
+  offlineNote,
+  children,
+  ...header
+}: PropsWithChildren<Props>) {
+  const { canvas } = useColours();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: canvas }}>
+      <Column
+        role="main"
+        grow
+        style={[CENTRED_COLUMN, { paddingTop: top + 12, paddingBottom: header.tab ? 0 : bottom }]}
+      >
+        {header.title ? <Header {...header} /> : null}
+        <OfflineBanner note={offlineNote} />
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ flexGrow: 1, gap: 16, padding: 16, paddingTop: 4 }}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <Column grow>{children}</Column>
+        )}
+        {footer ? (
+          <Column gap={8} padding={16} style={{ paddingTop: 8 }}>
+            {footer}
+          </Column>
+        ) : null}
+      </Column>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Header({ title, subtitle, tab, onClose, action }: Props) {
+  const align = tab ? undefined : 'center';
+  const leave = onClose
+    ? { icon: X, label: 'Close', onPress: onClose }
+    : { icon: ChevronLeft, label: 'Back', onPress: goBack };
+  return (
+    <Row style={{ paddingHorizontal: 16, paddingBottom: 8 }}>
+      {!tab && <IconButton {...leave} />}
+      <Column grow>
+        <Heading level={1} variant={tab ? 'title' : 'subheading'} align={align} numberOfLines={2}>
+          {title}
+        </Heading>
+        {subtitle ? (
+          <Text variant="caption" colour="muted" align={align}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      <Row justify="flex-end" style={{ minWidth: size.touch, minHeight: size.touch }}>
+        {action}
+      </Row>
+    </Row>
+  );
+}

@@ -1,0 +1,86 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { type Glyph, Icon } from './icon';
+import { Column, Row } from './layout';
+import { CENTRED_COLUMN } from './screen';
+import { Text } from './text';
+import { useColours } from './theme';
+import { radius } from './tokens';
+import { Touchable } from './touchable';
+
+const SHOWN_MS = 6000;
+
+interface Toast {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  onPress?: () => void;
+}
+
+const useToast = create<{ toast?: Toast }>(() => ({}));
+const hide = () => useToast.setState({ toast: undefined });
+
+export const showToast = (toast: Toast): void => useToast.setState({ toast });
+
+export function ToastHost() {
+  const { toast } = useToast();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    const timer = toast && setTimeout(hide, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  useEffect(() => hide, []);
+
+  return (
+    // One that leads nowhere lets taps through to the header under it.
+    <Column
+      role="status"
+      aria-live="polite"
+      style={[CENTRED_COLUMN, { position: 'absolute', top, pointerEvents: toast?.onPress ? 'auto' : 'none' }]}
+    >
+      {toast && <Banner {...toast} />}
+    </Column>
+  );
+}
+
+function Banner({ title, detail, icon = Check, onPress }: Toast) {
+  const { ink } = useColours();
+  const message = (
+    <Row gap={12} padding={12} style={{ flexShrink: 1, flexGrow: 1 }}>
+      <Icon glyph={icon} colour="canvas" />
+      <Column grow>
+        <Text variant="small" strong colour="canvas">
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" colour="canvas">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+    </Row>
+  );
+  const open = () => {
+    hide();
+    onPress?.();
+  };
+  return (
+    <Row gap={0} style={{ margin: 8, borderRadius: radius.card, backgroundColor: ink }}>
+      {onPress ? (
+        <>
+          <Touchable style={{ flex: 1 }} onPress={open}>
+            {message}
+          </Touchable>
+          <Touchable aria-label="Dismiss" style={{ alignItems: 'center' }} onPress={hide}>
+            <Icon glyph={X} colour="canvas" />
+          </Touchable>
+        </>
+      ) : (
+        message
+      )}
+    </Row>
+  );
+}

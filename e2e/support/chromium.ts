@@ -1,0 +1,15 @@
+import which from 'which';
+
+const NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+];
+
+const executablePath =
+  process.env.CHROMIUM ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+if (!executablePath)
+  throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM to its program.');
+
+export const launchOptions = { executablePath, args: ['--disable-gpu', '--disable-quic'] };

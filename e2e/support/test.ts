@@ -1,0 +1,65 @@
+import { join } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { throwawayDatabase } from '../../server/dev/database.ts';
+import { defaultSwitches } from '../../server/dev/gateway/fake.ts';
+import { startDev } from '../../server/dev/start-dev.ts';
+import { openSession } from '../../server/src/core/identity/sessions.ts';
+import { devControls } from '../../server/test/support/client.ts';
+
+export { expect };
+
+export const test = base.extend({
+  /** The dev server with demo data and the built app. Each worker has its own, with its own clock. */
+  server: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      const database = await throwawayDatabase();
+      const server = await startDev({
+        databaseUrl: database.url,
+        demo: true,
+        webDirectory: join(import.meta.dirname, '../../app/dist'),
+      });
+      await provide({ ...server, ...devControls(server.url), db: server.ctx.db });
+      await server.stop();
+      await database.drop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  /** Opens the app on a new device: signed in as `user`, or signed out without one. */
+  async open({ browser, server }, provide) {
+    const devices = [];
+    const crashes = [];
+    await provide(async (user?, path = '/', options = {}) => {
+      const device = await browser.newContext({
+        baseURL: server.url,
+        storageState: user && (await signedInState(server, user)),
+        ...options,
+      });
+      devices.push(device.on('weberror', (crash) => crashes.push(crash.error())));
+      const page = await device.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(devices.map((device) => device.close()));
+    await server.setGateway(defaultSwitches());
+    expect(crashes).toEqual([]);
+  },
+});
+
+async function signedInState(server, user) {
+  const { refreshToken } = await openSession(server.ctx, user.id, 'Test browser');
+  const session = JSON.stringify({ state: { me: await user.get('/me') }, version: 0 });
+  return {
+    cookies: [
+      {
+        name: 'refreshToken',
+        value: refreshToken,
+        domain: new URL(server.url).hostname,
+        path: '/v1/auth',
+        httpOnly: true,
+      },
+    ],
+    origins: [{ origin: server.url, localStorage: [{ name: 'session', value: session }] }],
+  };
+}
