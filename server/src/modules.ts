@@ -4,10 +4,12 @@ import type { Module } from './core/context.ts';
 import { identity } from './core/identity/index.ts';
 import { notices } from './core/notices/index.ts';
 import { stores } from './core/stores/index.ts';
+import { tickets } from './core/tickets/index.ts';
 import { activity } from './features/activity/index.ts';
+import { door } from './features/door/index.ts';
 import { fundKind, wallet } from './features/wallet/index.ts';
 
-export const modules: Module[] = [identity, checkout, stores, wallet, activity, notices];
+export const modules: Module[] = [identity, checkout, stores, tickets, notices, wallet, activity, door];
 
 export const kinds: Kinds = {
   fund: fundKind,

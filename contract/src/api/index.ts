@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { activityEndpoints } from './activity.ts';
+import { doorEndpoints } from './door.ts';
 import { identityEndpoints } from './identity.ts';
 import { noticeEndpoints } from './notices.ts';
 import { paymentEndpoints } from './payments.ts';
 import { storeEndpoints } from './stores.ts';
+import { ticketEndpoints } from './tickets.ts';
 import { fundRequest, walletEndpoints } from './wallet.ts';
 
 const paymentRequest = z.discriminatedUnion('kind', [fundRequest]);
@@ -18,6 +20,8 @@ export const endpoints = {
   ...storeEndpoints,
   ...walletEndpoints,
   ...activityEndpoints,
+  ...ticketEndpoints,
+  ...doorEndpoints,
 };
 
 export type Api = typeof endpoints;

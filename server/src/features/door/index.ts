@@ -1,0 +1,3 @@
+import type { Module } from '../../core/context.ts';
+
+export const door: Module = { handlers: {} };
