@@ -25,7 +25,13 @@ create table tickets (
   status text not null default 'active' check (status in ('active', 'transferred', 'used', 'refunded')),
   qr_code text not null unique,
   short_code text not null unique,
-  created_at timestamptz not null
+  transferred_from uuid references tickets,
+  recipient_phone text,
+  created_at timestamptz not null,
+  constraint held_or_waiting check (owner_id is not null or recipient_phone is not null)
 );
 create unique index one_live_ticket_per_seat on tickets (show_id, seat) where status in ('active', 'used');
+create unique index passed_on_once on tickets (transferred_from) where transferred_from is not null;
 create index on tickets (payment_id);
+create index on tickets (owner_id, created_at, id);
+create index tickets_waiting on tickets (recipient_phone) where owner_id is null;

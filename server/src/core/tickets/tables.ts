@@ -20,6 +20,7 @@ declare module '../../platform/database.ts' {
       id: Generated<string>;
       showId: string;
       paymentId: string;
+      /** Null while it waits for `recipientPhone` to open an account. */
       ownerId: string | null;
       seat: string | null;
       /** A film's format, or an event's tier. */
@@ -27,6 +28,8 @@ declare module '../../platform/database.ts' {
       status: Generated<'active' | 'transferred' | 'used' | 'refunded'>;
       qrCode: string;
       shortCode: string;
+      transferredFrom: string | null;
+      recipientPhone: string | null;
       createdAt: Date;
     };
   }
