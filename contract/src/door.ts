@@ -1,0 +1,53 @@
+import { addMs, HOUR_MS, type Moment } from './time.ts';
+
+export const SCAN_RESULTS = [
+  'admitted',
+  'already_used',
+  'transferred',
+  'refunded',
+  'too_early',
+  'expired',
+  'wrong_venue',
+  'wrong_show',
+  'unknown',
+] as const;
+
+export type ScanResult = (typeof SCAN_RESULTS)[number];
+
+export const DOORS_OPEN_BEFORE_MS = 2 * HOUR_MS;
+
+export const doorsOpenAt = (startsAt: Moment): Date => addMs(startsAt, -DOORS_OPEN_BEFORE_MS);
+
+export interface Scan {
+  scanId: string;
+  storeId: string;
+  /** The one show that this door is set to. */
+  showId?: string;
+  admitEarly?: boolean;
+}
+
+interface ScannedTicket {
+  status: 'active' | 'transferred' | 'used' | 'refunded';
+  /** The scan that admitted it. */
+  scanId: string | null;
+  storeId: string;
+  showId: string;
+  startsAt: Moment;
+  endsAt: Moment;
+  cancelled: boolean;
+}
+
+/** What a door says to a ticket. Reasons that nothing can mend come before those that staff or time can. */
+export function judgeScan(scan: Scan, ticket: ScannedTicket | undefined, now: Date): ScanResult {
+  if (!ticket) return 'unknown';
+  if (ticket.storeId !== scan.storeId) return 'wrong_venue';
+  // A scanner that lost its reply asks again with the same id.
+  if (ticket.status === 'used') return ticket.scanId === scan.scanId ? 'admitted' : 'already_used';
+  if (ticket.status !== 'active') return ticket.status;
+  // Its refund is on the way.
+  if (ticket.cancelled) return 'refunded';
+  if (now >= new Date(ticket.endsAt)) return 'expired';
+  if (scan.showId && scan.showId !== ticket.showId) return 'wrong_show';
+  if (now < doorsOpenAt(ticket.startsAt) && !scan.admitEarly) return 'too_early';
+  return 'admitted';
+}
