@@ -7,10 +7,22 @@ import { stores } from './core/stores/index.ts';
 import { tickets } from './core/tickets/index.ts';
 import { activity } from './features/activity/index.ts';
 import { door } from './features/door/index.ts';
+import { movieKind, movies } from './features/movies/index.ts';
 import { fundKind, wallet } from './features/wallet/index.ts';
 
-export const modules: Module[] = [identity, checkout, stores, tickets, notices, wallet, activity, door];
+export const modules: Module[] = [
+  identity,
+  checkout,
+  stores,
+  tickets,
+  notices,
+  wallet,
+  activity,
+  door,
+  movies,
+];
 
 export const kinds: Kinds = {
   fund: fundKind,
+  movie: movieKind,
 };

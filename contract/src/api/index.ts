@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { activityEndpoints } from './activity.ts';
 import { doorEndpoints } from './door.ts';
 import { identityEndpoints } from './identity.ts';
+import { movieEndpoints, movieRequest } from './movies.ts';
 import { noticeEndpoints } from './notices.ts';
 import { paymentEndpoints } from './payments.ts';
 import { storeEndpoints } from './stores.ts';
 import { ticketEndpoints } from './tickets.ts';
 import { fundRequest, walletEndpoints } from './wallet.ts';
 
-const paymentRequest = z.discriminatedUnion('kind', [fundRequest]);
+const paymentRequest = z.discriminatedUnion('kind', [fundRequest, movieRequest]);
 
 export const checkoutEndpoints = paymentEndpoints(paymentRequest);
 
@@ -22,6 +23,7 @@ export const endpoints = {
   ...activityEndpoints,
   ...ticketEndpoints,
   ...doorEndpoints,
+  ...movieEndpoints,
 };
 
 export type Api = typeof endpoints;

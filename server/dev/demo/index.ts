@@ -1,7 +1,9 @@
 import type { Context } from '../../src/core/context.ts';
 import { loadAccounts } from './accounts.ts';
+import { loadMovies } from './movies.ts';
+import { loadShowtimes } from './showtimes.ts';
 
-const loaders = [loadAccounts];
+const loaders = [loadAccounts, loadMovies, loadShowtimes];
 
 /** Adds whatever demo data is missing for the days ahead. It runs at start, hourly, and when the clock moves. */
 export async function loadDemo(ctx: Context): Promise<void> {

@@ -1,0 +1,53 @@
+import type { Parsed } from './parsed.ts';
+import { MINUTE_MS } from './time.ts';
+
+export const HOLD_MS = 10 * MINUTE_MS;
+
+/**
+ * A screen's rows from the front, one character a place, such as `'wo|oooo|.o'`. A gap uses up its
+ * number, so taking a seat out renames no other. An empty row is a walkway, and takes no letter.
+ */
+export type SeatMap = string[];
+
+const PLACE = { seat: 'o', wheelchair: 'w', gap: '.', aisle: '|' } as const;
+
+export interface Seat {
+  /** `F7` */
+  name: string;
+  row: string;
+  number: number;
+  wheelchair: boolean;
+  /** Its place on the map, counted from the front left. */
+  x: number;
+  y: number;
+}
+
+const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+/** `A` to `Z`, then `AA`. */
+const rowName = (index: number): string =>
+  LETTERS.charAt(Math.floor(index / LETTERS.length) - 1) + LETTERS.charAt(index % LETTERS.length);
+
+/** Every seat of a map, in reading order. */
+export function seatsOf(map: SeatMap): Seat[] {
+  const rows = map.flatMap((places, y) => (places ? [{ places: places.split(''), y }] : []));
+  return rows.flatMap(({ places, y }, rowIndex) =>
+    places
+      .flatMap((place, x) => (place === PLACE.aisle ? [] : [{ place, x }]))
+      .flatMap(({ place, x }, index) => {
+        const [row, number] = [rowName(rowIndex), index + 1];
+        const wheelchair = place === PLACE.wheelchair;
+        return place === PLACE.gap ? [] : [{ name: row + number, row, number, wheelchair, x, y }];
+      }),
+  );
+}
+
+/** Reads `f7`, `F 7` or `F-07` as `F7`. */
+export function parseSeat(typed: string): Parsed<string> {
+  const [, row, number] = /^([A-Z]{1,2})[ -]?0*([1-9]\d{0,2})$/.exec(typed.trim().toUpperCase()) ?? [];
+  return row && number ? { value: row + number } : { error: 'Name a seat by row and number, such as F7.' };
+}
+
+/** `Seat F7`, or `Seats F7, F8`. */
+export const formatSeats = (seats: string[]): string =>
+  `${seats.length === 1 ? 'Seat' : 'Seats'} ${seats.join(', ')}`;

@@ -1,0 +1,97 @@
+import { LIMITS } from '@faaji/contract/limits';
+import { HOLD_MS, seatsOf } from '@faaji/contract/seats';
+import { addMs, DAY_MS, earliest } from '@faaji/contract/time';
+import { sql } from 'kysely';
+import type { Context, Transaction } from '../../core/context.ts';
+import { lockCustomer } from '../../core/identity/users.ts';
+import { notFound, Refusal } from '../../platform/errors.ts';
+import { clearing } from '../../platform/sweeps.ts';
+import { seatsTopic, takeSeats } from './seats.ts';
+import { findOnSale } from './showtimes.ts';
+
+// By row, and then by length so that F9 comes before F10.
+const seatsInOrder = sql<string[]>`array(
+  select seat from taken_seats where hold_id = holds.id
+  order by rtrim(seat, '0123456789'), length(seat), seat)`;
+
+const holdsOf = (ctx: Context, userId: string) =>
+  ctx.db.selectFrom('holds').selectAll().select(seatsInOrder.as('seats')).where('userId', '=', userId);
+
+export const runningHolds = (ctx: Context, userId: string) =>
+  holdsOf(ctx, userId).where('expiresAt', '>', ctx.clock.now());
+
+export const findHold = (ctx: Context, userId: string, id: string) =>
+  holdsOf(ctx, userId).where('id', '=', id).executeTakeFirstOrThrow(notFound('hold'));
+
+export function requireUnpaid(hold: { paymentId: string | null }): void {
+  if (hold.paymentId) {
+    throw new Refusal('conflict', 'You have already made a payment for these seats. Follow it in Activity.');
+  }
+}
+
+/** Makes the customer's one hold on a showtime cover exactly these seats, or leaves it as it was. */
+export async function holdSeats(tx: Transaction, userId: string, showtimeId: string, seats: string[]) {
+  await lockCustomer(tx, userId);
+  const showtime = await findOnSale(tx, showtimeId);
+  const onMap = new Set(seatsOf(showtime.seatMap).map(({ name }) => name));
+  const unknown = seats.find((seat) => !onMap.has(seat));
+  if (unknown) throw new Refusal('invalid_request', `${showtime.screen} has no seat ${unknown}.`);
+
+  const running = await runningHolds(tx, userId).execute();
+  const current = running.find((hold) => hold.showtimeId === showtimeId);
+  if (current) requireUnpaid(current);
+  const elsewhere = running.flatMap((hold) => (hold === current ? [] : hold.seats));
+  if (elsewhere.length + seats.length > LIMITS.heldSeatsPerCustomer) {
+    const limit = `You can hold ${LIMITS.heldSeatsPerCustomer} seats at a time.`;
+    throw new Refusal('limit_reached', `${limit} Pay for some, or let them go.`);
+  }
+
+  const hold = current ?? (await startHold(tx, userId, showtime));
+  await takeSeats(tx, hold, seats);
+  await tx.db.deleteFrom('takenSeats').where('holdId', '=', hold.id).where('seat', 'not in', seats).execute();
+  tx.wake(seatsTopic(showtimeId));
+  return findHold(tx, userId, hold.id);
+}
+
+function startHold(tx: Transaction, userId: string, showtime: { id: string; startsAt: Date }) {
+  const createdAt = tx.clock.now();
+  const expiresAt = earliest(addMs(createdAt, HOLD_MS), showtime.startsAt);
+  return tx.db
+    .insertInto('holds')
+    .values({ userId, showtimeId: showtime.id, createdAt, expiresAt })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function giveUpHold(tx: Transaction, userId: string, id: string): Promise<void> {
+  await lockCustomer(tx, userId);
+  const hold = await findHold(tx, userId, id);
+  requireUnpaid(hold);
+  await endHold(tx, id);
+  tx.wake(seatsTopic(hold.showtimeId));
+}
+
+/** Frees whatever seats a hold still has. Its end is backdated, so that no server's clock sees it running. */
+export async function endHold(tx: Transaction, id: string): Promise<void> {
+  await tx.db.updateTable('holds').set('expiresAt', sql.ref('createdAt')).where('id', '=', id).execute();
+  await tx.db.deleteFrom('takenSeats').where('holdId', '=', id).execute();
+}
+
+/** Moves the end of a hold, and returns how many seats it still has. */
+export async function moveExpiry(
+  tx: Transaction,
+  id: string,
+  expiresAt: Date,
+  paymentId: string | null,
+): Promise<number> {
+  await tx.db.updateTable('holds').set({ expiresAt, paymentId }).where('id', '=', id).execute();
+  const seats = await tx.db
+    .updateTable('takenSeats')
+    .set({ expiresAt })
+    .where('holdId', '=', id)
+    .executeTakeFirst();
+  return Number(seats.numUpdatedRows);
+}
+
+// Kept a while, so that a phone that comes back late is told that its hold expired.
+export const clearHolds = clearing('holds', 'expiresAt', DAY_MS);

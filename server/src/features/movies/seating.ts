@@ -1,0 +1,28 @@
+import { seatsOf } from '@faaji/contract/seats';
+import type { Context } from '../../core/context.ts';
+import { runningHolds } from './holds.ts';
+import { takenSeats } from './seats.ts';
+import { findOnSale } from './showtimes.ts';
+
+/** A showtime's seats as one customer sees them. */
+export async function seatingFor(ctx: Context, userId: string, showtimeId: string) {
+  const showtime = await findOnSale(ctx, showtimeId);
+  const gone = await takenSeats(ctx, showtimeId)
+    .leftJoin('holds', 'holds.id', 'takenSeats.holdId')
+    .select(['seat', 'holds.userId'])
+    .execute();
+  const hold = await runningHolds(ctx, userId).where('showtimeId', '=', showtimeId).executeTakeFirst();
+  return {
+    ...showtime,
+    seatsLeft: seatsOf(showtime.seatMap).length - gone.length,
+    taken: gone.filter((row) => row.userId !== userId).map(({ seat }) => seat),
+    hold: hold ?? null,
+  };
+}
+
+export async function seatStatesFor(ctx: Context, userId: string, showtimeId: string) {
+  const { seatMap, taken, hold } = await seatingFor(ctx, userId, showtimeId);
+  const states = new Map<string, 'free' | 'taken' | 'mine'>(taken.map((seat) => [seat, 'taken']));
+  for (const seat of hold?.seats ?? []) states.set(seat, 'mine');
+  return seatsOf(seatMap).map(({ name }) => ({ seat: name, state: states.get(name) ?? 'free' }));
+}

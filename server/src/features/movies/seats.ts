@@ -1,0 +1,53 @@
+import { formatSeats } from '@faaji/contract/seats';
+import { SECOND_MS } from '@faaji/contract/time';
+import { type Expression, sql } from 'kysely';
+import type { Context, Transaction } from '../../core/context.ts';
+import { Refusal } from '../../platform/errors.ts';
+import type { Sweep } from '../../platform/sweeps.ts';
+
+export const seatsTopic = (showtimeId: string): string => `seats:${showtimeId}`;
+
+/** A lapsed hold's seats are free at once, whether or not the sweep has cleared their rows. */
+export const takenSeats = (ctx: Context, showtimeId: string | Expression<string>) =>
+  ctx.db
+    .selectFrom('takenSeats')
+    .where('takenSeats.showtimeId', '=', showtimeId)
+    .where(sql`coalesce(taken_seats.expires_at, 'infinity')`, '>', ctx.clock.now());
+
+/** Gives a hold these seats, or refuses and names those that have gone. The primary key decides a race. */
+export async function takeSeats(
+  tx: Transaction,
+  { id: holdId, showtimeId, expiresAt }: { id: string; showtimeId: string; expiresAt: Date },
+  seats: string[],
+): Promise<void> {
+  const won = await tx.db
+    .insertInto('takenSeats')
+    .values(seats.toSorted().map((seat) => ({ showtimeId, seat, holdId, expiresAt })))
+    .onConflict((conflict) =>
+      conflict
+        .constraint('one_holder_per_seat')
+        .doUpdateSet({ holdId, expiresAt })
+        .where((eb) => eb('takenSeats.holdId', '=', holdId).or('takenSeats.expiresAt', '<=', tx.clock.now())),
+    )
+    .returning('seat')
+    .execute();
+  const lost = seats.filter((seat) => !won.some((row) => row.seat === seat));
+  if (lost.length > 0) {
+    throw new Refusal('seat_taken', `${formatSeats(lost)} just went to someone else. Choose another.`);
+  }
+}
+
+/** Lets everyone who is looking at a seat map see lapsed holds come free. */
+export const freeLapsedSeats: Sweep<Context> = {
+  name: 'free lapsed seats',
+  everyMs: 5 * SECOND_MS,
+  async run(ctx) {
+    const { rows } = await sql<{ showtimeId: string }>`
+      with freed as (
+        delete from taken_seats where ctid = any(array(
+          select ctid from taken_seats where expires_at <= ${ctx.clock.now()} for update skip locked))
+        returning showtime_id)
+      select distinct showtime_id from freed`.execute(ctx.db);
+    for (const { showtimeId } of rows) ctx.wake(seatsTopic(showtimeId));
+  },
+};

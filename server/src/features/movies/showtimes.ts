@@ -1,0 +1,103 @@
+import type { Format, ShowtimeFilter } from '@faaji/contract/api/movies';
+import { seatsOf } from '@faaji/contract/seats';
+import { addMs, MINUTE_MS } from '@faaji/contract/time';
+import { sql } from 'kysely';
+import { v7 as uuid } from 'uuid';
+import type { Context, Transaction } from '../../core/context.ts';
+import { onViolation } from '../../platform/database.ts';
+import { notFound, Refusal } from '../../platform/errors.ts';
+
+/** The showtimes that a customer can buy now. */
+export function onSale(ctx: Context, { city, cinemaId, imax }: ShowtimeFilter = {}) {
+  return ctx.db
+    .selectFrom('showtimes')
+    .innerJoin('movies as film', 'film.id', 'showtimes.movieId')
+    .innerJoin('screens', 'screens.id', 'showtimes.screenId')
+    .innerJoin('stores', 'stores.id', 'screens.storeId')
+    .where('showtimes.startsAt', '>', ctx.clock.now())
+    .where((eb) =>
+      eb.and({ 'showtimes.cancelled': false, 'film.withdrawn': false, 'stores.suspended': false }),
+    )
+    .where((eb) => eb.and({ 'stores.id': cinemaId, 'showtimes.format': imax ? 'IMAX' : undefined }))
+    .$if(Boolean(city), (query) => query.where(sql`lower(stores.city)`, '=', sql`lower(${city})`));
+}
+
+export const SHOWTIME_COLUMNS = [
+  'showtimes.id',
+  'stores.id as cinemaId',
+  'showtimes.startsAt',
+  'showtimes.format',
+  'showtimes.priceKobo',
+] as const;
+
+export async function findOnSale(ctx: Context, id: string) {
+  const showtime = await onSale(ctx)
+    .innerJoin('shows', 'shows.id', 'showtimes.id')
+    .select(SHOWTIME_COLUMNS)
+    .select(['movieId', 'film.title', 'posterUrl', 'shows.venue', 'screens.name as screen', 'seatMap'])
+    .where('showtimes.id', '=', id)
+    .executeTakeFirst();
+  if (showtime) return showtime;
+
+  const { startsAt } = await ctx.db
+    .selectFrom('showtimes')
+    .select('startsAt')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound('showtime'));
+  const started = startsAt <= ctx.clock.now();
+  throw new Refusal('not_on_sale', started ? 'This show has started.' : 'This show is no longer on sale.');
+}
+
+export interface NewShowtime {
+  movieId: string;
+  startsAt: Date;
+  format: Format;
+  priceKobo: number;
+}
+
+/** Adds showtimes to one of a cinema's screens, all or none, and returns them with their ids. */
+export async function addShowtimes(
+  tx: Transaction,
+  { storeId, screenId }: { storeId: string; screenId: string },
+  wanted: NewShowtime[],
+): Promise<(NewShowtime & { id: string })[]> {
+  if (wanted.length === 0) return [];
+  const { room, seatMap, name, area } = await tx.db
+    .selectFrom('screens')
+    .innerJoin('stores', 'stores.id', 'screens.storeId')
+    .select(['screens.name as room', 'seatMap', 'stores.name', 'area'])
+    .where((eb) => eb.and({ 'screens.id': screenId, storeId }))
+    .executeTakeFirstOrThrow(notFound('screen'));
+  const movies = await tx.db
+    .selectFrom('movies')
+    .select(['id', 'title', 'posterUrl', 'runtimeMinutes'])
+    .where('id', 'in', [...new Set(wanted.map(({ movieId }) => movieId))])
+    .execute();
+
+  const place = {
+    kind: 'movie',
+    storeId,
+    venue: `${name}, ${area}`,
+    room,
+    capacity: seatsOf(seatMap).length,
+  } as const;
+  const rows = wanted.map(({ movieId, startsAt, format, priceKobo }) => {
+    const movie = movies.find(({ id }) => id === movieId);
+    if (!movie) throw notFound('film')();
+    const slot = { id: uuid(), startsAt, endsAt: addMs(startsAt, movie.runtimeMinutes * MINUTE_MS) };
+    return {
+      show: { ...slot, ...place, title: movie.title, imageUrl: movie.posterUrl },
+      showtime: { ...slot, movieId, screenId, format, priceKobo },
+    };
+  });
+  const [shows, showtimes] = [rows.map((row) => row.show), rows.map((row) => row.showtime)];
+
+  const overlap = () => new Refusal('conflict', `That overlaps another showtime on ${room}.`);
+  await tx.db.insertInto('shows').values(shows).execute();
+  await tx.db
+    .insertInto('showtimes')
+    .values(showtimes)
+    .execute()
+    .catch(onViolation('one_showtime_at_a_time', overlap));
+  return showtimes;
+}
