@@ -54,7 +54,8 @@ export type Kinds = { [Name in PaymentKind]: Kind<Name, unknown> };
 
 type AnyKind = Kind<PaymentKind, unknown>;
 
-export const kindNamed = (ctx: Context, name: PaymentKind): AnyKind => ctx.kinds[name];
+export const kindNamed = <Name extends PaymentKind>(ctx: Context, name: Name): Kind<Name, unknown> =>
+  ctx.kinds[name];
 
 /** The request behind a payment. Entries for money that came in by itself have none. */
 export function requestOf(payment: PaymentRow): RequestOf<PaymentKind> {
