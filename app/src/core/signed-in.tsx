@@ -2,6 +2,7 @@ import type { Me } from '@faaji/contract/api/identity';
 import { type PropsWithChildren, useEffect } from 'react';
 import { useApi } from '../api/client';
 import { ToastHost } from '../ui/toast';
+import { useInterruptedPayment } from './checkout/visits';
 import { useLiveNotices } from './notices/live';
 import { SignedInAs, useSession } from './session';
 
@@ -12,6 +13,7 @@ export function SignedIn({ me, children }: PropsWithChildren<{ me: Me }>) {
     if (fresh) useSession.setState({ me: fresh });
   }, [fresh]);
   useLiveNotices();
+  useInterruptedPayment();
 
   return (
     <SignedInAs value={me}>

@@ -1,0 +1,112 @@
+import type { Payment } from '@faaji/contract/api/payments';
+import { formatNaira } from '@faaji/contract/money';
+import { PIN_LENGTH } from '@faaji/contract/pin';
+import { formatCountdown, MINUTE_MS, SECOND_MS } from '@faaji/contract/time';
+import { useForm, useStore } from '@tanstack/react-form';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useNow } from '../../api/clock';
+import { useOfflineReason } from '../../api/connection';
+import { Button } from '../../ui/button';
+import { Callout } from '../../ui/callout';
+import { Column } from '../../ui/layout';
+import { PinPad } from '../../ui/pin-pad';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useMe } from '../session';
+import type { CheckoutParams } from './check-out';
+import type { Approval } from './ports';
+import { explain, PinLocked } from './problems';
+import { Sources } from './sources';
+import { Summary } from './summary';
+import type { Funds } from './use-funds';
+import { returnToCheckout } from './visits';
+
+interface Props {
+  params: CheckoutParams;
+  quote: Payment;
+  funds: Funds;
+  problem: unknown;
+  paying: boolean;
+  onPay: (approval: Approval) => void;
+  onLapse: () => void;
+}
+
+export function PayScreen({
+  params: { visit, topUpFor },
+  quote,
+  funds,
+  problem,
+  paying,
+  onPay,
+  onLapse,
+}: Props) {
+  const { source, adding } = funds;
+  const now = useNow(SECOND_MS);
+  const leftMs = Date.parse(quote.expiresAt) - now;
+  useEffect(() => {
+    if (leftMs <= 0) onLapse();
+  }, [leftMs, onLapse]);
+
+  const form = useForm({
+    defaultValues: { pin: '' },
+    onSubmit({ value, formApi }) {
+      if (source) onPay({ pin: value.pin, source });
+      formApi.reset();
+      adding.reset();
+    },
+  });
+  const pin = useStore(form.store, (state) => state.values.pin);
+
+  const lockedUntil = new Date(useMe().pinLockedUntil ?? 0).getTime();
+  const locked = lockedUntil > now;
+  const warning = adding.error?.message ?? (problem && !locked ? explain(problem) : undefined);
+  const obstacle =
+    useOfflineReason() ||
+    (locked && 'Wait for the lock to end.') ||
+    (!source &&
+      (quote.sources.includes('wallet') ? 'Your balance is short. Top up to pay.' : 'Add a card to pay.')) ||
+    (pin.length < PIN_LENGTH && 'Enter your PIN to pay.');
+
+  return (
+    <Screen
+      title="Checkout"
+      subtitle={
+        <Text role="timer" variant="caption" strong colour={leftMs < MINUTE_MS ? 'bad' : 'wait'}>
+          {formatCountdown(leftMs)} left to pay
+        </Text>
+      }
+      // After the card form, a browser has no screens left behind this one.
+      onClose={topUpFor && !paying && !router.canGoBack() ? () => void returnToCheckout(topUpFor) : undefined}
+      footer={
+        <>
+          {warning && <Callout tone="bad">{warning}</Callout>}
+          <Button
+            variant="main"
+            label={`${paying ? 'Paying' : 'Pay'} ${formatNaira(quote.totalKobo)}`}
+            busy={paying || adding.isPending}
+            disabledBecause={!paying && obstacle}
+            onPress={() => form.handleSubmit()}
+          />
+        </>
+      }
+    >
+      <Column gap={12} style={paying && { opacity: 0.6, pointerEvents: 'none' }}>
+        <Summary quote={quote} />
+        <Sources
+          quote={quote}
+          funds={funds}
+          onTopUp={(shortKobo) => router.push({ pathname: '/fund', params: { shortKobo, topUpFor: visit } })}
+        />
+        {locked ? (
+          <PinLocked until={lockedUntil} now={now} />
+        ) : (
+          <PinPad
+            value={paying ? '•'.repeat(PIN_LENGTH) : pin}
+            onChange={(typed) => !paying && form.setFieldValue('pin', typed)}
+          />
+        )}
+      </Column>
+    </Screen>
+  );
+}

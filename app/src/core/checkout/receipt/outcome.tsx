@@ -1,0 +1,28 @@
+import type { Payment } from '@faaji/contract/api/payments';
+import { Amount } from '../../../ui/amount';
+import { IconDisc } from '../../../ui/icon';
+import { Column } from '../../../ui/layout';
+import { Heading, Text } from '../../../ui/text';
+import { STATUSES } from '../statuses';
+import { paidAt } from './words';
+
+const ADVICE: Partial<Record<Payment['status'], string>> = {
+  quoted: 'Nothing was charged.',
+  pending: 'Don’t pay again. This updates by itself, and we will tell you if you leave.',
+  failed: 'This didn’t go through. Nothing was charged.',
+};
+
+export function Outcome({ payment }: { payment: Payment }) {
+  const { status, totalKobo, title } = payment;
+  const { label, tone, icon } = STATUSES[status];
+  return (
+    <Column gap={4} align="center" aria-live="polite">
+      <IconDisc glyph={icon} tone={tone} size={48} solid={status === 'success'} />
+      <Heading colour={tone}>{label}</Heading>
+      <Amount variant="display" kobo={totalKobo} />
+      <Text variant="small" colour="muted" align="center">
+        {ADVICE[status] ?? `${title} · ${paidAt(payment)}`}
+      </Text>
+    </Column>
+  );
+}

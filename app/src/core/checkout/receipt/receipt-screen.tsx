@@ -1,0 +1,89 @@
+import { formatNaira } from '@faaji/contract/money';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { useEffect } from 'react';
+import { refreshAll, useApi } from '../../../api/client';
+import { IconButton } from '../../../ui/button';
+import { goBack, Screen } from '../../../ui/screen';
+import { Loaded } from '../../../ui/states';
+import { showToast } from '../../../ui/toast';
+import { share } from '../../share';
+import { markSeen, returnToCheckout } from '../visits';
+import { Details } from './details';
+import { NextSteps } from './next-steps';
+import { Outcome } from './outcome';
+import { Timeline } from './timeline';
+import { Tokens } from './tokens';
+import { receiptText } from './words';
+
+const POLL_MS = 4000;
+
+/** The stream says when a pending payment settles; polling covers a network that lets no stream through. */
+function usePayment(id: string) {
+  const query = useApi(
+    'GET /payments/:id',
+    { params: { id } },
+    { refetchInterval: ({ state }) => state.data?.status === 'pending' && POLL_MS },
+  );
+  const status = query.data?.status;
+  useEffect(() => {
+    if (!status || status === 'quoted') return undefined;
+    if (status !== 'pending') return markSeen(id);
+    // Until it settles or the customer leaves, a restart comes back here.
+    return () => {
+      markSeen(id);
+      void refreshAll();
+    };
+  }, [id, status]);
+  return query;
+}
+
+/** The result of a checkout, and the receipt of anything in Activity. */
+export function ReceiptScreen() {
+  const { id, from, topUpFor } = useLocalSearchParams<{ id: string; from?: 'checkout'; topUpFor?: string }>();
+  const query = usePayment(id);
+  const wallet = useApi('GET /wallet', {});
+  const payment = query.data;
+
+  const toppedUpKobo = useIsFocused() && payment?.status === 'success' && payment.amountKobo;
+  useEffect(() => {
+    if (!topUpFor || !toppedUpKobo) return;
+    showToast({ title: `${formatNaira(toppedUpKobo)} added to your wallet` });
+    void returnToCheckout(topUpFor);
+  }, [topUpFor, toppedUpKobo]);
+
+  function leave() {
+    if (topUpFor) void returnToCheckout(topUpFor);
+    else if (from) router.dismissTo('/');
+    else goBack();
+  }
+
+  return (
+    <Screen
+      title="Receipt"
+      onClose={from && leave}
+      action={
+        payment && (
+          <IconButton
+            icon={Share}
+            label="Share receipt"
+            onPress={() => share('Receipt', receiptText(payment))}
+          />
+        )
+      }
+      footer={payment && <NextSteps payment={payment} topUpFor={topUpFor} onDone={leave} />}
+    >
+      <Loaded query={query} skeleton={[150, 220, 200]}>
+        {(shown) => (
+          <>
+            <Outcome payment={shown} />
+            {shown.tokens.length > 0 && <Tokens tokens={shown.tokens} />}
+            {shown.status === 'success' && <Details payment={shown} />}
+            <Timeline payment={shown} balanceKobo={wallet.data?.balanceKobo} />
+            {shown.status !== 'success' && <Details payment={shown} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Payment } from '@faaji/contract/api/payments';
+import { formatNaira } from '@faaji/contract/money';
+import { formatDate, formatTime, inLagos } from '@faaji/contract/time';
+import { APP_NAME } from '@faaji/contract/words';
+import { STATUSES } from '../statuses';
+
+export const inFours = (token: string): string => token.replace(/[\s-]/g, '').replace(/(.{4})(?=.)/g, '$1 ');
+
+export const paidAt = ({ createdAt }: Payment): string =>
+  `${formatDate(createdAt)} ${inLagos(createdAt).year}, ${formatTime(createdAt)}`;
+
+/** The short answer to "Where is my money?". */
+export function whereabouts({ status, direction }: Payment): string {
+  const incoming = direction === 'in';
+  return {
+    quoted: 'Not charged',
+    pending: 'On its way',
+    success: incoming ? 'In your wallet' : 'Delivered',
+    failed: 'Not charged',
+    reversed: incoming ? 'Undone' : 'Back in wallet',
+  }[status];
+}
+
+/** A receipt for someone else's eyes, so without the balance or any token. */
+export const receiptText = (payment: Payment): string =>
+  [
+    `${APP_NAME} receipt: ${STATUSES[payment.status].label}`,
+    `${formatNaira(payment.totalKobo)} · ${payment.title}`,
+    payment.subtitle,
+    ...payment.facts.map(({ label, value }) => `${label}: ${value}`),
+    paidAt(payment),
+    `Reference: ${payment.reference}`,
+  ].join('\n');

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import { useApi } from '../../api/client';
+import { IconButton } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { useColours } from '../../ui/theme';
+import { radius } from '../../ui/tokens';
+
+export function NoticeBell() {
+  const { bad, canvas } = useColours();
+  // Notices are marked read all at once, so the newest speaks for the rest.
+  const unread = useApi('GET /notices', { query: { limit: 1 } }).data?.items[0]?.read === false;
+  return (
+    <Column>
+      <IconButton
+        icon={Bell}
+        label={unread ? 'Notices, some unread' : 'Notices'}
+        onPress={() => router.push('/notices')}
+      />
+      {unread && (
+        <Column
+          style={{
+            position: 'absolute',
+            right: 0,
+            width: 14,
+            height: 14,
+            borderRadius: radius.round,
+            borderWidth: 2,
+            borderColor: canvas,
+            backgroundColor: bad,
+            pointerEvents: 'none',
+          }}
+        />
+      )}
+    </Column>
+  );
+}
