@@ -1,1 +1,16 @@
-export { HomeScreen as default } from '../../features/home/home-screen';
+import { RecentActivity } from '../../features/activity/recent-activity';
+import { Greeting } from '../../features/home/greeting';
+import { ServiceTiles } from '../../features/home/service-tiles';
+import { BalanceCard } from '../../features/wallet/balance-card';
+import { Screen } from '../../ui/screen';
+
+export default function Home() {
+  return (
+    <Screen tab>
+      <Greeting />
+      <BalanceCard />
+      <ServiceTiles />
+      <RecentActivity />
+    </Screen>
+  );
+}

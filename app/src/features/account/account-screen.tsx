@@ -1,0 +1,76 @@
+import { formatPhone } from '@faaji/contract/phone';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Phone from 'lucide-react-native/icons/phone';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useEffect, useRef, useState } from 'react';
+import { Avatar } from '../../core/avatar';
+import { signOut, useMe } from '../../core/session';
+import { Button } from '../../ui/button';
+import { Icon, IconDisc } from '../../ui/icon';
+import { Item, ItemCard, Section } from '../../ui/rows';
+import { Screen } from '../../ui/screen';
+import { ConfirmSheet } from '../../ui/sheet';
+import { size } from '../../ui/tokens';
+
+const CHEVRON = <Icon glyph={ChevronRight} colour="muted" />;
+
+export function AccountScreen() {
+  const { displayName, phone, stores } = useMe();
+  const [leaving, setLeaving] = useState(false);
+  return (
+    <Screen title="Account">
+      <ItemCard>
+        <Item
+          title={displayName ?? 'Add your name'}
+          subtitle="The name that other people see"
+          before={<Avatar name={displayName} />}
+          after={CHEVRON}
+          onPress={() => router.push('/account/name')}
+        />
+        <Item
+          title={formatPhone(phone)}
+          subtitle="The number you sign in with"
+          before={<IconDisc glyph={Phone} size={size.touch} />}
+        />
+      </ItemCard>
+      {stores.length > 0 && (
+        <Section title="Where you work">
+          <ItemCard>
+            {stores.map(({ id, name, area, role }) => (
+              <Item
+                key={id}
+                title={name}
+                subtitle={`${area} · ${role === 'owner' ? 'Owner' : 'Staff'}`}
+                before={<IconDisc glyph={ScanLine} size={size.touch} />}
+                after={CHEVRON}
+                onPress={() => router.push(`/merchant/${id}/door`)}
+              />
+            ))}
+          </ItemCard>
+        </Section>
+      )}
+      <Button variant="danger" icon={LogOut} label="Sign out" onPress={() => setLeaving(true)} />
+      {leaving && <SignOut onClose={() => setLeaving(false)} />}
+    </Screen>
+  );
+}
+
+function SignOut({ onClose }: { onClose: () => void }) {
+  // The routes outlast a sign-in, so this screen closes first and the next person starts on Home.
+  const confirmed = useRef(false);
+  useEffect(() => () => void (confirmed.current && signOut()), []);
+  return (
+    <ConfirmSheet
+      title="Sign out?"
+      detail="Your money and tickets stay in your account. Signing in again takes a code by SMS."
+      confirmLabel="Yes, sign out"
+      onConfirm={() => {
+        confirmed.current = true;
+        router.dismissTo('/');
+      }}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { formatWhen } from '@faaji/contract/time';
+import { plural } from '@faaji/contract/words';
+import { router } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Plus from 'lucide-react-native/icons/plus';
+import Sparkle from 'lucide-react-native/icons/sparkle';
+import { useApi } from '../../api/client';
+import { useNow } from '../../api/clock';
+import { useOnline } from '../../api/connection';
+import { Balance, toggleBalance, useBalanceHidden } from '../../core/balance';
+import { Adire } from '../../ui/adire';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { Loaded } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { useColours } from '../../ui/theme';
+import { radius } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+export function BalanceCard() {
+  const wallet = useApi('GET /wallet', {});
+  const { brand } = useColours();
+  const now = useNow();
+  const outOfDate = !useOnline() || wallet.isError;
+  return (
+    <Loaded query={wallet} skeleton={[168]}>
+      {({ balanceKobo, points }) => (
+        <Column
+          role="group"
+          aria-label="Wallet balance"
+          padding={16}
+          style={{ paddingTop: 8, borderRadius: radius.sheet, overflow: 'hidden', backgroundColor: brand }}
+        >
+          <Column style={{ position: 'absolute', top: 0, right: 0 }}>
+            <Adire columns={2} rows={3} cell={36} />
+          </Column>
+          <Caption />
+          <Balance variant="display" colour="onBrand" koboColour="onBrandMuted" kobo={balanceKobo} />
+          {outOfDate && (
+            <Text variant="caption" colour="onBrandMuted">
+              Last updated: {formatWhen(wallet.dataUpdatedAt, now)}
+            </Text>
+          )}
+          <Row wrap justify="space-between" style={{ marginTop: 12 }}>
+            <Button compact variant="main" icon={Plus} label="Fund" onPress={() => router.push('/fund')} />
+            <Row gap={4}>
+              <Icon glyph={Sparkle} size={16} colour="action" />
+              <Text variant="small" strong colour="onBrand">
+                {plural(points, 'point')}
+              </Text>
+            </Row>
+          </Row>
+        </Column>
+      )}
+    </Loaded>
+  );
+}
+
+function Caption() {
+  const hidden = useBalanceHidden();
+  return (
+    <Row gap={0}>
+      <Text variant="small" colour="onBrandMuted">
+        Wallet balance
+      </Text>
+      <Touchable
+        aria-label={hidden ? 'Show balance' : 'Hide balance'}
+        onPress={toggleBalance}
+        style={{ alignItems: 'center' }}
+      >
+        <Icon glyph={hidden ? EyeOff : Eye} colour="onBrand" />
+      </Touchable>
+    </Row>
+  );
+}
