@@ -1,7 +1,7 @@
 import type { Ticket } from '@faaji/contract/api/tickets';
 import { LIMITS } from '@faaji/contract/limits';
 import { useEffect } from 'react';
-import { useApi, usePages } from '../../api/client';
+import { pagesQuery, queryClient, useApi, usePages } from '../../api/client';
 import { useNow } from '../../api/clock';
 import type { Loadable } from '../../ui/states';
 import { stillAhead } from './order';
@@ -28,4 +28,14 @@ export function useTicket(id: string): Loadable<Ticket> {
     { enabled: !cached },
   );
   return { data: cached ?? data, error, isPaused, refetch };
+}
+
+/** Puts a changed ticket in the cache at once, so that no void QR code shows if the network now drops. */
+export function keepTicket(changed: Ticket): void {
+  const swap = (ticket: Ticket) => (ticket.id === changed.id ? changed : ticket);
+  queryClient.setQueryData(
+    pagesQuery('GET /tickets', UPCOMING).queryKey,
+    (list) =>
+      list && { ...list, pages: list.pages.map((page) => ({ ...page, items: page.items.map(swap) })) },
+  );
 }

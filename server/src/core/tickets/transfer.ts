@@ -105,14 +105,18 @@ export async function takeBack(tx: Transaction, senderId: string, id: string): P
 export async function claimTickets(tx: Transaction, user: { id: string; phone: string }): Promise<void> {
   const claimed = await tx.db
     .updateTable('tickets')
-    .from('shows')
+    .from('tickets as sent')
+    .innerJoin('shows', 'shows.id', 'sent.showId')
     .set({ ownerId: user.id })
-    .whereRef('shows.id', '=', 'tickets.showId')
-    .where('recipientPhone', '=', user.phone)
-    .where('ownerId', 'is', null)
-    .where('status', '=', 'active')
+    .whereRef('sent.id', '=', 'tickets.transferredFrom')
+    .where('tickets.recipientPhone', '=', user.phone)
+    .where('tickets.ownerId', 'is', null)
+    .where('tickets.status', '=', 'active')
     .where('endsAt', '>', tx.clock.now())
-    .returning(['tickets.id', 'title', 'startsAt'])
+    .returning(['tickets.id', 'title', 'startsAt', 'sent.ownerId as senderId'])
     .execute();
-  for (const ticket of claimed) await tellReceived(tx, user.id, 'A ticket was waiting for you', ticket);
+  for (const ticket of claimed) {
+    await tellReceived(tx, user.id, 'A ticket was waiting for you', ticket);
+    if (ticket.senderId) tx.wake(walletAccount(ticket.senderId));
+  }
 }

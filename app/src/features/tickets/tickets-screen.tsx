@@ -1,0 +1,68 @@
+import type { Ticket } from '@faaji/contract/api/tickets';
+import { formatWhen } from '@faaji/contract/time';
+import { router } from 'expo-router';
+import TicketGlyph from 'lucide-react-native/icons/ticket';
+import { useState } from 'react';
+import { usePages } from '../../api/client';
+import { useNow } from '../../api/clock';
+import { Badge } from '../../ui/badge';
+import { Chip } from '../../ui/chip';
+import { Divider, Row } from '../../ui/layout';
+import { PagedList } from '../../ui/paged-list';
+import { Screen } from '../../ui/screen';
+import { Empty } from '../../ui/states';
+import { Text } from '../../ui/text';
+import { TicketCard } from './ticket-card';
+import { useUpcomingTickets } from './upcoming';
+import { fateOf, placeOf, STATUS_BADGES } from './words';
+
+const NONE_UPCOMING = {
+  title: 'No tickets yet',
+  detail: 'Tickets that you buy or are sent wait here until the show.',
+};
+const NONE_PAST = { title: 'No past tickets', detail: 'A ticket moves here when its show ends.' };
+
+export function TicketsScreen() {
+  const [showPast, setShowPast] = useState(false);
+  const upcoming = useUpcomingTickets();
+  const past = usePages('GET /tickets', { query: { when: 'past' } }, { enabled: showPast });
+  const now = useNow();
+
+  return (
+    <Screen tab title="My tickets" scroll={false} offlineNote="Your tickets still scan.">
+      <PagedList
+        query={showPast ? past : upcoming}
+        header={
+          <Row>
+            <Chip label="Upcoming" selected={!showPast} onPress={() => setShowPast(false)} />
+            <Chip label="Past" selected={showPast} onPress={() => setShowPast(true)} />
+          </Row>
+        }
+        renderItem={(ticket) => <TicketRow ticket={ticket} now={now} />}
+        empty={
+          <Empty
+            icon={TicketGlyph}
+            {...(showPast ? NONE_PAST : NONE_UPCOMING)}
+            action={{ label: 'See what’s showing', onPress: () => router.push('/movies') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const TicketRow = ({ ticket, now }: { ticket: Ticket; now: number }) => (
+  <TicketCard
+    ticket={ticket}
+    lead={formatWhen(ticket.startsAt, now)}
+    detail={ticket.transferredTo ? fateOf(ticket).title : ticket.venue}
+  >
+    <Divider />
+    <Row>
+      <Text variant="small" strong grow>
+        {placeOf(ticket)}
+      </Text>
+      <Badge {...STATUS_BADGES[ticket.status]} />
+    </Row>
+  </TicketCard>
+);
