@@ -6,7 +6,7 @@ export const SHORT_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const TICKET_CODE_LENGTH = 12;
 
 /** A code as it is stored, whatever its case, spaces and dashes, and with O for 0 or I and L for 1. */
-export const readShortCode = (typed: string): string =>
+const readShortCode = (typed: string): string =>
   typed
     .normalize('NFKC')
     .toUpperCase()

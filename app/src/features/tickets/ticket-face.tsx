@@ -18,6 +18,7 @@ import { fateOf, STATUS_BADGES } from './words';
 
 const BAND_HEIGHT = 36;
 const NOTCH_RADIUS = 12;
+const ONE_LINE_TITLE_LENGTH = 18;
 const MIN_QR_SIZE = 180;
 /** What the rest of the screen takes up. The QR code gets all that is left. */
 const AROUND_QR = { width: 80, height: 440 };
@@ -32,7 +33,7 @@ export function TicketFace({ ticket }: { ticket: Ticket }) {
       <Column gap={12} padding={16} style={{ paddingBottom: 0 }}>
         <Column>
           <Row align="flex-start">
-            <Heading variant="title" grow>
+            <Heading variant={ticket.title.length > ONE_LINE_TITLE_LENGTH ? 'heading' : 'title'} grow>
               {ticket.title}
             </Heading>
             <Tier name={ticket.tier} />

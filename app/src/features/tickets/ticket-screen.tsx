@@ -8,6 +8,7 @@ import { useNow } from '../../api/clock';
 import { useOfflineReason } from '../../api/connection';
 import { Button, IconButton } from '../../ui/button';
 import { Failure } from '../../ui/callout';
+import { Column } from '../../ui/layout';
 import { goBack, Screen } from '../../ui/screen';
 import { Loaded } from '../../ui/states';
 import { showToast } from '../../ui/toast';
@@ -38,15 +39,16 @@ export function TicketScreen() {
         )
       }
       offlineNote={query.data?.status === 'active' ? 'This ticket still scans.' : undefined}
-      footer={query.data && <Actions key={id} ticket={query.data} />}
     >
       <Loaded query={query} skeleton={[160, 340]}>
         {(ticket) => <TicketFace ticket={ticket} />}
       </Loaded>
+      {query.data && <Actions key={id} ticket={query.data} />}
     </Screen>
   );
 }
 
+/** Not the screen's footer, which would cover the QR code on a small phone. */
 function Actions({ ticket }: { ticket: Ticket }) {
   const offlineReason = useOfflineReason();
   const now = useNow();
@@ -56,7 +58,7 @@ function Actions({ ticket }: { ticket: Ticket }) {
   });
 
   return (
-    <>
+    <Column gap={8} style={{ marginTop: 'auto' }}>
       <Failure error={takeBack.error} />
       {ticket.transferredTo?.waiting && (
         <Button
@@ -71,10 +73,13 @@ function Actions({ ticket }: { ticket: Ticket }) {
         <Button
           icon={Send}
           label="Transfer to a friend"
-          disabledBecause={whyNotTransferable(ticket, now) || offlineReason}
+          disabledBecause={
+            whyNotTransferable(ticket, now) ||
+            (offlineReason && 'To transfer, reconnect before the show starts.')
+          }
           onPress={() => router.push(`/tickets/${ticket.id}/transfer`)}
         />
       )}
-    </>
+    </Column>
   );
 }
