@@ -51,3 +51,22 @@ export function parseSeat(typed: string): Parsed<string> {
 /** `Seat F7`, or `Seats F7, F8`. */
 export const formatSeats = (seats: string[]): string =>
   `${seats.length === 1 ? 'Seat' : 'Seats'} ${seats.join(', ')}`;
+
+/** Picture and sound are set up for the middle of the room, this far back. */
+const BEST_DEPTH = 2 / 3;
+
+/** The best `count` free seats side by side, with no aisle between. Wheelchair places are left for those who need them. */
+export function bestTogether(seats: Seat[], taken: ReadonlySet<string>, count: number): Seat[] | undefined {
+  const columns = seats.map(({ x }) => x);
+  const bestX = (Math.min(...columns) + Math.max(...columns)) / 2;
+  const bestY = Math.max(...seats.map(({ y }) => y)) * BEST_DEPTH;
+  const distance = (run: Seat[]) =>
+    run.reduce((sum, { x, y }) => sum + (x - bestX) ** 2 + (y - bestY) ** 2, 0);
+
+  const free = seats.filter(({ name, wheelchair }) => !wheelchair && !taken.has(name));
+  const runs = free.flatMap((first, index) => {
+    const last = free[index + count - 1];
+    return last?.y === first.y && last.x - first.x === count - 1 ? [free.slice(index, index + count)] : [];
+  });
+  return runs.sort((one, other) => distance(one) - distance(other))[0];
+}

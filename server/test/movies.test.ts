@@ -1,4 +1,5 @@
 import { naira } from '@faaji/contract/money';
+import { bestTogether, seatsOf } from '@faaji/contract/seats';
 import { addMs, DAY_MS, HOUR_MS, lagosDate, MINUTE_MS, startOfLagosDay } from '@faaji/contract/time';
 import { expect, test } from 'vitest';
 import { loadDemo } from '../dev/demo/index.ts';
@@ -94,4 +95,13 @@ test('demo cinemas stay booked a week ahead, and loading twice adds nothing', as
   const { dates, cinemas } = await user.get(`/movies/${id}/schedule?imax=true`);
   expect(dates.at(-1)).toBe(lagosDate(addMs(server.clock.now(), 7 * DAY_MS)));
   expect((await user.get(`/showtimes/${cinemas[0].showtimes.at(-1).id}/seats`)).seats).toHaveLength(300);
+});
+
+test.each([
+  [2, [], ['C4', 'C5']],
+  [4, ['C4'], ['B3', 'B4', 'B5', 'B6']],
+  [5, [], undefined],
+])('the best %i seats together, with %j taken, cross no aisle or wheelchair place', (count, taken, best) => {
+  const seats = seatsOf(['oo|oooo|oo', 'oo|oooo|oo', 'oo|oooo|oo', 'oo|owwo|oo']);
+  expect(bestTogether(seats, new Set(taken), count)?.map(({ name }) => name)).toEqual(best);
 });
