@@ -1,11 +1,12 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ComponentProps } from 'react';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { size } from './tokens';
 
 /** Anything that can be tapped: big enough for a thumb, and visibly pressed. */
 export const Touchable = ({
   style,
   ...rest
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }) => (
+}: Omit<ComponentProps<typeof Pressable>, 'style'> & { style?: StyleProp<ViewStyle> }) => (
   <Pressable
     role="button"
     style={({ pressed }) => [
