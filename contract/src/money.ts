@@ -15,6 +15,10 @@ export const SPEND_PER_POINT_KOBO = naira(100);
 
 export const pointsFor = (totalKobo: number): number => Math.floor(totalKobo / SPEND_PER_POINT_KOBO);
 
+/** Rounded down to the kobo, in the customer's favour. */
+export const afterDiscount = (kobo: number, discountPct: number): number =>
+  Math.floor((kobo * (100 - discountPct)) / 100);
+
 /** `1240` as `1,240`, the same on every engine and in every locale. */
 export const formatCount = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 

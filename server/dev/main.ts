@@ -1,9 +1,8 @@
 import { formatPhone } from '@faaji/contract/phone';
-import proxy from '@fastify/http-proxy';
 import getPort from 'get-port';
 import { SetupError } from '../src/platform/errors.ts';
 import { runEntry } from '../src/platform/startup.ts';
-import { startBundler } from './bundler.ts';
+import { bundlerProxy, startBundler } from './bundler.ts';
 import { createDatabaseIfMissing, DATABASE_URL } from './database.ts';
 import { DEMO_ACCOUNTS } from './demo/accounts.ts';
 import { startDev } from './start-dev.ts';
@@ -26,8 +25,7 @@ await runEntry(DATABASE_URL, async () => {
     printSms: console.log,
     // The app and the API share one address, as they do in production.
     async extend(http) {
-      if (withApp)
-        await http.register(proxy, { upstream: `http://localhost:${bundlerPort}`, websocket: true });
+      if (withApp) await http.register(bundlerProxy, { port: bundlerPort });
     },
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());

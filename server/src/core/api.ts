@@ -4,10 +4,12 @@ import { APP_NAME } from '@faaji/contract/words';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import type { z } from 'zod';
 import { notFound, Refusal } from '../platform/errors.ts';
+import { EventStream } from '../platform/event-streams.ts';
 import { describeApi } from '../platform/openapi.ts';
 import { readRoute, toJsonSchema, validate } from '../platform/schemas.ts';
 import type { Caller, Context } from './context.ts';
 import { authenticate } from './identity/sessions.ts';
+import { keepAdmitted } from './notices/streams.ts';
 import { requireMember } from './stores/members.ts';
 
 type ApiRequest = FastifyRequest<{ Params: { storeId?: string } }>;
@@ -28,6 +30,8 @@ export function serveApi(http: FastifyInstance, ctx: Context): void {
       method,
       url: `/v1${path}`,
       schema,
+      // A HEAD request would open an endless stream that nobody closes.
+      exposeHeadRoute: endpoint.produces !== 'text/event-stream',
       // This runs before the body is read.
       async onRequest(request: ApiRequest, reply) {
         reply.header('cache-control', 'no-store');
@@ -35,7 +39,7 @@ export function serveApi(http: FastifyInstance, ctx: Context): void {
       },
       async handler(request: ApiRequest, reply) {
         const call = {
-          caller: request.getDecorator('caller'),
+          caller: request.getDecorator<Caller>('caller'),
           params: request.params,
           query: endpoint.query && validate(endpoint.query, withoutBlanks(request.query)),
           body: endpoint.body && validate(endpoint.body, request.body ?? {}),
@@ -44,6 +48,9 @@ export function serveApi(http: FastifyInstance, ctx: Context): void {
         };
         // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- built from this handler's own endpoint
         const answer = await handle(ctx, call as never);
+        if (answer instanceof EventStream) {
+          keepAdmitted(ctx, call.caller, answer, () => admit(ctx, request, endpoint.access, params));
+        }
         if (endpoint.produces) return reply.type(endpoint.produces).send(answer);
         return endpoint.answer ? answer : reply.code(204).send();
       },

@@ -52,7 +52,7 @@ export const onViolation =
 export function isDatabaseAway(error: Error): boolean {
   const code = 'code' in error ? String(error.code) : '';
   return (
-    /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
+    /^(08|53|55000|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)/.test(code) ||
     // pg gives these no code.
     /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/.test(
       error.message,

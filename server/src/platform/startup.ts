@@ -19,6 +19,9 @@ function explain(error: unknown, databaseUrl: string): string | undefined {
   if (code === 'EADDRINUSE' && 'port' in error) {
     return `Port ${String(error.port)} is in use. Stop the program that has it, or set PORT to a free one.`;
   }
+  if (code === 'EACCES' && 'port' in error) {
+    return `This user may not open port ${String(error.port)}. Set PORT to another, such as 3000.`;
+  }
 
   const url = URL.parse(databaseUrl);
   if (!url?.protocol.startsWith('postgres')) {

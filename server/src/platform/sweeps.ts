@@ -1,7 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { addMs, MINUTE_MS } from '@faaji/contract/time';
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
-import pLimit from 'p-limit';
 import pMap from 'p-map';
 import type { Database, Tables } from './database.ts';
 import { type Scope, transact, type Within } from './scope.ts';
@@ -10,6 +8,8 @@ import { type Scope, transact, type Within } from './scope.ts';
 export interface Sweep<Context extends Scope> {
   name: string;
   everyMs: number;
+  /** More than one lets new work start while an earlier run still waits on a provider. */
+  runsAtOnce?: number;
   run: (context: Context) => Promise<void>;
 }
 
@@ -22,27 +22,37 @@ export interface Sweeper {
 const BATCH_ROWS = 200;
 const CLEARING_BATCH_ROWS = 5000;
 
-export function startSweeps<Context extends Scope>(context: Context, sweeps: Sweep<Context>[]): Sweeper {
-  const runners = sweeps.map((sweep) => {
-    const oneAtATime = pLimit(1);
-    const stopping = new AbortController();
-    const run = () =>
-      oneAtATime(sweep.run, context).catch((error: unknown) =>
-        context.log.error(error, `Sweep failed: ${sweep.name}`),
-      );
-    const repeat = async () => {
-      while (await sleep(sweep.everyMs, true, stopping).catch(() => false)) await run();
-    };
-    return { name: sweep.name, run, stopping, repeating: repeat() };
-  });
+function startSweep<Context extends Scope>(context: Context, sweep: Sweep<Context>) {
+  const { name, everyMs, runsAtOnce = 1 } = sweep;
+  const running = new Set<Promise<void>>();
+  function run(): Promise<void> {
+    const done = sweep
+      .run(context)
+      .catch((error: unknown) => context.log.error(error, `Sweep failed: ${name}`))
+      .finally(() => running.delete(done));
+    running.add(done);
+    return done;
+  }
+  const timer = setInterval(() => {
+    if (running.size < runsAtOnce) void run();
+  }, everyMs);
+  return { name, run, timer, finished: () => Promise.all(running) };
+}
 
+export function startSweeps<Context extends Scope>(context: Context, sweeps: Sweep<Context>[]): Sweeper {
+  const runners = sweeps.map((sweep) => startSweep(context, sweep));
   return {
-    async runNow(name) {
-      for (const runner of runners) if (!name || runner.name === name) await runner.run();
+    async runNow(only) {
+      for (const { run, finished } of runners.filter(({ name }) => !only || name === only)) {
+        // A run that began earlier, or begins meanwhile, may hold some of the rows that are due.
+        await finished();
+        await run();
+        await finished();
+      }
     },
     async stop() {
-      for (const runner of runners) runner.stopping.abort();
-      await Promise.all(runners.map((runner) => runner.repeating));
+      for (const { timer } of runners) clearInterval(timer);
+      await Promise.all(runners.map(({ finished }) => finished()));
     },
   };
 }

@@ -65,12 +65,14 @@ export function devControls(baseUrl) {
   };
 }
 
+/** A call's result by `label`, or its refusal's code. */
+export const outcome = (call, label = (_answer) => 'ok') =>
+  call.then(label, (error) => error.code ?? error.message);
+
 /** Makes `count` calls at once, and counts their results by `label` and their refusals by code. */
 export async function race(count, attempt, label = (_answer) => 'ok') {
   const results = await Promise.all(
-    Array.from({ length: count }, (_, index) =>
-      attempt(index).then(label, (error) => error.code ?? error.message),
-    ),
+    Array.from({ length: count }, (_, index) => outcome(attempt(index), label)),
   );
   const tally = {};
   for (const result of results) tally[result] = (tally[result] ?? 0) + 1;

@@ -52,6 +52,7 @@ export async function askAgain(ctx: Context, tx: Transaction, payment: PaymentRo
 export const recoverPayments: Sweep<Context> = {
   name: 'recover payments',
   everyMs: SECOND_MS,
+  runsAtOnce: GATEWAY_TIMEOUT_MS / SECOND_MS + 1,
   run: (ctx) =>
     eachDue(
       ctx,

@@ -15,7 +15,7 @@ export interface Tokens {
   refreshToken: string;
 }
 
-/** Woken when someone loses a sign-in or a right. It ends their streams, which must then be admitted again. */
+/** Woken when someone loses a sign-in or a right. Each of their streams is then admitted again, or ended. */
 export const accessTopic = (userId: string): string => `access:${userId}`;
 
 const signedOut = () => new Refusal('signed_out', 'Sign in to continue.');

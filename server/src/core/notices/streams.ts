@@ -19,10 +19,18 @@ export function follow(ctx: Context, caller: Caller, topic: string, onWake?: () 
     stream.send('changed', {});
     onWake?.();
   };
-  return stream.once('close', ctx.topics.listen(topic, changed)).once(
-    'close',
-    ctx.topics.listen(accessTopic(caller.id), () => stream.finish()),
-  );
+  return stream.once('close', ctx.topics.listen(topic, changed));
+}
+
+/** Asks `admit` again whenever the caller may have lost a sign-in or a right, and ends the stream if it refuses. */
+export function keepAdmitted(
+  ctx: Context,
+  caller: Caller,
+  stream: EventStream,
+  admit: () => Promise<unknown>,
+): void {
+  const check = () => void admit().catch(() => stream.finish());
+  stream.once('close', ctx.topics.listen(accessTopic(caller.id), check));
 }
 
 /** Streams the notices after `lastEventId`; without one, those from now on. */
