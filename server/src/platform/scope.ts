@@ -57,3 +57,8 @@ export async function refusalOf(tx: Within<Scope>, work: () => unknown): Promise
 export async function lockName(tx: Within<Scope>, name: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(tx.db);
 }
+
+/** Waits only for `lockName`, and holds it off until the transaction ends. Sharers never wait for each other. */
+export async function shareName(tx: Within<Scope>, name: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`.execute(tx.db);
+}

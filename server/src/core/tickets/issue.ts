@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { onViolation } from '../../platform/database.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
+import { shareName } from '../../platform/scope.ts';
 import type { PaymentRow } from '../checkout/tables.ts';
 import type { Transaction } from '../context.ts';
 import { notify } from '../notices/notices.ts';
@@ -14,7 +14,7 @@ export async function issueTickets(
   places: { seat: string | null; tier: string }[],
 ): Promise<void> {
   // Buyers share this lock and never queue. Cancelling the show takes it alone, and so misses no ticket.
-  await sql`select pg_advisory_xact_lock_shared(hashtextextended(${`show:${showId}`}, 0))`.execute(tx.db);
+  await shareName(tx, `show:${showId}`);
   const show = await tx.db
     .selectFrom('shows')
     .select(['cancelled', 'startsAt'])
