@@ -130,6 +130,15 @@ describe('paying', () => {
     });
   });
 
+  test('a buyer waits on no row that the show’s other buyers use', async () => {
+    const [show, user] = [await makeCinema(server), await buyer()];
+    await transact(server.ctx, async (tx) => {
+      for (const table of ['shows', 'showtimes', 'screens', 'movies', 'stores'])
+        await tx.db.selectFrom(table).select('id').forUpdate().execute();
+      expect(await buySeats(user, show, ['A1'])).toMatchObject({ status: 'success' });
+    });
+  });
+
   test('two quotes for one hold are paid once', async () => {
     const [show, user] = [await makeCinema(server), await buyer()];
     const quotes = [await quoteSeats(user, show, ['A1']), await quoteSeats(user, show, ['A1'])];
