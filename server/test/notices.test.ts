@@ -1,5 +1,6 @@
 import { LIMITS } from '@faaji/contract/limits';
 import { MINUTE_MS } from '@faaji/contract/time';
+import { sql } from 'kysely';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { databaseBeside } from '../dev/database.ts';
@@ -21,8 +22,8 @@ const server = await testServer({
     }),
 });
 
-const tell = (user, title) =>
-  transact(server.ctx, (tx) => notify(tx, user.id, { type: 'money_received', title, body: '', link: '/' }));
+const noticeTitled = (title) => ({ type: 'money_received', title, body: '', link: '/' });
+const tell = (user, title) => transact(server.ctx, (tx) => notify(tx, user.id, noticeTitled(title)));
 const titles = (stream) => stream.named('money_received').map(({ title }) => title);
 const openStreams = (user) => server.ctx.topics.listenerCount(accessTopic(user.id));
 
@@ -50,6 +51,22 @@ test('a stream that dropped before its first notice resumes, through more than a
 
   const resumed = await listen(server, user, '/stream', live.named('ready')[0].id);
   await expect.poll(() => titles(resumed)).toEqual(titles(live));
+});
+
+test('a notice that is slow to commit is not stepped over', async () => {
+  const user = await server.user();
+  const stream = await listen(server, user);
+  const waiters = sql`select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
+  await transact(server.ctx, async (tx) => {
+    await notify(tx, user.id, noticeTitled('slow'));
+    const quick = tell(user, 'quick');
+    tx.afterCommit(() => quick);
+    // The quick one either waits its turn or overtakes.
+    await expect
+      .poll(async () => (await waiters.execute(server.db)).rows.length + titles(stream).length)
+      .toBe(1);
+  });
+  await expect.poll(() => titles(stream)).toEqual(['slow', 'quick']);
 });
 
 test('pages neither skip nor repeat while notices arrive', async () => {
