@@ -1,6 +1,7 @@
 import { RecentActivity } from '../../features/activity/recent-activity';
 import { Greeting } from '../../features/home/greeting';
 import { ServiceTiles } from '../../features/home/service-tiles';
+import { NextTicket } from '../../features/tickets/next-ticket';
 import { BalanceCard } from '../../features/wallet/balance-card';
 import { Screen } from '../../ui/screen';
 
@@ -9,6 +10,7 @@ export default function Home() {
     <Screen tab>
       <Greeting />
       <BalanceCard />
+      <NextTicket />
       <ServiceTiles />
       <RecentActivity />
     </Screen>

@@ -14,7 +14,7 @@ import { useColours } from '../../ui/theme';
 type ByCode = Partial<Record<ApiError['code'], string>>;
 
 const TITLES: ByCode = {
-  hold_expired: 'Your hold has expired',
+  hold_expired: 'Time ran out',
   seat_taken: 'Someone got there first',
   sold_out: 'Sold out',
   not_on_sale: 'No longer on sale',
@@ -22,7 +22,6 @@ const TITLES: ByCode = {
 };
 
 const NEXT_STEPS: ByCode = {
-  hold_expired: 'Go back to start again.',
   seat_taken: 'Go back to choose other seats.',
   sold_out: 'Go back to see what is left.',
   quote_expired: 'Check the fresh total, then pay.',
