@@ -1,7 +1,7 @@
 import { naira } from '@faaji/contract/money';
 import { MINUTE_MS } from '@faaji/contract/time';
 import { holdSeats, makeCinema } from '../server/test/support/cinema.ts';
-import { addCard, checkoutPath, outcome, pay } from './support/pay.ts';
+import { addCard, checkoutPath, outcome, pay, startFunding } from './support/pay.ts';
 import { button, enterPin, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
@@ -68,6 +68,23 @@ test('a reload or a restart after the PIN shows that payment, and asks for no se
   expect((await user.get('/activity')).items).toHaveLength(2);
 });
 
+test('leaving mid-payment and starting again leads to the same payment', async ({ open, server }) => {
+  const user = await server.user();
+  const page = await open(user);
+  await startFunding(page, '1000');
+  await withholdReply(page);
+  await pay(page, user.pin, '₦1,000.00');
+  await tap(page, 'Back');
+  await expect.poll(user.balance).toBe(naira(1000));
+  await expect(button(page, 'Paying ₦1,000.00')).toBeVisible();
+
+  await page.goBack();
+  await expect(text(page, 'That payment may still go through')).toBeVisible();
+  await tap(page, 'Continue');
+  await expect(outcome(page, 'Successful')).toBeVisible();
+  expect((await user.get('/activity')).items).toHaveLength(1);
+});
+
 test('a payment made as the network drops is never sent later by itself', async ({ open, server }) => {
   const user = await server.user();
   const page = await open(user, FUNDING);
@@ -99,7 +116,9 @@ test('a short balance is topped up, with a new card, and the same checkout is pa
   await addCard(page);
   await pay(page, user.pin, '₦2,960.00');
   await expect(wallet).toContainText('₦40.00 short');
-  await expect(page.getByRole('radio', { name: 'Pays the full amount' })).toBeChecked();
+  await expect(button(page, 'Pay ₦4,000.00')).toBeDisabled();
+  await page.getByRole('radio', { name: 'Pays the full amount' }).click();
+  await expect(button(page, 'Pay ₦4,000.00')).toBeEnabled();
 
   await tap(page, 'Top up');
   await tap(page, 'Continue');

@@ -16,8 +16,13 @@ test('acceptance 2: funding ₦5,000 from a saved card shows in the balance and 
   await expect(text(page, 'Enter an amount from ₦100.00 to ₦500,000.00.')).toBeVisible();
   await page.getByLabel('Amount').fill('N5,000');
   await tap(page, 'Continue');
+  await tap(page, 'Pay ₦5,000.00');
+  await expect(text(page, 'Enter your PIN first.')).toBeVisible();
   await pay(page, user.pin, '₦5,000.00');
   await expect(outcome(page, 'Successful')).toBeVisible();
+  await page.goBack();
+  await expect(button(page, 'Continue')).toBeVisible();
+  await page.goForward();
 
   await tap(page, 'Done');
   await expect(balanceCard(page)).toContainText('₦5,000.00');

@@ -32,6 +32,11 @@ interface Props {
   onLapse: () => void;
 }
 
+function whyNoSource({ sources }: Payment): string {
+  if (!sources.includes('wallet')) return 'Add a card to pay.';
+  return `Your balance is short. Top up${sources.includes('card') ? ', or pay by card' : ' to pay'}.`;
+}
+
 export function PayScreen({
   params: { visit, topUpFor },
   quote,
@@ -50,6 +55,9 @@ export function PayScreen({
 
   const form = useForm({
     defaultValues: { pin: '' },
+    validators: {
+      onSubmit: ({ value }) => (value.pin.length < PIN_LENGTH ? 'Enter your PIN first.' : undefined),
+    },
     onSubmit({ value, formApi }) {
       if (source) onPay({ pin: value.pin, source });
       formApi.reset();
@@ -57,16 +65,13 @@ export function PayScreen({
     },
   });
   const pin = useStore(form.store, (state) => state.values.pin);
+  const pinError = useStore(form.store, (state) => state.errorMap.onSubmit);
 
   const lockedUntil = new Date(useMe().pinLockedUntil ?? 0).getTime();
   const locked = lockedUntil > now;
-  const warning = adding.error?.message ?? (problem && !locked ? explain(problem) : undefined);
+  const warning = pinError ?? adding.error?.message ?? (problem && !locked ? explain(problem) : undefined);
   const obstacle =
-    useOfflineReason() ||
-    (locked && 'Wait for the lock to end.') ||
-    (!source &&
-      (quote.sources.includes('wallet') ? 'Your balance is short. Top up to pay.' : 'Add a card to pay.')) ||
-    (pin.length < PIN_LENGTH && 'Enter your PIN to pay.');
+    useOfflineReason() || (locked && 'Wait for the lock to end.') || (!source && whyNoSource(quote));
 
   return (
     <Screen

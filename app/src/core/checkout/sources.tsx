@@ -32,6 +32,12 @@ function WalletRow({ quote, funds: { balanceKobo, source, chooseWallet }, onTopU
   const detail = hidden
     ? `Balance hidden · ${short ? 'not enough' : 'enough for this'}`
     : `${formatNaira(balanceKobo)} now · ${formatNaira(Math.abs(leftKobo))} ${short ? 'short' : 'after'}`;
+
+  function topUp() {
+    chooseWallet();
+    onTopUp(-leftKobo);
+  }
+
   return (
     <SourceRow
       icon={Wallet}
@@ -39,7 +45,7 @@ function WalletRow({ quote, funds: { balanceKobo, source, chooseWallet }, onTopU
       detail={detail}
       selected={source?.type === 'wallet'}
       onSelect={short ? undefined : chooseWallet}
-      action={short && <Button compact variant="link" label="Top up" onPress={() => onTopUp(-leftKobo)} />}
+      action={short && <Button compact variant="link" label="Top up" onPress={topUp} />}
     />
   );
 }

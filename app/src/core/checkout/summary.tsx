@@ -2,6 +2,7 @@ import type { Payment } from '@faaji/contract/api/payments';
 import { formatNaira } from '@faaji/contract/money';
 import { plural } from '@faaji/contract/words';
 import Sparkle from 'lucide-react-native/icons/sparkle';
+import type { PropsWithChildren } from 'react';
 import { Amount } from '../../ui/amount';
 import { Icon, IconDisc } from '../../ui/icon';
 import { Card, Column, Divider, Row } from '../../ui/layout';
@@ -17,12 +18,13 @@ export const Lines = ({ payment }: { payment: Payment }) =>
   ));
 
 /** What a payment is for. Its title may be a person's name. */
-export function Subject({ payment: { kind, imageUrl, title, subtitle } }: { payment: Payment }) {
+export function Subject({ payment, children }: PropsWithChildren<{ payment: Payment }>) {
+  const { kind, imageUrl, title, subtitle } = payment;
   const { icon } = SERVICES[kind];
   return (
     <Row gap={12}>
       {imageUrl ? (
-        <Picture url={imageUrl} width={40} height={52} corner={8} placeholder={icon} />
+        <Picture url={imageUrl} width={44} height={66} corner={8} placeholder={icon} />
       ) : (
         <IconDisc glyph={icon} />
       )}
@@ -31,6 +33,7 @@ export function Subject({ payment: { kind, imageUrl, title, subtitle } }: { paym
         <Text variant="caption" colour="muted">
           {subtitle}
         </Text>
+        {children}
       </Column>
     </Row>
   );
@@ -39,19 +42,13 @@ export function Subject({ payment: { kind, imageUrl, title, subtitle } }: { paym
 export function Summary({ quote }: { quote: Payment }) {
   return (
     <Card gap={8} style={{ paddingVertical: 12 }}>
-      <Subject payment={quote} />
-      {quote.facts.length > 0 && (
-        <Row wrap style={{ columnGap: 12, rowGap: 0 }}>
-          {quote.facts.map(({ label, value }) => (
-            <Text key={label} variant="caption" colour="muted" style={{ flexShrink: 1 }}>
-              {label}{' '}
-              <Text variant="caption" strong>
-                {value}
-              </Text>
-            </Text>
-          ))}
-        </Row>
-      )}
+      <Subject payment={quote}>
+        {quote.facts.map(({ label, value }) => (
+          <Text key={label} variant="caption" colour="muted">
+            {label}: {value}
+          </Text>
+        ))}
+      </Subject>
       <Column>
         <Lines payment={quote} />
       </Column>

@@ -3,9 +3,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { useMachine } from '@xstate/react';
 import { router, useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect } from 'react';
+import Clock from 'lucide-react-native/icons/clock';
+import { useEffect, useEffectEvent } from 'react';
 import { api, apiQuery, queryClient, refreshAll } from '../../api/client';
-import type { CheckoutParams } from './check-out';
+import { showToast } from '../../ui/toast';
+import { checkoutHref, type CheckoutParams } from './check-out';
 import { checkoutMachine } from './machine';
 import type { Ports } from './ports';
 import { recallVisit, saveVisit } from './visits';
@@ -24,6 +26,18 @@ const portsFor = (request: PaymentRequest, params: CheckoutParams): Ports => ({
 export function useCheckout(request: PaymentRequest, params: CheckoutParams) {
   const [state, send] = useMachine(checkoutMachine, { input: portsFor(request, params) });
   usePreventRemove(state.matches('confirming'), () => undefined);
+
+  // A browser's Back cannot be prevented, and nobody is kept here while the network is down.
+  const onLeave = useEffectEvent(() => {
+    if (!state.matches('confirming') && !(state.matches('checking') && state.context.unsure)) return;
+    showToast({
+      icon: Clock,
+      title: 'That payment may still go through',
+      detail: 'Tap to see its result before you pay again.',
+      onPress: () => router.push(checkoutHref(params)),
+    });
+  });
+  useEffect(() => () => onLeave(), []);
 
   const { topUpFor } = params;
   const sent = useIsFocused() && state.matches('sent') && state.context.payment;

@@ -21,11 +21,10 @@ export function useFunds(quote: Payment | undefined) {
     const { balanceKobo } = wallet.data;
     const { items } = cards.data;
     const card = items.find(({ id }) => id === cardId) ?? items[0];
-    const byWallet: Source | undefined =
-      quote.sources.includes('wallet') && balanceKobo >= quote.totalKobo ? { type: 'wallet' } : undefined;
-    const byCard: Source | undefined =
-      quote.sources.includes('card') && card ? { type: 'card', cardId: card.id } : undefined;
-    const source = prefersCard ? (byCard ?? byWallet) : (byWallet ?? byCard);
+    const byWallet: Source | undefined = balanceKobo >= quote.totalKobo ? { type: 'wallet' } : undefined;
+    const byCard: Source | undefined = card && { type: 'card', cardId: card.id };
+    // A card never stands in for a short wallet unless it is chosen.
+    const source = prefersCard || !quote.sources.includes('wallet') ? byCard : byWallet;
     const chooseWallet = () => setPrefersCard(false);
     return { balanceKobo, cards: items, card, source, adding, chooseCard, chooseWallet };
   }

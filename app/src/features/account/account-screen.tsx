@@ -24,7 +24,7 @@ export function AccountScreen() {
       <ItemCard>
         <Item
           title={displayName ?? 'Add your name'}
-          subtitle="The name that other people see"
+          subtitle="What other people see"
           before={<Avatar name={displayName} />}
           after={CHEVRON}
           onPress={() => router.push('/account/name')}

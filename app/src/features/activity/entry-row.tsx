@@ -15,6 +15,7 @@ export function EntryRow({ entry, now }: { entry: ActivityEntry; now: number }) 
   const { label, tone } = STATUSES[status];
   const succeeded = status === 'success';
   const gained = succeeded && direction === 'in';
+  const change = direction === 'in' ? `+${formatNaira(amountKobo)}` : formatNaira(-totalKobo);
   return (
     <Item
       title={title}
@@ -28,7 +29,7 @@ export function EntryRow({ entry, now }: { entry: ActivityEntry; now: number }) 
             colour={gained ? 'good' : 'ink'}
             style={status === 'failed' && { textDecorationLine: 'line-through' }}
           >
-            {direction === 'in' ? `+${formatNaira(amountKobo)}` : formatNaira(-totalKobo)}
+            {status === 'failed' ? formatNaira(totalKobo) : change}
           </Text>
           <Text variant="caption" strong={!succeeded} colour={succeeded ? 'muted' : tone}>
             {succeeded && points > 0 ? `+${plural(points, 'point')}` : label}

@@ -8,7 +8,7 @@ import { paidAt } from './words';
 
 const ADVICE: Partial<Record<Payment['status'], string>> = {
   quoted: 'Nothing was charged.',
-  pending: 'Don’t pay again. This updates by itself, and we will tell you if you leave.',
+  pending: 'Don’t pay again. You can wait or leave: we will tell you when it settles.',
   failed: 'This didn’t go through. Nothing was charged.',
 };
 

@@ -68,8 +68,8 @@ function Step({ step, title, detail, at, last }: TimelineStep & { last: boolean 
         {!last && <Column grow style={{ width: 2, backgroundColor: line }} />}
       </Column>
       <Column grow style={{ paddingBottom: 16 }}>
-        <Row wrap gap={0} justify="space-between">
-          <Text variant="small" strong style={{ flexShrink: 1 }}>
+        <Row align="baseline">
+          <Text variant="small" strong grow>
             {title}
           </Text>
           <Text variant="caption" colour="muted">

@@ -2,14 +2,19 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { Button } from '../../../ui/button';
 import { Card, Column, Row } from '../../../ui/layout';
+import { useColumnWidth } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useColours } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
 import { copy, share } from '../../share';
 import { inFours } from './words';
 
+/** From this width up, twenty digits fit one line at heading size. */
+const ROOMY_WIDTH = 380;
+
 export function Tokens({ tokens }: { tokens: string[] }) {
   const { sunken } = useColours();
+  const variant = useColumnWidth() < ROOMY_WIDTH ? 'subheading' : 'heading';
   const several = tokens.length > 1;
   const name = several ? 'Tokens' : 'Token';
   const text = tokens.map(inFours).join('\n');
@@ -23,7 +28,7 @@ export function Tokens({ tokens }: { tokens: string[] }) {
           key={token}
           style={{ paddingVertical: 16, borderRadius: radius.control, backgroundColor: sunken }}
         >
-          <Text variant="heading" align="center" selectable>
+          <Text variant={variant} align="center" selectable>
             {inFours(token)}
           </Text>
         </Column>
