@@ -44,7 +44,7 @@ export const movieKind: Kind<'movie', Terms> = {
       ],
       facts: [
         { label: 'Cinema', value: show.venue },
-        { label: 'Screen', value: `${show.screen} · ${format}` },
+        { label: 'Showing in', value: `${show.screen} · ${format}` },
       ],
       payee: storeAccount(show.cinemaId),
       payeeName: show.venue,
