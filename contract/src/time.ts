@@ -48,3 +48,10 @@ export function formatCountdown(leftMs: number): string {
   const seconds = Math.max(0, Math.ceil(leftMs / SECOND_MS));
   return [Math.floor(seconds / 60), seconds % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
+
+/** The moment that a `2027-01-16` and a `19:30` name in Lagos. */
+export const fromLagos = (date: string, time = '00:00'): Date =>
+  DateTime.fromISO(`${date}T${time}`, LAGOS).toJSDate();
+
+/** `19:30` */
+export const lagosTime = (moment: Moment): string => inLagos(moment).toFormat('HH:mm');

@@ -69,3 +69,6 @@ export const pageQuery = z.object({
 
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+/** Why an admin, or a store, did something. */
+export const reason = text(LIMITS.noteLength).refine((value) => value !== '', 'Give a reason.');

@@ -1,0 +1,32 @@
+import type { Me } from '@faaji/contract/api/identity';
+import type { StoreKind } from '@faaji/contract/api/stores';
+import { type ComponentType, createContext, use } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { Glyph } from '../../ui/icon';
+
+/** One page of a console, at `/console/<store id or "admin">/<slug>`. It keeps what is open in the query. */
+export interface ConsolePage {
+  slug: string;
+  label: string;
+  icon: Glyph;
+  /** The admin's console, every store's, or those of some kinds of store. */
+  place: 'admin' | 'store' | StoreKind[];
+  ownerOnly?: boolean;
+  Page: ComponentType;
+}
+
+export type Workplace = Me['stores'][number];
+
+export const OpenConsole = createContext<{ store?: Workplace; pages: ConsolePage[]; slug: string }>({
+  pages: [],
+  slug: '',
+});
+
+export function useWorkplace(): Workplace {
+  const { store } = use(OpenConsole);
+  if (!store) throw new Error('useWorkplace is for the pages of a store’s console');
+  return store;
+}
+
+/** Whether there is room for the sidebar and for tables. */
+export const useIsWide = (): boolean => useWindowDimensions().width >= 900;
