@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clover from 'lucide-react-native/icons/clover';
 import Film from 'lucide-react-native/icons/film';
 import Heart from 'lucide-react-native/icons/heart';
+import Music from 'lucide-react-native/icons/music';
 import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import SmartphoneNfc from 'lucide-react-native/icons/smartphone-nfc';
@@ -23,26 +24,34 @@ interface Service {
   next?: (payment: Payment) => { label: string; href: string };
 }
 
-/** Everything that can appear in Activity, in the order of Home's tiles and Activity's filters. */
-export const SERVICES: Record<ActivityType, Service> = {
+const viewTickets = () => ({ label: 'View tickets', href: '/tickets' });
+
+/** Every service and every kind of entry, in the order of Home's tiles and Activity's filters. */
+export const SERVICES: Record<ActivityType | 'music', Service> = {
   fund: { label: 'Funding', icon: Plus },
-  movie: {
-    label: 'Movies',
-    icon: Film,
-    href: '/movies',
-    next: () => ({ label: 'View tickets', href: '/tickets' }),
+  movie: { label: 'Movies', icon: Film, href: '/movies', next: viewTickets },
+  event: { label: 'Events', icon: CalendarDays, href: '/events', next: viewTickets },
+  food: {
+    label: 'Food',
+    icon: Soup,
+    href: '/food',
+    next: ({ id }) => ({ label: 'Track order', href: `/orders/${id}` }),
   },
-  event: { label: 'Events', icon: CalendarDays },
-  food: { label: 'Food', icon: Soup },
-  airtime: { label: 'Airtime', icon: SmartphoneNfc },
-  bill: { label: 'Bills', icon: Zap },
-  send: { label: 'Send', icon: Send },
-  donate: { label: 'Donate', icon: Heart },
-  instore: { label: 'Pay in store', icon: Store },
-  lottery: { label: 'Lottery', icon: Clover },
+  airtime: { label: 'Airtime', icon: SmartphoneNfc, href: '/airtime' },
+  bill: { label: 'Bills', icon: Zap, href: '/bills' },
+  send: { label: 'Send', icon: Send, href: '/send' },
+  donate: { label: 'Donate', icon: Heart, href: '/donate' },
+  instore: { label: 'Pay in store', icon: Store, href: '/instore' },
+  music: { label: 'Music', icon: Music, href: '/music' },
+  lottery: {
+    label: 'Lottery',
+    icon: Clover,
+    href: '/lottery',
+    next: () => ({ label: 'View my entries', href: '/lottery/entries' }),
+  },
   receive: { label: 'Received', icon: ArrowDownLeft },
   reward: { label: 'Rewards', icon: Sparkle },
   reversal: { label: 'Refunds', icon: Undo2 },
 };
 
-export const ACTIVITY_TYPES = Object.keys(SERVICES).filter((key): key is ActivityType => key in SERVICES);
+export const ACTIVITY_TYPES = Object.keys(SERVICES).filter((key): key is ActivityType => key !== 'music');

@@ -9,7 +9,11 @@ import { storeEndpoints } from './stores.ts';
 import { ticketEndpoints } from './tickets.ts';
 import { fundRequest, walletEndpoints } from './wallet.ts';
 
-const paymentRequest = z.discriminatedUnion('kind', [fundRequest, movieRequest]);
+const paymentRequest = z.discriminatedUnion('kind', [
+  // Everything that can be paid for.
+  fundRequest,
+  movieRequest,
+]);
 
 export const checkoutEndpoints = paymentEndpoints(paymentRequest);
 

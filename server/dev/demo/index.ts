@@ -3,7 +3,12 @@ import { loadAccounts } from './accounts.ts';
 import { loadMovies } from './movies.ts';
 import { loadShowtimes } from './showtimes.ts';
 
-const loaders = [loadAccounts, loadMovies, loadShowtimes];
+const loaders = [
+  // Each may rely on those before it.
+  loadAccounts,
+  loadMovies,
+  loadShowtimes,
+];
 
 /** Adds whatever demo data is missing for the days ahead. It runs at start, hourly, and when the clock moves. */
 export async function loadDemo(ctx: Context): Promise<void> {

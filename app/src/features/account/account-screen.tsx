@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Phone from 'lucide-react-native/icons/phone';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useEffect, useRef, useState } from 'react';
 import { Avatar } from '../../core/avatar';
 import { signOut, useMe } from '../../core/session';
@@ -17,7 +18,7 @@ import { size } from '../../ui/tokens';
 const CHEVRON = <Icon glyph={ChevronRight} colour="muted" />;
 
 export function AccountScreen() {
-  const { displayName, phone, stores } = useMe();
+  const { displayName, phone, stores, role: myRole } = useMe();
   const [leaving, setLeaving] = useState(false);
   return (
     <Screen title="Account">
@@ -35,9 +36,18 @@ export function AccountScreen() {
           before={<IconDisc glyph={Phone} size={size.touch} />}
         />
       </ItemCard>
-      {stores.length > 0 && (
+      {myRole !== 'customer' && (
         <Section title="Where you work">
           <ItemCard>
+            {myRole === 'admin' && (
+              <Item
+                title="Operations"
+                subtitle="Admin console"
+                before={<IconDisc glyph={ShieldCheck} size={size.touch} />}
+                after={CHEVRON}
+                onPress={() => router.push('/console/admin/home')}
+              />
+            )}
             {stores.map(({ id, name, area, role }) => (
               <Item
                 key={id}

@@ -2,6 +2,7 @@
  * Where money can be. A wallet's or a store's name is also the topic that its streams follow.
  * - `cards`: the outside world, from which card charges come
  * - `clearing`: taken from a customer, and waiting for a provider's answer
+ * - `held`: sent to a number that has no account yet
  * - `providers`: owed for airtime, bills and the like
  * - `fees`: earned by the operator
  * - `rewards`: the operator's cost of points on sales that have no store
@@ -12,6 +13,7 @@ export type Account =
   | `store:${string}`
   | 'cards'
   | 'clearing'
+  | 'held'
   | 'providers'
   | 'fees'
   | 'rewards';
