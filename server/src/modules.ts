@@ -8,6 +8,7 @@ import { tickets } from './core/tickets/index.ts';
 import { activity } from './features/activity/index.ts';
 import { door } from './features/door/index.ts';
 import { movieKind, movies } from './features/movies/index.ts';
+import { sales } from './features/sales/index.ts';
 import { fundKind, wallet } from './features/wallet/index.ts';
 
 export const modules: Module[] = [
@@ -18,6 +19,7 @@ export const modules: Module[] = [
   notices,
   wallet,
   activity,
+  sales,
   door,
   movies,
 ];

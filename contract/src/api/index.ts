@@ -5,6 +5,7 @@ import { identityEndpoints } from './identity.ts';
 import { movieEndpoints, movieRequest } from './movies.ts';
 import { noticeEndpoints } from './notices.ts';
 import { paymentEndpoints } from './payments.ts';
+import { saleEndpoints } from './sales.ts';
 import { storeEndpoints } from './stores.ts';
 import { ticketEndpoints } from './tickets.ts';
 import { fundRequest, walletEndpoints } from './wallet.ts';
@@ -23,6 +24,7 @@ export const endpoints = {
   ...checkoutEndpoints,
   ...noticeEndpoints,
   ...storeEndpoints,
+  ...saleEndpoints,
   ...walletEndpoints,
   ...activityEndpoints,
   ...ticketEndpoints,

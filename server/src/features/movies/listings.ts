@@ -1,24 +1,18 @@
 import type { ShowtimeFilter } from '@faaji/contract/api/movies';
 import { addMs, DAY_MS, lagosDate, startOfLagosDay } from '@faaji/contract/time';
-import { type Expression, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import { notFound } from '../../platform/errors.ts';
+import { mentions } from '../../platform/search.ts';
 import { takenSeats } from './seats.ts';
 import { onSale, SHOWTIME_COLUMNS } from './showtimes.ts';
-
-/** Case, accents, spaces and punctuation make no difference: `bisi's` finds “Bísí’s”. */
-const IGNORED_IN_SEARCH = String.raw`[\u0300-\u036f\s'‘’.,:!?-]`;
-const folded = (words: Expression<unknown> | string) =>
-  sql`regexp_replace(lower(normalize(${words}, nfkd)), ${IGNORED_IN_SEARCH}, '', 'g')`;
 
 export function moviesOnSale(ctx: Context, { search, ...filter }: ShowtimeFilter & { search?: string }) {
   const showing = ctx.db
     .selectFrom('movies')
     .selectAll()
     .where('id', 'in', onSale(ctx, filter).select('movieId'));
-  return search
-    ? showing.where(sql`strpos(${folded(sql`title || '/' || genre`)}, ${folded(search)})`, '>', 0)
-    : showing;
+  return search ? showing.where(mentions(sql`title || '/' || genre`, search)) : showing;
 }
 
 export const findMovie = (ctx: Context, id: string) =>
