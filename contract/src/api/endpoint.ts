@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { FileRule } from '../files.ts';
 
 /** Who may call. `staff` and `owner` are members of the store that the path's `:storeId` names. */
 export type Access = 'anyone' | 'customer' | 'staff' | 'owner' | 'admin';
@@ -8,6 +9,8 @@ export interface Endpoint {
   access: Access;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** In place of a JSON body: the raw bytes of one file. */
+  file?: FileRule;
   /** The JSON answer. With neither this nor `produces`, the answer is a 204. */
   answer?: z.ZodType;
   /** The media type of an answer that is streamed. */

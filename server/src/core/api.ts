@@ -11,55 +11,67 @@ import type { Caller, Context } from './context.ts';
 import { authenticate } from './identity/sessions.ts';
 import { keepAdmitted } from './notices/streams.ts';
 import { requireMember } from './stores/members.ts';
+import { receiveFile } from './uploads/receive.ts';
 
 type ApiRequest = FastifyRequest<{ Params: { storeId?: string } }>;
 
 /** Serves each endpoint of the contract with its module's handler. */
 export function serveApi(http: FastifyInstance, ctx: Context): void {
-  const handlers = new Map(ctx.modules.flatMap((module) => Object.entries(module.handlers)));
+  const table = Object.entries<Endpoint>(endpoints);
   http.decorateRequest('caller');
 
-  for (const [route, endpoint] of Object.entries<Endpoint>(endpoints)) {
-    const { method, path, params } = readRoute(route);
-    const handle = handlers.get(route);
-    if (!handle) throw new Error(`No module handles ${route}`);
-    // The serialiser writes only the fields that the contract names, so no other column can leak.
-    const schema: FastifySchema = { response: endpoint.answer && { 200: toJsonSchema(endpoint.answer) } };
-
-    http.route({
-      method,
-      url: `/v1${path}`,
-      schema,
-      // A HEAD request would open an endless stream that nobody closes.
-      exposeHeadRoute: endpoint.produces !== 'text/event-stream',
-      // This runs before the body is read.
-      async onRequest(request: ApiRequest, reply) {
-        reply.header('cache-control', 'no-store');
-        request.setDecorator('caller', await admit(ctx, request, endpoint.access, params));
-      },
-      async handler(request: ApiRequest, reply) {
-        const call = {
-          caller: request.getDecorator<Caller>('caller'),
-          params: request.params,
-          query: endpoint.query && validate(endpoint.query, withoutBlanks(request.query)),
-          body: endpoint.body && validate(endpoint.body, request.body ?? {}),
-          request,
-          reply,
-        };
-        // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- built from this handler's own endpoint
-        const answer = await handle(ctx, call as never);
-        if (answer instanceof EventStream) {
-          keepAdmitted(ctx, call.caller, answer, () => admit(ctx, request, endpoint.access, params));
-        }
-        if (endpoint.produces) return reply.type(endpoint.produces).send(answer);
-        return endpoint.answer ? answer : reply.code(204).send();
-      },
-    });
-  }
+  for (const [route, endpoint] of table) if (!endpoint.file) serveEndpoint(http, ctx, route, endpoint);
+  http.register((raw, _options, registered) => {
+    // Whatever a file is labelled as, its bytes are left for `receiveFile`.
+    raw.removeAllContentTypeParsers();
+    raw.addContentTypeParser('*', (_request, _payload, done) => done(null));
+    for (const [route, endpoint] of table) if (endpoint.file) serveEndpoint(raw, ctx, route, endpoint);
+    registered();
+  });
 
   let reference: object | undefined;
   http.get('/v1/openapi.json', () => (reference ??= describeApi(`${APP_NAME} API`, endpoints)));
   http.all('/v1/*', (_request, reply) => reply.callNotFound());
+}
+
+function serveEndpoint(http: FastifyInstance, ctx: Context, route: string, endpoint: Endpoint): void {
+  const { method, path, params } = readRoute(route);
+  const handle = ctx.modules.find((module) => route in module.handlers)?.handlers[route];
+  if (!handle) throw new Error(`No module handles ${route}`);
+  // The serialiser writes only the fields that the contract names, so no other column can leak.
+  const schema: FastifySchema = { response: endpoint.answer && { 200: toJsonSchema(endpoint.answer) } };
+
+  http.route({
+    method,
+    url: `/v1${path}`,
+    schema,
+    // A HEAD request would open an endless stream that nobody closes.
+    exposeHeadRoute: endpoint.produces !== 'text/event-stream',
+    // This runs before the body is read.
+    async onRequest(request: ApiRequest, reply) {
+      reply.header('cache-control', 'no-store');
+      request.setDecorator('caller', await admit(ctx, request, endpoint.access, params));
+    },
+    async handler(request: ApiRequest, reply) {
+      const call = {
+        caller: request.getDecorator<Caller>('caller'),
+        params: request.params,
+        query: endpoint.query && validate(endpoint.query, withoutBlanks(request.query)),
+        body: endpoint.body && validate(endpoint.body, request.body ?? {}),
+        request,
+        reply,
+      };
+      // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- built from this handler's own endpoint
+      const run = (file?: string) => handle(ctx, { ...call, file } as never);
+      const answer = await (endpoint.file ? receiveFile(ctx, call, endpoint.file, run) : run());
+      if (answer instanceof EventStream) {
+        keepAdmitted(ctx, call.caller, answer, () => admit(ctx, request, endpoint.access, params));
+      }
+      if (!endpoint.produces) return endpoint.answer ? answer : reply.code(204).send();
+      if (!reply.hasHeader('content-type')) reply.type(endpoint.produces);
+      return reply.send(answer);
+    },
+  });
 }
 
 async function admit(

@@ -40,6 +40,8 @@ interface Call<Route, Spec> {
   params: Record<ParamName<Route>, string>;
   query: Read<Spec, 'query'>;
   body: Read<Spec, 'body'>;
+  /** The path of the file that was sent. It is deleted when the handler ends. */
+  file: Spec extends { file: object } ? string : void;
   request: FastifyRequest;
   reply: FastifyReply;
 }

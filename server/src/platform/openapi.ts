@@ -1,4 +1,5 @@
 import type { Endpoint } from '@faaji/contract/api/endpoint';
+import { askFor } from '@faaji/contract/files';
 import { PROBLEM_STATUS } from '@faaji/contract/problems';
 import { z } from 'zod';
 import { readRoute, toJsonSchema } from './schemas.ts';
@@ -25,6 +26,12 @@ function parameters(place: 'path' | 'query', object: z.ZodObject = z.object()): 
   }));
 }
 
+function requestBody({ body, file }: Endpoint): object | undefined {
+  if (!file) return body && { required: true, ...content('application/json', body) };
+  const schema = { type: 'string', format: 'binary' };
+  return { required: true, description: askFor(file), content: { 'application/octet-stream': { schema } } };
+}
+
 function success({ answer, produces }: Endpoint): object {
   if (answer) return { 200: { description: 'Done', ...content('application/json', answer) } };
   if (produces) return { 200: { description: 'Done', ...content(produces, z.string()) } };
@@ -40,7 +47,7 @@ export function describeApi(title: string, endpoints: Record<string, Endpoint>):
       tags: [endpoint.access],
       security: endpoint.access === 'anyone' ? [] : [{ accessToken: [] }],
       parameters: [...parameters('path', params), ...parameters('query', endpoint.query)],
-      requestBody: endpoint.body && { required: true, ...content('application/json', endpoint.body) },
+      requestBody: requestBody(endpoint),
       responses: { ...success(endpoint), default: { $ref: '#/components/responses/Problem' } },
     };
   }

@@ -1,7 +1,10 @@
 import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import send from '@fastify/send';
 import serveStatic from '@fastify/static';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Files } from '../ports.ts';
+import { notFound } from './errors.ts';
 
 export async function serveMedia(http: FastifyInstance, files: Files): Promise<void> {
   // A stored file never changes: new content gets a new name.
@@ -11,6 +14,15 @@ export async function serveMedia(http: FastifyInstance, files: Files): Promise<v
     immutable: true,
     maxAge: '1y',
   });
+}
+
+/** A stored file, or the range of it that was asked for, with the reply's status and headers set to match. */
+export async function streamFile(files: Files, key: string, reply: FastifyReply): Promise<Readable> {
+  const options = { root: files.directory, index: false, cacheControl: false };
+  const { type, statusCode, headers, stream } = await send(reply.request.raw, key, options);
+  if (type === 'directory' || statusCode === 404) throw notFound('file')();
+  reply.code(statusCode).headers(headers);
+  return stream;
 }
 
 export async function serveWebApp(http: FastifyInstance, directory: string): Promise<void> {

@@ -1,0 +1,49 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { saveCopies, WIDEST_COPY } from '../../platform/images.ts';
+import type { Context } from '../context.ts';
+import { checkVideo, readAudio, readImage } from './checks.ts';
+
+/** New content gets a new name, so a stored file can be cached for good and a repeat takes no more room. */
+async function nameOf(path: string): Promise<string> {
+  const hash = createHash('sha256');
+  await pipeline(createReadStream(path), hash);
+  return hash.digest('hex').slice(0, 20);
+}
+
+export const imageUrl = async (path: string): Promise<string> =>
+  `/media/images/${await nameOf(path)}/${WIDEST_COPY}`;
+
+export const videoUrl = async (path: string): Promise<string> => `/media/videos/${await nameOf(path)}.mp4`;
+
+export const publicKey = (url: string): string => url.replace('/media', 'public');
+
+export async function saveImage({ files }: Context, path: string): Promise<string> {
+  const url = await imageUrl(path);
+  await saveCopies(files, publicKey(url), await readImage(path));
+  return url;
+}
+
+export async function saveVideo({ files }: Context, path: string): Promise<string> {
+  await checkVideo(path);
+  const url = await videoUrl(path);
+  await files.save(publicKey(url), createReadStream(path));
+  return url;
+}
+
+/** A private file is known as `folder/name`, and has no lasting address. */
+export const privateKey = (file: string): string => `private/${file}`;
+
+export async function savePrivateImage({ files }: Context, path: string): Promise<string> {
+  const file = `${await nameOf(path)}/${WIDEST_COPY}`;
+  await saveCopies(files, privateKey(file), await readImage(path));
+  return file;
+}
+
+export async function savePrivateAudio({ files }: Context, path: string): Promise<string> {
+  const { extension } = await readAudio(path);
+  const file = `${await nameOf(path)}/audio.${extension}`;
+  await files.save(privateKey(file), createReadStream(path));
+  return file;
+}
