@@ -1,8 +1,14 @@
 import { HOUR_MS, MINUTE_MS } from './time.ts';
 
+export const MEGABYTE = 1024 * 1024;
+
 /** Every bound on size and count. Each sits well above real use. */
 export const LIMITS = {
   bodyBytes: 64 * 1024,
+  imageBytes: 15 * MEGABYTE,
+  imagePixels: 70_000_000,
+  audioBytes: 50 * MEGABYTE,
+  videoBytes: 200 * MEGABYTE,
   pageItems: 100,
   nameLength: 60,
   noteLength: 140,
@@ -20,6 +26,7 @@ export const RATES = {
   codesPerAddress: { count: 1000, windowMs: HOUR_MS },
   codesOverall: { count: 50_000, windowMs: HOUR_MS },
   cardSetups: { count: 20, windowMs: HOUR_MS },
+  uploads: { count: 300, windowMs: HOUR_MS },
   quotes: { count: 600, windowMs: 10 * MINUTE_MS },
   recipientLookUps: { count: 60, windowMs: 10 * MINUTE_MS },
   invitations: { count: 30, windowMs: HOUR_MS },

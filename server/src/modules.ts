@@ -5,6 +5,7 @@ import { identity } from './core/identity/index.ts';
 import { notices } from './core/notices/index.ts';
 import { stores } from './core/stores/index.ts';
 import { tickets } from './core/tickets/index.ts';
+import { uploads } from './core/uploads/index.ts';
 import { activity } from './features/activity/index.ts';
 import { door } from './features/door/index.ts';
 import { movieKind, movies } from './features/movies/index.ts';
@@ -17,6 +18,7 @@ export const modules: Module[] = [
   stores,
   tickets,
   notices,
+  uploads,
   wallet,
   activity,
   sales,

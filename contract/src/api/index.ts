@@ -8,6 +8,7 @@ import { paymentEndpoints } from './payments.ts';
 import { saleEndpoints } from './sales.ts';
 import { storeEndpoints } from './stores.ts';
 import { ticketEndpoints } from './tickets.ts';
+import { uploadEndpoints } from './uploads.ts';
 import { fundRequest, walletEndpoints } from './wallet.ts';
 
 const paymentRequest = z.discriminatedUnion('kind', [
@@ -25,6 +26,7 @@ export const endpoints = {
   ...noticeEndpoints,
   ...storeEndpoints,
   ...saleEndpoints,
+  ...uploadEndpoints,
   ...walletEndpoints,
   ...activityEndpoints,
   ...ticketEndpoints,
