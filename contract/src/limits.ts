@@ -15,6 +15,7 @@ export const LIMITS = {
   seatsPerHold: 10,
   heldSeatsPerCustomer: 40,
   cardsPerCustomer: 10,
+  plansPerBiller: 100,
   streamsPerCustomer: 20,
   waitingPinChecks: 256,
 } as const;
@@ -27,6 +28,7 @@ export const RATES = {
   codesOverall: { count: 50_000, windowMs: HOUR_MS },
   cardSetups: { count: 20, windowMs: HOUR_MS },
   uploads: { count: 300, windowMs: HOUR_MS },
+  accountLookUps: { count: 60, windowMs: 10 * MINUTE_MS },
   quotes: { count: 600, windowMs: 10 * MINUTE_MS },
   recipientLookUps: { count: 60, windowMs: 10 * MINUTE_MS },
   invitations: { count: 30, windowMs: HOUR_MS },

@@ -1,7 +1,8 @@
 import { formatPhone } from '@faaji/contract/phone';
 import { DAY_MS, formatDateTime, HOUR_MS, MINUTE_MS } from '@faaji/contract/time';
 import { DEMO_ACCOUNTS } from './demo/accounts.ts';
-import { behaviour, type FakeGateway } from './gateway/fake.ts';
+import { UNKNOWN_ACCOUNT } from './gateway/billers.ts';
+import { type FakeGateway, switchSettings } from './gateway/fake.ts';
 import { htmlPage } from './html.ts';
 import { DEV_PIN } from './users.ts';
 
@@ -41,8 +42,8 @@ const SCRIPT = `
   setInterval(showMessages, 1000);`;
 
 export function renderPanel(switches: FakeGateway['switches'], now: Date): string {
-  const choice = (call: 'charge' | 'vend') =>
-    `<select name="${call}">${behaviour.options
+  const choice = (call: 'charge' | 'vend' | 'lookUp') =>
+    `<select name="${call}">${switchSettings.shape[call].options
       .map(
         (how) =>
           `<option value="${how}" ${how === switches[call] ? 'selected' : ''}>${BEHAVIOURS[how]}</option>`,
@@ -63,6 +64,8 @@ export function renderPanel(switches: FakeGateway['switches'], now: Date): strin
     <section id="gateway"><h2>Gateway</h2>
       <label>Card charges ${choice('charge')}</label>
       <label>Vends ${choice('vend')}</label>
+      <label>Meter and account look-ups ${choice('lookUp')}</label>
+      <small>Billers know every number but ${UNKNOWN_ACCOUNT}. “Fail” makes them unreachable.</small>
       <label>Delay in milliseconds <input name="delayMs" type="number" min="0" value="${switches.delayMs}"></label></section>
     <section><h2>Clock</h2><p>It is ${formatDateTime(now)} in Lagos.</p><div class="row" id="clock">${jumps.join('')}</div></section>
     <script>${SCRIPT}</script>`,

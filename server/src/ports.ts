@@ -5,6 +5,8 @@ export interface Outcome {
   ref: string;
   status: 'success' | 'failed' | 'pending';
   token?: string | string[];
+  /** How much the tokens hold, such as `44.4 kWh`. */
+  units?: string;
   reason?: string;
 }
 
@@ -27,6 +29,8 @@ export interface Gateway {
   charge(cardToken: string, amountKobo: number, reference: string): Promise<Outcome>;
   vend(type: string, target: string, amountKobo: number, reference: string): Promise<Outcome>;
   status(reference: string): Promise<Outcome | { status: 'never_seen' }>;
+  /** Whose meter or account this is. Nothing means that the biller has no such number. */
+  lookUpAccount(billerCode: string, accountNumber: string): Promise<{ customerName: string } | undefined>;
   /** Opens a hosted card form, which sends the browser to `returnUrl` when it is done. */
   startCardSetup(reference: string, returnUrl: string): Promise<{ url: string }>;
   cardSetup(reference: string): Promise<CardSetup>;

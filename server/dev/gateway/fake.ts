@@ -4,12 +4,14 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Clock, Gateway, Outcome } from '../../src/ports.ts';
 import type { Records } from '../records.ts';
+import { accountHolder, meterCredit } from './billers.ts';
 import { declinesCharges } from './test-cards.ts';
 
 export const behaviour = z.enum(['succeed', 'fail', 'delay', 'lose_reply', 'arrive_late']);
 export const switchSettings = z.object({
   charge: behaviour,
   vend: behaviour,
+  lookUp: behaviour.extract(['succeed', 'fail']),
   delayMs: z
     .int()
     .min(0)
@@ -23,12 +25,19 @@ export interface FakeGateway extends Gateway {
 export const defaultSwitches = (): FakeGateway['switches'] => ({
   charge: 'succeed',
   vend: 'succeed',
+  lookUp: 'succeed',
   delayMs: 20_000,
 });
 
-const outcomeOf = (act: { reference: string; status: Outcome['status'] }): Outcome => ({
+const outcomeOf = (act: {
+  reference: string;
+  type: string;
+  amountKobo: number;
+  status: Outcome['status'];
+}): Outcome => ({
   ref: `fake-${act.reference}`,
   status: act.status,
+  ...(act.type === 'prepaid' && act.status === 'success' && meterCredit(act.reference, act.amountKobo)),
 });
 
 /** A provider that acts once per reference, and misbehaves as its switches say. */
@@ -87,6 +96,11 @@ export function fakeGateway(records: Records, clock: Clock): FakeGateway {
         .executeTakeFirst();
       if (!seen) return { status: 'never_seen' };
       return outcomeOf({ ...seen, status: seen.settlesAt > now ? 'pending' : seen.status });
+    },
+
+    async lookUpAccount(_billerCode, accountNumber) {
+      if (switches.lookUp === 'fail') throw new Error('The biller did not answer');
+      return accountHolder(accountNumber);
     },
 
     async startCardSetup(reference, returnUrl) {

@@ -3,12 +3,14 @@ import { countCall } from '../../platform/rates.ts';
 import type { Handlers, Module } from '../context.ts';
 import { recoverPayments } from './advance.ts';
 import { confirm } from './confirm.ts';
+import { kindNamed } from './kind.ts';
 import { findPayment, present } from './payments.ts';
 import { clearQuotes, quote } from './quote.ts';
 
 const handlers: Handlers<typeof checkoutEndpoints> = {
   'POST /payments': async (ctx, { caller, body }) => {
     await countCall(ctx, 'quotes', caller.id);
+    await kindNamed(ctx, body.kind).prepare?.(ctx, caller.id, body);
     return present(await quote(ctx, caller.id, body));
   },
 

@@ -36,6 +36,8 @@ export interface Kind<Name extends PaymentKind, Terms = null> {
   earnsPoints: boolean;
   /** The timeline's words for success, such as "Tickets issued". */
   delivered: string;
+  /** Runs only before the quote, so it may ask a provider and store what `price` will need. */
+  prepare?(ctx: Context, userId: string, request: RequestOf<Name>): Promise<void>;
   /** Runs for the quote and again on confirming. It changes nothing and calls no provider. */
   price(ctx: Context, userId: string, request: RequestOf<Name>): Price<Terms> | Promise<Price<Terms>>;
   /** Sets stock aside before money moves. */

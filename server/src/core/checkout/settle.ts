@@ -1,3 +1,4 @@
+import { UNITS_LABEL } from '@faaji/contract/bills';
 import { addMs } from '@faaji/contract/time';
 import { refusalOf } from '../../platform/scope.ts';
 import type { Outcome } from '../../ports.ts';
@@ -18,6 +19,9 @@ export async function settle(tx: Transaction, asked: PaymentRow, outcome: Outcom
     cardToken: null,
     externalRef: outcome.ref,
     tokens: [outcome.token ?? []].flat(),
+    ...(outcome.units && {
+      facts: JSON.stringify([...asked.facts, { label: UNITS_LABEL, value: outcome.units }]),
+    }),
   });
   const settled = await (asked.awaiting === 'charge' ? afterCharge : afterVend)(tx, payment, outcome);
   // After the first call, the customer may no longer be looking at the screen.
