@@ -8,19 +8,19 @@ import { Refusal } from '../../platform/errors.ts';
 import { countCall } from '../../platform/rates.ts';
 import type { Caller, Context } from '../context.ts';
 
-/** Streams a request's body to a file that lasts for as long as `use` runs. */
+/** Streams a request's body to a file that lasts for as long as `work` runs. */
 export async function receiveFile(
   ctx: Context,
   { caller, request }: { caller: Caller; request: FastifyRequest },
   rule: FileRule,
-  use: (path: string) => unknown,
+  work: (path: string) => unknown,
 ): Promise<unknown> {
   requireSize(Number(request.headers['content-length'] ?? 0), rule);
   await countCall(ctx, 'uploads', caller.id);
   const key = `incoming/${randomUUID()}`;
   try {
     await ctx.files.save(key, Readable.from(boundedBody(request.raw, rule)));
-    return await use(join(ctx.files.directory, key));
+    return await work(join(ctx.files.directory, key));
   } finally {
     await ctx.files.remove(key);
   }
