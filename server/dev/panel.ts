@@ -3,6 +3,7 @@ import { DAY_MS, formatDateTime, HOUR_MS, MINUTE_MS } from '@faaji/contract/time
 import { DEMO_ACCOUNTS } from './demo/accounts.ts';
 import { UNKNOWN_ACCOUNT } from './gateway/billers.ts';
 import { type FakeGateway, switchSettings } from './gateway/fake.ts';
+import { closingFrom, fakeResult } from './gateway/lottery.ts';
 import { htmlPage } from './html.ts';
 import { DEV_PIN } from './users.ts';
 
@@ -67,6 +68,7 @@ export function renderPanel(switches: FakeGateway['switches'], now: Date): strin
       <label>Meter and account look-ups ${choice('lookUp')}</label>
       <small>Billers know every number but ${UNKNOWN_ACCOUNT}. “Fail” makes them unreachable.</small>
       <label>Delay in milliseconds <input name="delayMs" type="number" min="0" value="${switches.delayMs}"></label></section>
+    <section><h2>Lottery</h2><p>The next draw’s numbers will be ${fakeResult(closingFrom(now)).join(', ')}.</p></section>
     <section><h2>Clock</h2><p>It is ${formatDateTime(now)} in Lagos.</p><div class="row" id="clock">${jumps.join('')}</div></section>
     <script>${SCRIPT}</script>`,
   );

@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { Prize } from '@faaji/contract/lottery';
 
 /** What a provider says of one charge or vend. `reason` is shown to the customer. */
 export interface Outcome {
@@ -21,6 +22,20 @@ export interface GatewayCard {
 
 export type CardSetup = { status: 'success'; card: GatewayCard } | { status: 'failed' | 'pending' };
 
+export interface LotteryDraw {
+  /** The provider's own name for it. A `lottery` vend's target is this and the entries: `ref:4-17,9-23-88`. */
+  ref: string;
+  name: string;
+  closesAt: Date;
+  drawsAt: Date;
+  priceKobo: number;
+  prizes: Prize[];
+  /** What the provider withholds from each prize. */
+  taxPct: number;
+  /** Null until the result is final. */
+  numbers: number[] | null;
+}
+
 /**
  * Cards and everything bought from a provider. The same `reference` never acts twice.
  * A call that throws has an unknown outcome; only `failed` means that nothing happened.
@@ -31,6 +46,8 @@ export interface Gateway {
   status(reference: string): Promise<Outcome | { status: 'never_seen' }>;
   /** Whose meter or account this is. Nothing means that the biller has no such number. */
   lookUpAccount(billerCode: string, accountNumber: string): Promise<{ customerName: string } | undefined>;
+  /** Every draw that closes at or after `since`, the coming ones included. */
+  lotteryDraws(since: Date): Promise<LotteryDraw[]>;
   /** Opens a hosted card form, which sends the browser to `returnUrl` when it is done. */
   startCardSetup(reference: string, returnUrl: string): Promise<{ url: string }>;
   cardSetup(reference: string): Promise<CardSetup>;

@@ -32,10 +32,8 @@ export async function start(settings: Settings, ports: Ports, extend?: Extension
   const topics = await openTopics(settings.databaseUrl, log);
   const streams = openEventStreams();
   const ctx: Context = { ...ports, settings, log, db, topics, wake: topics.wake, streams, modules, kinds };
-  const sweeper = startSweeps(
-    ctx,
-    modules.flatMap((module) => module.sweeps ?? []),
-  );
+  const sweeps = modules.flatMap((module) => module.sweeps ?? []);
+  const sweeper = startSweeps(ctx, sweeps);
   const http = await createHttp(ctx);
 
   async function stop(): Promise<void> {
@@ -52,6 +50,7 @@ export async function start(settings: Settings, ports: Ports, extend?: Extension
     serveApi(http, ctx);
     await serveMedia(http, ports.files);
     if (settings.webDirectory) await serveWebApp(http, settings.webDirectory);
+    for (const { name, atStart } of sweeps) if (atStart) await sweeper.runNow(name);
     await extend?.(http, ctx, sweeper);
     return { url: await http.listen({ host: settings.host, port: settings.port }), ctx, stop };
   } catch (error) {

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Clock, Gateway, Outcome } from '../../src/ports.ts';
 import type { Records } from '../records.ts';
 import { accountHolder, meterCredit } from './billers.ts';
+import { fakeDraws } from './lottery.ts';
 import { declinesCharges } from './test-cards.ts';
 
 export const behaviour = z.enum(['succeed', 'fail', 'delay', 'lose_reply', 'arrive_late']);
@@ -102,6 +103,8 @@ export function fakeGateway(records: Records, clock: Clock): FakeGateway {
       if (switches.lookUp === 'fail') throw new Error('The biller did not answer');
       return accountHolder(accountNumber);
     },
+
+    lotteryDraws: (since) => Promise.resolve(fakeDraws(since, clock.now())),
 
     async startCardSetup(reference, returnUrl) {
       await records

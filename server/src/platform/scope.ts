@@ -53,9 +53,11 @@ export async function refusalOf(tx: Within<Scope>, work: () => unknown): Promise
   }
 }
 
-/** Locks a name until the transaction ends, for things that have no row to lock. */
-export async function lockName(tx: Within<Scope>, name: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(tx.db);
+/** Locks a name, or several in sorted order, until the transaction ends. It is for things that have no row. */
+export async function lockName(tx: Within<Scope>, ...names: string[]): Promise<void> {
+  await sql`
+    select pg_advisory_xact_lock(hashtextextended(name, 0))
+    from unnest(${names.toSorted()}::text[]) name`.execute(tx.db);
 }
 
 /** Waits only for `lockName`, and holds it off until the transaction ends. Sharers never wait for each other. */

@@ -10,6 +10,8 @@ export interface Sweep<Context extends Scope> {
   everyMs: number;
   /** More than one lets new work start while an earlier run still waits on a provider. */
   runsAtOnce?: number;
+  /** Also runs once before the server listens. */
+  atStart?: boolean;
   run: (context: Context) => Promise<void>;
 }
 
