@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Plus from 'lucide-react-native/icons/plus';
+import Send from 'lucide-react-native/icons/send';
 import Sparkle from 'lucide-react-native/icons/sparkle';
 import { useApi } from '../../api/client';
 import { useNow } from '../../api/clock';
@@ -43,14 +44,17 @@ export function BalanceCard() {
               Last updated: {formatWhen(wallet.dataUpdatedAt, now)}
             </Text>
           )}
-          <Row wrap justify="space-between" style={{ marginTop: 12 }}>
+          <Row wrap style={{ marginTop: 12 }}>
             <Button compact variant="main" icon={Plus} label="Fund" onPress={() => router.push('/fund')} />
-            <Row gap={4}>
-              <Icon glyph={Sparkle} size={16} colour="action" />
-              <Text variant="small" strong colour="onBrand">
-                {plural(points, 'point')}
-              </Text>
-            </Row>
+            <Button
+              compact
+              variant="onBrand"
+              icon={Send}
+              label="Send"
+              aria-label="Send money"
+              onPress={() => router.push('/send')}
+            />
+            <Points points={points} />
           </Row>
         </Column>
       )}
@@ -75,3 +79,19 @@ function Caption() {
     </Row>
   );
 }
+
+/** It takes the room that the buttons leave, and on a narrow phone puts the word under the number. */
+const Points = ({ points }: { points: number }) => (
+  <Touchable
+    aria-label={`Rewards: ${plural(points, 'point')}`}
+    onPress={() => router.push('/rewards')}
+    style={{ flexGrow: 1, flexBasis: 76 }}
+  >
+    <Row gap={4} justify="flex-end">
+      <Icon glyph={Sparkle} size={16} colour="action" />
+      <Text variant="small" strong colour="onBrand" style={{ flexShrink: 1 }}>
+        {plural(points, 'point')}
+      </Text>
+    </Row>
+  </Touchable>
+);

@@ -1,0 +1,1 @@
+export { BillerScreen as default } from '../../../features/bills/biller-screen';
