@@ -28,6 +28,9 @@ export function formatNaira(kobo: number): string {
   return `${kobo < 0 ? '−' : ''}₦${whole}.${String(size % KOBO_PER_NAIRA).padStart(2, '0')}`;
 }
 
+/** An amount as it would be typed into a field: `1,500` or `1,500.50`. */
+export const typedNaira = (kobo: number): string => formatNaira(kobo).replace(/^₦|\.00$/g, '');
+
 export function rangeError(kobo: number, { minKobo, maxKobo }: AmountRange): string | undefined {
   const fits = kobo >= minKobo && kobo <= maxKobo;
   return fits ? undefined : `Enter an amount from ${formatNaira(minKobo)} to ${formatNaira(maxKobo)}.`;

@@ -7,8 +7,10 @@ import { stores } from './core/stores/index.ts';
 import { tickets } from './core/tickets/index.ts';
 import { uploads } from './core/uploads/index.ts';
 import { activity } from './features/activity/index.ts';
+import { billKind, bills } from './features/bills/index.ts';
 import { door } from './features/door/index.ts';
 import { movieKind, movies } from './features/movies/index.ts';
+import { rewards } from './features/rewards/index.ts';
 import { sales } from './features/sales/index.ts';
 import { fundKind, wallet } from './features/wallet/index.ts';
 
@@ -20,6 +22,8 @@ export const modules: Module[] = [
   notices,
   uploads,
   wallet,
+  rewards,
+  bills,
   activity,
   sales,
   door,
@@ -28,5 +32,6 @@ export const modules: Module[] = [
 
 export const kinds: Kinds = {
   fund: fundKind,
+  bill: billKind,
   movie: movieKind,
 };

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { activityEndpoints } from './activity.ts';
+import { billEndpoints, billerAdminEndpoints, billRequest } from './bills.ts';
 import { doorEndpoints } from './door.ts';
 import { identityEndpoints } from './identity.ts';
 import { movieEndpoints, movieRequest } from './movies.ts';
 import { noticeEndpoints } from './notices.ts';
 import { paymentEndpoints } from './payments.ts';
+import { rewardEndpoints } from './rewards.ts';
 import { saleEndpoints } from './sales.ts';
 import { storeEndpoints } from './stores.ts';
 import { ticketEndpoints } from './tickets.ts';
@@ -14,6 +16,7 @@ import { fundRequest, walletEndpoints } from './wallet.ts';
 const paymentRequest = z.discriminatedUnion('kind', [
   // Everything that can be paid for.
   fundRequest,
+  billRequest,
   movieRequest,
 ]);
 
@@ -28,6 +31,9 @@ export const endpoints = {
   ...saleEndpoints,
   ...uploadEndpoints,
   ...walletEndpoints,
+  ...rewardEndpoints,
+  ...billEndpoints,
+  ...billerAdminEndpoints,
   ...activityEndpoints,
   ...ticketEndpoints,
   ...doorEndpoints,

@@ -1,11 +1,13 @@
 import type { Context } from '../../src/core/context.ts';
 import { loadAccounts } from './accounts.ts';
+import { loadBillers } from './bills.ts';
 import { loadMovies } from './movies.ts';
 import { loadShowtimes } from './showtimes.ts';
 
 const loaders = [
   // Each may rely on those before it.
   loadAccounts,
+  loadBillers,
   loadMovies,
   loadShowtimes,
 ];

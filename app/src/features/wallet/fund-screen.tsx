@@ -1,4 +1,4 @@
-import { formatNaira, FUND_RANGE, parseNaira } from '@faaji/contract/money';
+import { formatNaira, FUND_RANGE, parseNaira, typedNaira } from '@faaji/contract/money';
 import { valueOf } from '@faaji/contract/parsed';
 import { useForm } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
@@ -19,8 +19,7 @@ const { minKobo, maxKobo } = FUND_RANGE;
 
 const parseAmount = (typed: string) => parseNaira(typed, FUND_RANGE);
 
-const amountToCover = (shortKobo: number) =>
-  formatNaira(Math.min(Math.max(shortKobo, minKobo), maxKobo)).replace(/^₦|\.00$/g, '');
+const amountToCover = (shortKobo: number) => typedNaira(Math.min(Math.max(shortKobo, minKobo), maxKobo));
 
 export function FundScreen() {
   const params = useLocalSearchParams<{ shortKobo?: string; topUpFor?: string }>();

@@ -77,7 +77,7 @@ export function ReceiptScreen() {
         {(shown) => (
           <>
             <Outcome payment={shown} />
-            {shown.tokens.length > 0 && <Tokens tokens={shown.tokens} />}
+            {shown.tokens.length > 0 && <Tokens tokens={shown.tokens} facts={shown.facts} />}
             {shown.status === 'success' && <Details payment={shown} />}
             <Timeline payment={shown} balanceKobo={wallet.data?.balanceKobo} />
             {shown.status !== 'success' && <Details payment={shown} />}

@@ -4,8 +4,6 @@ import { formatDate, formatTime, inLagos } from '@faaji/contract/time';
 import { APP_NAME } from '@faaji/contract/words';
 import { STATUSES } from '../statuses';
 
-export const inFours = (token: string): string => token.replace(/[\s-]/g, '').replace(/(.{4})(?=.)/g, '$1 ');
-
 export const paidAt = ({ createdAt }: Payment): string =>
   `${formatDate(createdAt)} ${inLagos(createdAt).year}, ${formatTime(createdAt)}`;
 
