@@ -1,0 +1,1 @@
+export { CharityScreen as default } from '../../features/donate/charity-screen';

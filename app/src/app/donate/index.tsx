@@ -1,0 +1,1 @@
+export { CharitiesScreen as default } from '../../features/donate/charities-screen';

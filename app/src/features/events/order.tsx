@@ -1,0 +1,52 @@
+import type { Tier } from '@faaji/contract/api/events';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useOfflineReason } from '../../api/connection';
+import { checkOut } from '../../core/checkout/check-out';
+import { Amount } from '../../ui/amount';
+import { Button, IconButton } from '../../ui/button';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+
+interface Props {
+  tier: Tier;
+  quantity: number;
+  most: number;
+  onQuantity: (quantity: number) => void;
+}
+
+/** How many of the chosen tier, what they come to, and the way on. */
+export function Order({ tier, quantity, most, onQuantity }: Props) {
+  const ceiling = most === tier.remaining ? 'All that are left' : 'The most in one order';
+  return (
+    <>
+      <Row>
+        <IconButton
+          icon={Minus}
+          label="One ticket fewer"
+          onPress={() => onQuantity(Math.max(quantity - 1, 1))}
+        />
+        <Text variant="heading" align="center" style={{ minWidth: 28 }}>
+          {quantity}
+        </Text>
+        <IconButton
+          icon={Plus}
+          label="One ticket more"
+          onPress={() => onQuantity(Math.min(quantity + 1, most))}
+        />
+        <Column grow align="flex-end" aria-live="polite">
+          <Text variant="caption" colour="muted" align="right">
+            {quantity === most ? ceiling : `${quantity} × ${tier.name}`}
+          </Text>
+          <Amount variant="title" kobo={quantity * tier.priceKobo} />
+        </Column>
+      </Row>
+      <Button
+        variant="main"
+        label="Continue to checkout"
+        disabledBecause={useOfflineReason()}
+        onPress={() => checkOut({ kind: 'event', tierId: tier.id, quantity })}
+      />
+    </>
+  );
+}

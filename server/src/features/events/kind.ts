@@ -1,0 +1,97 @@
+import { whySalesEnded } from '@faaji/contract/events';
+import { formatNaira } from '@faaji/contract/money';
+import { addMs, earliest, formatDateTime } from '@faaji/contract/time';
+import { plural } from '@faaji/contract/words';
+import { type Kind, RESERVATION_MS } from '../../core/checkout/kind.ts';
+import type { Context, Transaction } from '../../core/context.ts';
+import { storeAccount } from '../../core/ledger/accounts.ts';
+import { issueTickets, refundTickets } from '../../core/tickets/issue.ts';
+import { notFound, Refusal } from '../../platform/errors.ts';
+import { shareName } from '../../platform/scope.ts';
+import { allEvents } from './listings.ts';
+import { freePlaces, remaining, reservePlaces, sellPlaces } from './places.ts';
+
+interface Terms {
+  eventId: string;
+  startsAt: string;
+  tierId: string;
+  tier: string;
+  quantity: number;
+}
+
+async function findOffer(ctx: Context, tierId: string, quantity: number) {
+  const offer = await allEvents(ctx)
+    .innerJoin('tiers', 'tiers.eventId', 'events.id')
+    .select(['tiers.name as tier', 'tiers.withdrawn as tierWithdrawn', 'priceKobo', 'suspended'])
+    .select(remaining.as('remaining'))
+    .where('tiers.id', '=', tierId)
+    .executeTakeFirstOrThrow(notFound('tier'));
+
+  const ended = whySalesEnded(offer, ctx.clock.now());
+  if (ended) throw new Refusal('not_on_sale', ended);
+  if (offer.withdrawn || offer.tierWithdrawn || offer.suspended)
+    throw new Refusal('not_on_sale', 'These tickets are no longer on sale.');
+  if (offer.remaining === 0) throw new Refusal('sold_out', `${offer.tier} has sold out.`);
+  if (offer.remaining < quantity)
+    throw new Refusal('sold_out', `${offer.tier} has only ${plural(offer.remaining, 'ticket')} left.`);
+  return offer;
+}
+
+/** Keeps the organiser from changing the event under a buyer, and catches a move since it was priced. */
+async function holdStart(tx: Transaction, { eventId, startsAt }: Terms): Promise<void> {
+  await shareName(tx, `show:${eventId}`);
+  await tx.db
+    .selectFrom('shows')
+    .select('id')
+    .where((eb) => eb.and({ id: eventId, startsAt: new Date(startsAt) }))
+    .executeTakeFirstOrThrow(
+      () => new Refusal('price_changed', 'This event has just moved to another time.'),
+    );
+}
+
+export const eventKind: Kind<'event', Terms> = {
+  sources: ['wallet', 'card'],
+  earnsPoints: true,
+  delivered: 'Tickets issued',
+
+  async price(ctx, _userId, { tierId, quantity }) {
+    const { id: eventId, startsAt, tier, priceKobo, ...event } = await findOffer(ctx, tierId, quantity);
+    return {
+      title: event.title,
+      subtitle: `${formatDateTime(startsAt)} · ${quantity} × ${tier}`,
+      imageUrl: event.imageUrl,
+      lines: [
+        {
+          label: `${plural(quantity, 'ticket')} × ${formatNaira(priceKobo)}`,
+          amountKobo: quantity * priceKobo,
+        },
+      ],
+      facts: [{ label: 'Venue', value: event.venue }],
+      payee: storeAccount(event.storeId),
+      payeeName: event.organiser,
+      terms: { eventId, startsAt: startsAt.toISOString(), tierId, tier, quantity },
+      expiresAt: startsAt,
+      enjoyedAt: startsAt,
+    };
+  },
+
+  async reserve(tx, { id, createdAt, terms }) {
+    await holdStart(tx, terms);
+    await reservePlaces(tx, id, terms, earliest(addMs(createdAt, RESERVATION_MS), new Date(terms.startsAt)));
+  },
+
+  release: freePlaces,
+
+  async fulfil(tx, payment) {
+    const { eventId, tier, quantity } = payment.terms;
+    const places = Array.from({ length: quantity }, () => ({ seat: null, tier }));
+    // In this order, the show is locked before its places, as it is when the organiser edits.
+    await issueTickets(tx, payment, eventId, places);
+    await sellPlaces(tx, payment.id, quantity);
+  },
+
+  async revoke(tx, payment) {
+    await refundTickets(tx, payment);
+    await freePlaces(tx, payment);
+  },
+};
