@@ -8,7 +8,9 @@ import { tickets } from './core/tickets/index.ts';
 import { uploads } from './core/uploads/index.ts';
 import { activity } from './features/activity/index.ts';
 import { billKind, bills } from './features/bills/index.ts';
+import { donate, donateKind } from './features/donate/index.ts';
 import { door } from './features/door/index.ts';
+import { eventKind, events } from './features/events/index.ts';
 import { movieKind, movies } from './features/movies/index.ts';
 import { rewards } from './features/rewards/index.ts';
 import { sales } from './features/sales/index.ts';
@@ -28,10 +30,14 @@ export const modules: Module[] = [
   sales,
   door,
   movies,
+  events,
+  donate,
 ];
 
 export const kinds: Kinds = {
   fund: fundKind,
   bill: billKind,
   movie: movieKind,
+  event: eventKind,
+  donate: donateKind,
 };

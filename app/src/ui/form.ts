@@ -18,3 +18,5 @@ export const bind = (field: TextFieldApi) => ({
 export const checkedBy = (parse: (text: string) => Parsed<unknown>) => ({
   onSubmit: ({ value }: { value: string }) => parse(value).error,
 });
+
+export const required = (error: string) => checkedBy((text) => (text.trim() ? { value: text } : { error }));

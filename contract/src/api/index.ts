@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { activityEndpoints } from './activity.ts';
 import { billEndpoints, billerAdminEndpoints, billRequest } from './bills.ts';
+import { donateEndpoints, donateRequest } from './donate.ts';
 import { doorEndpoints } from './door.ts';
+import { eventEndpoints, eventRequest } from './events.ts';
 import { identityEndpoints } from './identity.ts';
 import { movieEndpoints, movieRequest } from './movies.ts';
 import { noticeEndpoints } from './notices.ts';
@@ -18,6 +20,8 @@ const paymentRequest = z.discriminatedUnion('kind', [
   fundRequest,
   billRequest,
   movieRequest,
+  eventRequest,
+  donateRequest,
 ]);
 
 export const checkoutEndpoints = paymentEndpoints(paymentRequest);
@@ -38,6 +42,8 @@ export const endpoints = {
   ...ticketEndpoints,
   ...doorEndpoints,
   ...movieEndpoints,
+  ...eventEndpoints,
+  ...donateEndpoints,
 };
 
 export type Api = typeof endpoints;

@@ -1,6 +1,8 @@
 import type { Context } from '../../src/core/context.ts';
 import { loadAccounts } from './accounts.ts';
 import { loadBillers } from './bills.ts';
+import { loadCharities } from './charities.ts';
+import { loadEvents } from './events.ts';
 import { loadMovies } from './movies.ts';
 import { loadShowtimes } from './showtimes.ts';
 
@@ -10,6 +12,8 @@ const loaders = [
   loadBillers,
   loadMovies,
   loadShowtimes,
+  loadEvents,
+  loadCharities,
 ];
 
 /** Adds whatever demo data is missing for the days ahead. It runs at start, hourly, and when the clock moves. */

@@ -1,10 +1,14 @@
 import { Console } from '../../../core/console/console';
 import type { ConsolePage } from '../../../core/console/pages';
 import { billersPage } from '../../../features/bills/admin/billers-page';
+import { donationsPage } from '../../../features/donate/donations-page';
+import { eventsPage } from '../../../features/events/console/events-page';
 
 // One route holds every page of both consoles, so on the web they are one file that customers never fetch.
 const PAGES: ConsolePage[] = [
   // In the order of the sidebar.
+  eventsPage,
+  donationsPage,
   billersPage,
 ];
 
