@@ -1,0 +1,36 @@
+import type { Recipient } from '@faaji/contract/api/send';
+import { formatPhone } from '@faaji/contract/phone';
+import { Avatar } from '../../core/avatar';
+import { Rail } from '../../ui/chip';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { Touchable } from '../../ui/touchable';
+
+export const RecentRecipients = ({
+  people,
+  onPick,
+}: {
+  people: Recipient[];
+  onPick: (typed: string) => void;
+}) => (
+  <Column gap={8} role="group" aria-label="Recent">
+    <Text variant="small" strong aria-hidden>
+      Recent
+    </Text>
+    <Rail>
+      {people.map(({ name, phone }) => (
+        <Touchable
+          key={phone}
+          aria-label={[name, formatPhone(phone)].filter(Boolean).join(', ')}
+          style={{ width: 88, gap: 4, alignItems: 'center', justifyContent: 'flex-start' }}
+          onPress={() => onPick(formatPhone(phone))}
+        >
+          <Avatar name={name} />
+          <Text variant="caption" align="center" numberOfLines={2}>
+            {name ?? formatPhone(phone)}
+          </Text>
+        </Touchable>
+      ))}
+    </Rail>
+  </Column>
+);
