@@ -11,6 +11,15 @@ create table notices (
 );
 create index on notices (user_id, position, id);
 
+-- A token goes with its sign-in, however that ends.
+create table device_tokens (
+  session_id uuid primary key constraint device_is_signed_in references sessions on delete cascade,
+  user_id uuid not null references users,
+  platform text not null,
+  token text not null unique
+);
+create index on device_tokens (user_id);
+
 -- Texts waiting to be sent. Each is written with its cause, so a crash loses none.
 create table texts (
   id uuid primary key default gen_random_uuid(),

@@ -149,3 +149,29 @@ test('an invitation that could not be sent goes later, once, as one plain SMS', 
   await server.advance(5 * MINUTE_MS);
   expect(await server.textsTo(phone)).toEqual(['Olabisi sent you N500.00']);
 });
+
+test('a poll gets only what came after its last notice', async () => {
+  const user = await server.user();
+  await tell(user, 'seen');
+  const [seen] = (await user.get('/notices')).items;
+  expect((await user.get(`/notices?after=${seen.id}`)).items).toEqual([]);
+  await tell(user, 'new');
+  expect((await user.get(`/notices?after=${seen.id}`)).items).toMatchObject([{ title: 'new' }]);
+});
+
+test('a device token belongs to one sign-in, and goes when that ends', async () => {
+  const [user, buyer] = [await server.user(), await server.user()];
+  const tablet = await server.user({ phone: user.phone });
+  const register = (device, token) => device.put('/me/device-token', { platform: 'android', token });
+  const kept = () =>
+    server.db.selectFrom('deviceTokens').select(['token', 'userId']).orderBy('token').execute();
+
+  await register(user, 'lapsed');
+  await register(user, 'phone');
+  await register(tablet, 'tablet');
+  expect(await kept()).toEqual(['phone', 'tablet'].map((token) => ({ token, userId: user.id })));
+
+  await register(buyer, 'phone');
+  await tablet.post('/auth/sign-out', { refreshToken: tablet.refreshToken });
+  expect(await kept()).toEqual([{ token: 'phone', userId: buyer.id }]);
+});

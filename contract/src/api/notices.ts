@@ -21,14 +21,27 @@ const notice = z.object({
 });
 export type Notice = Wire<typeof notice>;
 
+const deviceToken = z.object({
+  platform: z.enum(['android', 'ios']),
+  token: z.string().regex(/^[!-~]{1,2000}$/),
+});
+export type DeviceToken = Wire<typeof deviceToken>;
+
 export const noticeEndpoints = {
   'GET /notices': {
     summary: 'Notices, newest first',
     access: 'customer',
-    query: pageQuery,
+    query: pageQuery.extend({
+      after: id.optional().describe('Only those newer than this one, for polling.'),
+    }),
     answer: pageOf(notice),
   },
   'POST /notices/read': { summary: 'Mark every notice as read', access: 'customer' },
+  'PUT /me/device-token': {
+    summary: 'Keep this device’s push token until it signs out',
+    access: 'customer',
+    body: deviceToken,
+  },
   'GET /stream': {
     summary:
       'Each notice as an event named for its type, resuming from `Last-Event-ID`; and `changed` when the caller’s money or tickets change',

@@ -1,18 +1,66 @@
 import type { Notice } from '@faaji/contract/api/notices';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import { refreshAll } from '../../api/client';
+import { useEffect, useRef } from 'react';
+import { api, refreshAll } from '../../api/client';
+import { useOnline } from '../../api/connection';
 import { useStream } from '../../api/stream';
+import {
+  clearNotifications,
+  deviceToken,
+  onNotificationTap,
+  showNotification,
+} from '../../device/notifications';
 import { showToast } from '../../ui/toast';
+import { useSession } from '../session';
+import { useNotificationAccess, watchNotificationAccess } from './access';
+import { openInbox } from './inbox';
 
-const readNotice: (data: string) => Notice = JSON.parse;
+const open = (link: string) => router.navigate(link);
+
+function announce(notices: Notice[], more: boolean): void {
+  const [newest] = notices;
+  if (!newest) return;
+  const several = {
+    title: `${notices.length}${more ? '+' : ''} new notices`,
+    body: `Latest: ${newest.title}`,
+    link: '/notices',
+  };
+  const { title, body, link } = notices.length > 1 ? several : newest;
+  showToast({ icon: Bell, title, detail: body, onPress: () => open(link) });
+  if (useNotificationAccess.getState().access === 'granted')
+    void Promise.allSettled(notices.map(showNotification));
+}
+
+async function registerDevice(): Promise<void> {
+  const body = await deviceToken();
+  if (body) await api('PUT /me/device-token', { body });
+}
+
+useSession.subscribe(({ me }, before) => {
+  if (before.me && !me) void clearNotifications();
+});
 
 /** Keeps every screen current, and shows each notice as it arrives. */
 export function useLiveNotices(): void {
-  useStream('GET /stream', {}, ({ event, data }) => {
-    if (event === 'ready') return;
-    if (event === 'changed') return void refreshAll();
-    const { title, body, link } = readNotice(data);
-    showToast({ icon: Bell, title, detail: body, onPress: () => router.push(link) });
+  const mayNotify = useNotificationAccess().access === 'granted';
+  const online = useOnline();
+  const inbox = useRef<ReturnType<typeof openInbox>>(undefined);
+
+  useEffect(() => watchNotificationAccess(), []);
+  useEffect(() => onNotificationTap(open), []);
+  useEffect(() => {
+    const opened = (inbox.current = openInbox(announce));
+    opened.check();
+    return () => opened.close();
+  }, []);
+  useEffect(() => {
+    // Notices do not depend on the token, so a phone that has none loses nothing.
+    if (mayNotify && online) registerDevice().catch(() => undefined);
+  }, [mayNotify, online]);
+
+  useStream('GET /stream', { inBackground: mayNotify }, ({ event }) => {
+    inbox.current?.check();
+    if (event === 'changed') void refreshAll();
   });
 }

@@ -11,6 +11,7 @@ import { PagedList } from '../../ui/paged-list';
 import { Item } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
+import { NotifyOffer } from './notify-offer';
 
 export function NoticesScreen() {
   const notices = usePages('GET /notices', {});
@@ -26,6 +27,7 @@ export function NoticesScreen() {
       <PagedList
         joined
         query={notices}
+        header={<NotifyOffer reason="Get a notification when money or a ticket arrives." />}
         renderItem={(notice) => <NoticeRow notice={notice} now={now} />}
         empty={
           <Empty

@@ -1,13 +1,15 @@
 import type { noticeEndpoints } from '@faaji/contract/api/notices';
 import { page } from '../../platform/pages.ts';
+import { transact } from '../../platform/scope.ts';
 import type { Handlers, Module } from '../context.ts';
-import { noticesOf } from './notices.ts';
+import { keepDeviceToken } from './device-tokens.ts';
+import { noticesAfter } from './notices.ts';
 import { followNotices } from './streams.ts';
 import { clearTexts, sendTexts } from './texts.ts';
 
 const handlers: Handlers<typeof noticeEndpoints> = {
   'GET /notices': (ctx, { caller, query }) =>
-    page(noticesOf(ctx, caller.id), query, 'notices.position', 'desc'),
+    page(noticesAfter(ctx, caller.id, query.after), query, 'notices.position', 'desc'),
 
   'POST /notices/read': async (ctx, { caller }) => {
     await ctx.db
@@ -17,6 +19,8 @@ const handlers: Handlers<typeof noticeEndpoints> = {
       .where('read', '=', false)
       .execute();
   },
+
+  'PUT /me/device-token': (ctx, { caller, body }) => transact(ctx, (tx) => keepDeviceToken(tx, caller, body)),
 
   'GET /stream': (ctx, { caller, request }) => followNotices(ctx, caller, request.headers['last-event-id']),
 };

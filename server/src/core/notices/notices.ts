@@ -26,3 +26,10 @@ export const noticesOf = (ctx: Context, userId: string) =>
     .selectFrom('notices')
     .select(['id', 'position', 'type', 'title', 'body', 'link', 'read', 'createdAt'])
     .where('userId', '=', userId);
+
+export function noticesAfter(ctx: Context, userId: string, lastId?: string) {
+  const all = noticesOf(ctx, userId);
+  if (!lastId) return all;
+  const last = all.clearSelect().select('position').where('id', '=', lastId);
+  return all.where('position', '>', (eb) => eb.fn.coalesce(last.$asScalar(), eb.lit(0)));
+}

@@ -1,4 +1,4 @@
-import type { Notice } from '@faaji/contract/api/notices';
+import type { DeviceToken, Notice } from '@faaji/contract/api/notices';
 import type { Generated } from 'kysely';
 
 declare module '../../platform/database.ts' {
@@ -14,6 +14,7 @@ declare module '../../platform/database.ts' {
       read: Generated<boolean>;
       createdAt: Date;
     };
+    deviceTokens: DeviceToken & { sessionId: string; userId: string };
     texts: { id: Generated<string>; phone: string; body: string; nextAttemptAt: Date; expiresAt: Date };
   }
 }

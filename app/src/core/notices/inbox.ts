@@ -1,0 +1,45 @@
+import type { Notice } from '@faaji/contract/api/notices';
+import { api } from '../../api/client';
+import { remembered } from '../../device/storage';
+
+/** After a long absence only this many are announced. The rest are in the list. */
+const ANNOUNCED_AT_ONCE = 20;
+
+/** The last notice that this device announced. It outlives a restart, so a closed app catches up. */
+const place = remembered<{ started: boolean; lastId?: string }>('notices', { started: false });
+
+/** Hands over each new notice once, whether a stream or a poll prompted the check. */
+export function openInbox(announce: (notices: Notice[], more: boolean) => void) {
+  let open = true;
+  let queued = false;
+  let checks = Promise.resolve(place.persist.rehydrate());
+
+  async function fetchNew(): Promise<void> {
+    queued = false;
+    if (!open) return;
+    const { started, lastId } = place.getState();
+    const query = { after: lastId, limit: started ? ANNOUNCED_AT_ONCE : 1 };
+    const { items, nextCursor } = await api('GET /notices', { query });
+    if (!open) return;
+
+    void place.setState({ started: true, lastId: items[0]?.id ?? lastId });
+    // What came before this device signed in is not news.
+    if (started)
+      announce(
+        items.filter(({ read }) => !read),
+        nextCursor !== null,
+      );
+  }
+
+  return {
+    /** Checks take turns. One that fails leaves the place as it was, for the next. */
+    check(): void {
+      if (queued) return;
+      queued = true;
+      checks = checks.then(fetchNew).catch(() => undefined);
+    },
+    close(): void {
+      open = false;
+    },
+  };
+}
