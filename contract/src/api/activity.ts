@@ -1,5 +1,7 @@
+import { z } from 'zod';
+import { datesError } from '../statement.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { pageOf, pageQuery } from './fields.ts';
+import { kobo, pageOf, pageQuery, rule } from './fields.ts';
 import { activityType, payment } from './payments.ts';
 
 const activityEntry = payment
@@ -13,8 +15,10 @@ const activityEntry = payment
     points: true,
     createdAt: true,
   })
-  .extend({ type: activityType });
+  .extend({ type: activityType, held: z.boolean().describe('Sent, and not claimed yet.') });
 export type ActivityEntry = Wire<typeof activityEntry>;
+
+const date = z.iso.date().refine((value) => value.startsWith('20'), 'Choose a date in this century.');
 
 export const activityEndpoints = {
   'GET /activity': {
@@ -22,5 +26,20 @@ export const activityEndpoints = {
     access: 'customer',
     query: pageQuery.extend({ type: activityType.optional() }),
     answer: pageOf(activityEntry),
+  },
+  'GET /spending': {
+    summary: 'What was spent in a Lagos month, by service, most first',
+    access: 'customer',
+    query: z.object({ month: z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Write it like 2027-01.') }),
+    answer: z.object({
+      totalKobo: kobo,
+      services: z.array(z.object({ type: activityType, spentKobo: kobo, payments: z.int() })),
+    }),
+  },
+  'GET /statement': {
+    summary: 'Every movement of the wallet from one Lagos date to another, with a running balance',
+    access: 'customer',
+    query: z.object({ from: date, to: date }).superRefine(rule(datesError)),
+    produces: 'text/csv; charset=utf-8',
   },
 } as const satisfies Endpoints;

@@ -1,13 +1,20 @@
 import type { ActivityType } from '@faaji/contract/api/payments';
+import { router } from 'expo-router';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { usePages } from '../../api/client';
 import { useNow } from '../../api/clock';
+import { NoticeBell } from '../../core/notices/bell';
 import { ACTIVITY_TYPES, SERVICES } from '../../core/services';
+import { Button } from '../../ui/button';
 import { Chip, Rail } from '../../ui/chip';
+import { Row } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { EntryRow } from './entry-row';
 import { NoActivity } from './no-activity';
+import { StatementSheet } from './statement-sheet';
 
 export function ActivityScreen() {
   const [type, setType] = useState<ActivityType>();
@@ -15,22 +22,25 @@ export function ActivityScreen() {
   const now = useNow();
   const showAll = () => setType(undefined);
   return (
-    <Screen tab title="Activity" scroll={false}>
+    <Screen tab title="Activity" action={<NoticeBell />} scroll={false}>
       <PagedList
         joined
         query={entries}
         header={
-          <Rail>
-            <Chip label="All" selected={!type} onPress={showAll} />
-            {ACTIVITY_TYPES.map((option) => (
-              <Chip
-                key={option}
-                label={SERVICES[option].label}
-                selected={option === type}
-                onPress={() => setType(option)}
-              />
-            ))}
-          </Rail>
+          <>
+            <Reports />
+            <Rail>
+              <Chip label="All" selected={!type} onPress={showAll} />
+              {ACTIVITY_TYPES.map((option) => (
+                <Chip
+                  key={option}
+                  label={SERVICES[option].label}
+                  selected={option === type}
+                  onPress={() => setType(option)}
+                />
+              ))}
+            </Rail>
+          </>
         }
         renderItem={(entry) => <EntryRow entry={entry} now={now} />}
         empty={
@@ -45,5 +55,16 @@ export function ActivityScreen() {
         }
       />
     </Screen>
+  );
+}
+
+function Reports() {
+  const [choosingPeriod, setChoosingPeriod] = useState(false);
+  return (
+    <Row>
+      <Button grow compact icon={ChartBar} label="Spending" onPress={() => router.push('/spending')} />
+      <Button grow compact icon={Download} label="Statement" onPress={() => setChoosingPeriod(true)} />
+      {choosingPeriod && <StatementSheet onClose={() => setChoosingPeriod(false)} />}
+    </Row>
   );
 }

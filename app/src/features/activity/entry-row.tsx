@@ -12,8 +12,8 @@ import { Text } from '../../ui/text';
 
 export function EntryRow({ entry, now }: { entry: ActivityEntry; now: number }) {
   const { id, type, status, direction, title, amountKobo, totalKobo, points, createdAt } = entry;
-  const { label, tone } = STATUSES[status];
-  const succeeded = status === 'success';
+  const { label, tone } = STATUSES[entry.held ? 'held' : status];
+  const succeeded = status === 'success' && !entry.held;
   const gained = succeeded && direction === 'in';
   const change = direction === 'in' ? `+${formatNaira(amountKobo)}` : formatNaira(-totalKobo);
   return (

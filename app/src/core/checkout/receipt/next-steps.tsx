@@ -5,6 +5,18 @@ import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { SERVICES } from '../../services';
 import { newCheckout } from '../check-out';
+import { TakeBack } from './take-back';
+import { isHeld } from './words';
+
+/** What can be had again just as it was. Seats, a draw and a store's bill are each for one occasion. */
+const AGAIN: Partial<Record<Payment['kind'], string>> = {
+  fund: 'Fund again',
+  food: 'Order again',
+  airtime: 'Buy again',
+  bill: 'Buy again',
+  send: 'Send again',
+  donate: 'Give again',
+};
 
 interface Props {
   payment: Payment;
@@ -27,17 +39,30 @@ function mainAction({ payment, topUpFor }: Props) {
   };
 }
 
+function sideAction({ payment, topUpFor }: Props) {
+  const { kind, status, request } = payment;
+  const label = AGAIN[kind];
+  if (isHeld(payment)) return <TakeBack payment={payment} />;
+  if (!label || !request || status !== 'success' || topUpFor) return null;
+  return <Button grow label={label} onPress={() => router.push(newCheckout(request))} />;
+}
+
 export function NextSteps(props: Props) {
   const main = mainAction(props);
+  const side = sideAction(props);
   return (
-    <Row>
-      <Button
-        grow
-        variant={main || props.payment.tokens.length > 0 ? 'plain' : 'main'}
-        label={props.topUpFor ? 'Back to checkout' : 'Done'}
-        onPress={props.onDone}
-      />
-      {main && <Button grow variant="main" {...main} />}
-    </Row>
+    <>
+      {main && side && <Row>{side}</Row>}
+      <Row align="flex-end">
+        {!main && side}
+        <Button
+          grow
+          variant={main || props.payment.tokens.length > 0 ? 'plain' : 'main'}
+          label={props.topUpFor ? 'Back to checkout' : 'Done'}
+          onPress={props.onDone}
+        />
+        {main && <Button grow variant="main" {...main} />}
+      </Row>
+    </>
   );
 }

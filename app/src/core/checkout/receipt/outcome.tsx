@@ -3,8 +3,7 @@ import { Amount } from '../../../ui/amount';
 import { IconDisc } from '../../../ui/icon';
 import { Column } from '../../../ui/layout';
 import { Heading, Text } from '../../../ui/text';
-import { STATUSES } from '../statuses';
-import { paidAt } from './words';
+import { paidAt, standing } from './words';
 
 const ADVICE: Partial<Record<Payment['status'], string>> = {
   quoted: 'Nothing was charged.',
@@ -14,10 +13,10 @@ const ADVICE: Partial<Record<Payment['status'], string>> = {
 
 export function Outcome({ payment }: { payment: Payment }) {
   const { status, totalKobo, title } = payment;
-  const { label, tone, icon } = STATUSES[status];
+  const { label, tone, icon } = standing(payment);
   return (
     <Column gap={4} align="center" aria-live="polite">
-      <IconDisc glyph={icon} tone={tone} size={48} solid={status === 'success'} />
+      <IconDisc glyph={icon} tone={tone} size={48} solid={tone === 'good'} />
       <Heading colour={tone}>{label}</Heading>
       <Amount variant="display" kobo={totalKobo} />
       <Text variant="small" colour="muted" align="center">

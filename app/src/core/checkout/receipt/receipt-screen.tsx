@@ -7,6 +7,7 @@ import { IconButton } from '../../../ui/button';
 import { goBack, Screen } from '../../../ui/screen';
 import { Loaded } from '../../../ui/states';
 import { showToast } from '../../../ui/toast';
+import { NotifyOffer } from '../../notices/notify-offer';
 import { share } from '../../share';
 import { markSeen, returnToCheckout } from '../visits';
 import { Details } from './details';
@@ -14,7 +15,7 @@ import { NextSteps } from './next-steps';
 import { Outcome } from './outcome';
 import { Timeline } from './timeline';
 import { Tokens } from './tokens';
-import { receiptText } from './words';
+import { isHeld, receiptText } from './words';
 
 const POLL_MS = 4000;
 
@@ -80,6 +81,8 @@ export function ReceiptScreen() {
             {shown.tokens.length > 0 && <Tokens tokens={shown.tokens} facts={shown.facts} />}
             {shown.status === 'success' && <Details payment={shown} />}
             <Timeline payment={shown} balanceKobo={wallet.data?.balanceKobo} />
+            {shown.status === 'pending' && <NotifyOffer reason="Get a notification when this settles." />}
+            {isHeld(shown) && <NotifyOffer reason="Get a notification when it is claimed." />}
             {shown.status !== 'success' && <Details payment={shown} />}
           </>
         )}

@@ -15,7 +15,7 @@ import { Heading, Text } from '../../../ui/text';
 import { useColours } from '../../../ui/theme';
 import type { Tone } from '../../../ui/tokens';
 import { Balance } from '../../balance';
-import { whereabouts } from './words';
+import { isHeld, whereabouts } from './words';
 
 const ARRIVED = { glyph: Check, tone: 'good', solid: true } as const;
 
@@ -24,6 +24,7 @@ const MARKS: Record<TimelineStep['step'], { glyph: Glyph; tone?: Tone; solid?: b
   charging: { glyph: Landmark },
   charged: { glyph: CreditCard },
   waiting: { glyph: Clock, tone: 'wait' },
+  held: { glyph: Clock, tone: 'wait' },
   asked_again: { glyph: RotateCw },
   failed: { glyph: X, tone: 'bad' },
   delivered: ARRIVED,
@@ -34,7 +35,7 @@ const MARKS: Record<TimelineStep['step'], { glyph: Glyph; tone?: Tone; solid?: b
 
 export function Timeline({ payment, balanceKobo }: { payment: Payment; balanceKobo?: number }) {
   const colours = useColours();
-  const { glyph, tone = 'link' } = payment.status === 'pending' ? MARKS.waiting : ARRIVED;
+  const { glyph, tone = 'link' } = payment.status === 'pending' || isHeld(payment) ? MARKS.waiting : ARRIVED;
   return (
     <Card gap={0} padding={0} style={{ overflow: 'hidden' }}>
       <Row wrap padding={16} justify="space-between">

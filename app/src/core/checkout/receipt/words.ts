@@ -7,13 +7,21 @@ import { STATUSES } from '../statuses';
 export const paidAt = ({ createdAt }: Payment): string =>
   `${formatDate(createdAt)} ${inLagos(createdAt).year}, ${formatTime(createdAt)}`;
 
+/** Sent to a number with no account, and still waiting for it. */
+export const isHeld = ({ timeline }: Payment): boolean => timeline.at(-1)?.step === 'held';
+
+export const standing = (payment: Payment) => STATUSES[isHeld(payment) ? 'held' : payment.status];
+
 /** The short answer to "Where is my money?". */
-export function whereabouts({ status, direction }: Payment): string {
+export function whereabouts(payment: Payment): string {
+  if (isHeld(payment)) return 'Held safely';
+  const { kind, status, direction } = payment;
+  const gone = kind === 'reversal' ? 'Returned' : 'Delivered';
   const incoming = direction === 'in';
   return {
     quoted: 'Not charged',
     pending: 'On its way',
-    success: incoming ? 'In your wallet' : 'Delivered',
+    success: incoming ? 'In your wallet' : gone,
     failed: 'Not charged',
     reversed: incoming ? 'Undone' : 'Back in wallet',
   }[status];
@@ -22,7 +30,7 @@ export function whereabouts({ status, direction }: Payment): string {
 /** A receipt for someone else's eyes, so without the balance or any token. */
 export const receiptText = (payment: Payment): string =>
   [
-    `${APP_NAME} receipt: ${STATUSES[payment.status].label}`,
+    `${APP_NAME} receipt: ${standing(payment).label}`,
     `${formatNaira(payment.totalKobo)} · ${payment.title}`,
     payment.subtitle,
     ...payment.facts.map(({ label, value }) => `${label}: ${value}`),
