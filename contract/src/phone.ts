@@ -14,6 +14,12 @@ export function parsePhone(typed: string): Parsed<string> {
   return { value: `+234${national}` };
 }
 
+/** The number of someone to send to. */
+export function parseOtherPhone(typed: string, ownPhone: string): Parsed<string> {
+  const parsed = parsePhone(typed);
+  return parsed.value === ownPhone ? { error: 'That is your own number.' } : parsed;
+}
+
 /** `+2348031234567` as `0803 123 4567`. */
 export const formatPhone = (phone: string): string => phone.replace(/^\+234(\d{3})(\d{3})/, '0$1 $2 ');
 

@@ -14,6 +14,7 @@ import { eventKind, events } from './features/events/index.ts';
 import { movieKind, movies } from './features/movies/index.ts';
 import { rewards } from './features/rewards/index.ts';
 import { sales } from './features/sales/index.ts';
+import { send, sendKind } from './features/send/index.ts';
 import { fundKind, wallet } from './features/wallet/index.ts';
 
 export const modules: Module[] = [
@@ -26,6 +27,7 @@ export const modules: Module[] = [
   wallet,
   rewards,
   bills,
+  send,
   activity,
   sales,
   door,
@@ -37,6 +39,7 @@ export const modules: Module[] = [
 export const kinds: Kinds = {
   fund: fundKind,
   bill: billKind,
+  send: sendKind,
   movie: movieKind,
   event: eventKind,
   donate: donateKind,

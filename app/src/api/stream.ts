@@ -15,6 +15,8 @@ const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 10_000;
 /** The server speaks every 25 seconds, so a connection this quiet has died unnoticed. */
 const SILENCE_MS = 60_000;
+/** It also speaks at once, unless a proxy on the way is holding the stream back. */
+const GREETING_MS = 10_000;
 
 const CHANGED = { event: 'changed', data: '{}' };
 
@@ -25,8 +27,8 @@ async function read(
   connection: AbortController,
   onText: (text: string) => void,
 ) {
-  const giveUpLater = () => setTimeout(() => connection.abort(), SILENCE_MS);
-  let silence = giveUpLater();
+  const giveUpAfter = (ms: number) => setTimeout(() => connection.abort(), ms);
+  let silence = giveUpAfter(GREETING_MS);
   try {
     const { status, body } = await fetch(url, {
       headers: { ...headers, accept: 'text/event-stream' },
@@ -38,7 +40,7 @@ async function read(
     const [reader, decoder] = [body.getReader(), new TextDecoder()];
     for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
       clearTimeout(silence);
-      silence = giveUpLater();
+      silence = giveUpAfter(SILENCE_MS);
       onText(decoder.decode(chunk.value, { stream: true }));
     }
   } finally {
@@ -93,7 +95,7 @@ function keepOpen(
  */
 export function useStream<R extends StreamRoute>(
   route: R,
-  { params }: Input<R>,
+  { params, inBackground }: Input<R> & { inBackground?: boolean },
   onEvent: (event: EventSourceMessage) => unknown,
 ): void {
   const url = urlOf(route, params);
@@ -101,7 +103,7 @@ export function useStream<R extends StreamRoute>(
     (changed) => focusManager.subscribe(changed),
     () => focusManager.isFocused(),
   );
-  const wanted = [useIsFocused(), useOnline(), appInFront].every(Boolean);
+  const wanted = [useIsFocused(), useOnline(), appInFront || inBackground].every(Boolean);
   const place = useRef<{ lastEventId: string }>(undefined);
   const hear = useEffectEvent(onEvent);
 

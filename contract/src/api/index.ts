@@ -10,6 +10,7 @@ import { noticeEndpoints } from './notices.ts';
 import { paymentEndpoints } from './payments.ts';
 import { rewardEndpoints } from './rewards.ts';
 import { saleEndpoints } from './sales.ts';
+import { sendEndpoints, sendRequest } from './send.ts';
 import { storeEndpoints } from './stores.ts';
 import { ticketEndpoints } from './tickets.ts';
 import { uploadEndpoints } from './uploads.ts';
@@ -19,6 +20,7 @@ const paymentRequest = z.discriminatedUnion('kind', [
   // Everything that can be paid for.
   fundRequest,
   billRequest,
+  sendRequest,
   movieRequest,
   eventRequest,
   donateRequest,
@@ -38,6 +40,7 @@ export const endpoints = {
   ...rewardEndpoints,
   ...billEndpoints,
   ...billerAdminEndpoints,
+  ...sendEndpoints,
   ...activityEndpoints,
   ...ticketEndpoints,
   ...doorEndpoints,

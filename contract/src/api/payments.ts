@@ -27,6 +27,7 @@ const timelineStep = z.object({
     'charged',
     'waiting',
     'asked_again',
+    'held',
     'delivered',
     'failed',
     'refunded',

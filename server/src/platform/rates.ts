@@ -3,7 +3,7 @@ import { addMs, MINUTE_MS, SECOND_MS } from '@faaji/contract/time';
 import { plural } from '@faaji/contract/words';
 import { sql } from 'kysely';
 import { Refusal } from './errors.ts';
-import type { Scope } from './scope.ts';
+import { type Scope, transact } from './scope.ts';
 import { clearing } from './sweeps.ts';
 
 export const describeWait = (waitMs: number): string =>
@@ -30,6 +30,28 @@ export async function countCall(scope: Scope, rate: keyof typeof RATES, who: str
     .returning(['count', 'expiresAt'])
     .executeTakeFirstOrThrow();
   if (count > RATES[rate].count) throw tooSoon(expiresAt.getTime() - now.getTime());
+}
+
+/** Like `countCall`, but asking about the same `subject` again within the window is free. */
+export function countDistinct(
+  scope: Scope,
+  rate: keyof typeof RATES,
+  who: string,
+  subject: string,
+): Promise<void> {
+  return transact(scope, async (tx) => {
+    const now = tx.clock.now();
+    const expiresAt = addMs(now, RATES[rate].windowMs);
+    const isNew = await tx.db
+      .insertInto('rateCounts')
+      .values({ key: `${rate}:${who}:${subject}`, count: 1, expiresAt })
+      .onConflict((conflict) =>
+        conflict.column('key').doUpdateSet({ expiresAt }).where('rateCounts.expiresAt', '<=', now),
+      )
+      .returning('key')
+      .executeTakeFirst();
+    if (isNew) await countCall(tx, rate, who);
+  });
 }
 
 export const clearRateCounts = clearing('rateCounts', 'expiresAt');

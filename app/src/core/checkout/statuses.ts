@@ -7,9 +7,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { Glyph } from '../../ui/icon';
 import type { Tone } from '../../ui/tokens';
 
-export const STATUSES: Record<Payment['status'], { label: string; tone: Tone; icon: Glyph }> = {
+export const STATUSES: Record<Payment['status'] | 'held', { label: string; tone: Tone; icon: Glyph }> = {
   quoted: { label: 'Not paid', tone: 'muted', icon: Info },
   pending: { label: 'Pending', tone: 'wait', icon: Clock },
+  held: { label: 'Not claimed yet', tone: 'wait', icon: Clock },
   success: { label: 'Successful', tone: 'good', icon: Check },
   failed: { label: 'Failed', tone: 'bad', icon: TriangleAlert },
   reversed: { label: 'Reversed', tone: 'link', icon: Undo2 },

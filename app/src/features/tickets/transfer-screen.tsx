@@ -1,5 +1,4 @@
-import type { Parsed } from '@faaji/contract/parsed';
-import { parsePhone } from '@faaji/contract/phone';
+import { parseOtherPhone } from '@faaji/contract/phone';
 import { formatWhen } from '@faaji/contract/time';
 import { useForm } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
@@ -38,10 +37,7 @@ export function TransferScreen() {
     },
   });
 
-  function parseFriend(typed: string): Parsed<string> {
-    const parsed = parsePhone(typed);
-    return parsed.value === me.phone ? { error: 'That is your own number.' } : parsed;
-  }
+  const parseFriend = (typed: string) => parseOtherPhone(typed, me.phone);
 
   return (
     <Screen

@@ -1,4 +1,5 @@
 import { formatNaira } from '@faaji/contract/money';
+import { CLAIM_DAYS } from '@faaji/contract/send';
 import type { PaymentRow, Step } from './tables.ts';
 
 // Every step that a payment's money can take, in the words of its receipt.
@@ -40,11 +41,15 @@ export const askedAgain: Step = {
   detail: 'You are never charged twice.',
 };
 
-export const delivered = ({ amountKobo, payeeName }: PaymentRow, title: string): Step => ({
-  step: 'delivered',
-  title,
-  detail: `${formatNaira(amountKobo)} to ${payeeName}`,
-});
+export function delivered({ amountKobo, payee, payeeName }: PaymentRow, title: string): Step {
+  const amount = formatNaira(amountKobo);
+  if (payee !== 'held') return { step: 'delivered', title, detail: `${amount} to ${payeeName}` };
+  return {
+    step: 'held',
+    title: `Held for ${payeeName}`,
+    detail: `They get ${amount} when they sign in. Unclaimed, it comes back to you after ${CLAIM_DAYS} days.`,
+  };
+}
 
 export const failed = (title: string, detail: string): Step => ({ step: 'failed', title, detail });
 
