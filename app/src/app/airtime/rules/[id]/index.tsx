@@ -1,0 +1,1 @@
+export { RuleScreen as default } from '../../../../features/airtime/rules/rule-screen';

@@ -1,0 +1,1 @@
+export { RulesScreen as default } from '../../../features/airtime/rules/rules-screen';

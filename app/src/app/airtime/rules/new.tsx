@@ -1,0 +1,1 @@
+export { NewRuleScreen as default } from '../../../features/airtime/rules/new-rule-screen';

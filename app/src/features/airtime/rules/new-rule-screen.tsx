@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import { useChange } from '../../../api/client';
+import { RuleForm } from './rule-form';
+import { keepRule } from './use-rule';
+
+export function NewRuleScreen() {
+  const create = useChange('POST /airtime-rules', (rule) => {
+    keepRule(rule);
+    router.replace(`/airtime/rules/${rule.id}`);
+  });
+  return (
+    <RuleForm
+      title="New auto-recharge"
+      saveLabel="Start auto-recharge"
+      onSave={(body) => create.mutateAsync({ body })}
+    />
+  );
+}
