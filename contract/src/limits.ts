@@ -20,6 +20,7 @@ export const LIMITS = {
   tiersPerEvent: 12,
   eventDays: 31,
   cardsPerCustomer: 10,
+  airtimeRulesPerCustomer: 100,
   plansPerBiller: 100,
   streamsPerCustomer: 20,
   waitingPinChecks: 256,

@@ -7,6 +7,7 @@ import { stores } from './core/stores/index.ts';
 import { tickets } from './core/tickets/index.ts';
 import { uploads } from './core/uploads/index.ts';
 import { activity } from './features/activity/index.ts';
+import { airtime, airtimeKind } from './features/airtime/index.ts';
 import { billKind, bills } from './features/bills/index.ts';
 import { donate, donateKind } from './features/donate/index.ts';
 import { door } from './features/door/index.ts';
@@ -29,6 +30,7 @@ export const modules: Module[] = [
   bills,
   send,
   activity,
+  airtime,
   sales,
   door,
   movies,
@@ -37,6 +39,7 @@ export const modules: Module[] = [
 ];
 
 export const kinds: Kinds = {
+  airtime: airtimeKind,
   fund: fundKind,
   bill: billKind,
   send: sendKind,

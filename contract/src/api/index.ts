@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { activityEndpoints } from './activity.ts';
+import { airtimeEndpoints, airtimeRequest } from './airtime.ts';
 import { billEndpoints, billerAdminEndpoints, billRequest } from './bills.ts';
 import { donateEndpoints, donateRequest } from './donate.ts';
 import { doorEndpoints } from './door.ts';
@@ -18,6 +19,7 @@ import { fundRequest, walletEndpoints } from './wallet.ts';
 
 const paymentRequest = z.discriminatedUnion('kind', [
   // Everything that can be paid for.
+  airtimeRequest,
   fundRequest,
   billRequest,
   sendRequest,
@@ -42,6 +44,7 @@ export const endpoints = {
   ...billerAdminEndpoints,
   ...sendEndpoints,
   ...activityEndpoints,
+  ...airtimeEndpoints,
   ...ticketEndpoints,
   ...doorEndpoints,
   ...movieEndpoints,
