@@ -41,6 +41,6 @@ export function oddsAgainst(picks: number): number {
 /** Rounded down to the kobo, in the winner's favour. */
 export const taxOn = (prizeKobo: number, taxPct: number): number => Math.floor((prizeKobo * taxPct) / 100);
 
-/** `Lagos Sundown Draw, Sat 16 Jan` */
+/** `Lagos Sundown, Sat 16 Jan` */
 export const drawTitle = (draw: { name: string; drawsAt: Moment }): string =>
   `${draw.name}, ${formatDate(draw.drawsAt)}`;

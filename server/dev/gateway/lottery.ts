@@ -41,7 +41,7 @@ export function fakeDraws(since: Date, now: Date): LotteryDraw[] {
     const drawsAt = addMs(closesAt, DRAWN_AFTER_MS);
     draws.push({
       ref: lagosDate(closesAt),
-      name: 'Lagos Sundown Draw',
+      name: 'Lagos Sundown',
       closesAt,
       drawsAt,
       priceKobo: PRICE_KOBO,
