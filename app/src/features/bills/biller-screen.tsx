@@ -6,7 +6,7 @@ import { inFours } from '@faaji/contract/short-codes';
 import { useForm } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useApi } from '../../api/client';
+import { useApi, usePages } from '../../api/client';
 import { useOfflineReason } from '../../api/connection';
 import { checkOut } from '../../core/checkout/check-out';
 import { Button } from '../../ui/button';
@@ -65,7 +65,7 @@ function BillForm({ biller, saved, last }: Props) {
     ? {
         label: 'Continue',
         disabledBecause: offline || (byPlan && !plan && 'Choose a plan first.'),
-        onPress: () => (byPlan ? buy({ planCode }) : form.handleSubmit()),
+        onPress: () => (byPlan ? buy({ planCode: plan?.code }) : form.handleSubmit()),
       }
     : {
         label: `Check ${accountWord(service).toLowerCase()}`,
