@@ -19,6 +19,7 @@ export const LIMITS = {
   ticketsPerTier: 100_000,
   tiersPerEvent: 12,
   eventDays: 31,
+  lotteryEntriesPerPayment: 100,
   cardsPerCustomer: 10,
   airtimeRulesPerCustomer: 100,
   plansPerBiller: 100,

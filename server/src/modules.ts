@@ -12,6 +12,8 @@ import { billKind, bills } from './features/bills/index.ts';
 import { donate, donateKind } from './features/donate/index.ts';
 import { door } from './features/door/index.ts';
 import { eventKind, events } from './features/events/index.ts';
+import { instore, instoreKind } from './features/instore/index.ts';
+import { lottery, lotteryKind } from './features/lottery/index.ts';
 import { movieKind, movies } from './features/movies/index.ts';
 import { rewards } from './features/rewards/index.ts';
 import { sales } from './features/sales/index.ts';
@@ -36,6 +38,8 @@ export const modules: Module[] = [
   movies,
   events,
   donate,
+  instore,
+  lottery,
 ];
 
 export const kinds: Kinds = {
@@ -46,4 +50,6 @@ export const kinds: Kinds = {
   movie: movieKind,
   event: eventKind,
   donate: donateKind,
+  instore: instoreKind,
+  lottery: lotteryKind,
 };

@@ -7,8 +7,10 @@ import { light, radius } from './tokens';
 /** The margin that the standard asks for, in modules. */
 const QUIET_ZONE = 4;
 
+export const QR_OPTIONS = { ecc: 'Q', border: QUIET_ZONE } as const;
+
 function draw(value: string) {
-  const { data, size } = encode(value, { ecc: 'Q', border: QUIET_ZONE });
+  const { data, size } = encode(value, QR_OPTIONS);
   // One path leaves no seams between the modules.
   const path = data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : ''))).join('');
   return { path, modules: size };

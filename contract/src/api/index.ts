@@ -6,6 +6,8 @@ import { donateEndpoints, donateRequest } from './donate.ts';
 import { doorEndpoints } from './door.ts';
 import { eventEndpoints, eventRequest } from './events.ts';
 import { identityEndpoints } from './identity.ts';
+import { instoreEndpoints, instoreRequest } from './instore.ts';
+import { lotteryEndpoints, lotteryRequest } from './lottery.ts';
 import { movieEndpoints, movieRequest } from './movies.ts';
 import { noticeEndpoints } from './notices.ts';
 import { paymentEndpoints } from './payments.ts';
@@ -26,6 +28,8 @@ const paymentRequest = z.discriminatedUnion('kind', [
   movieRequest,
   eventRequest,
   donateRequest,
+  instoreRequest,
+  lotteryRequest,
 ]);
 
 export const checkoutEndpoints = paymentEndpoints(paymentRequest);
@@ -50,6 +54,8 @@ export const endpoints = {
   ...movieEndpoints,
   ...eventEndpoints,
   ...donateEndpoints,
+  ...instoreEndpoints,
+  ...lotteryEndpoints,
 };
 
 export type Api = typeof endpoints;

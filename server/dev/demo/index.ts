@@ -4,6 +4,7 @@ import { loadBillers } from './bills.ts';
 import { loadCharities } from './charities.ts';
 import { loadEvents } from './events.ts';
 import { loadMovies } from './movies.ts';
+import { loadRetail } from './retail.ts';
 import { loadShowtimes } from './showtimes.ts';
 
 const loaders = [
@@ -14,6 +15,7 @@ const loaders = [
   loadShowtimes,
   loadEvents,
   loadCharities,
+  loadRetail,
 ];
 
 /** Adds whatever demo data is missing for the days ahead. It runs at start, hourly, and when the clock moves. */

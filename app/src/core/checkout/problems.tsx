@@ -18,6 +18,7 @@ const TITLES: ByCode = {
   seat_taken: 'Someone got there first',
   sold_out: 'Sold out',
   not_on_sale: 'No longer on sale',
+  draw_closed: 'The draw has closed',
   no_answer: 'No connection',
 };
 

@@ -3,10 +3,14 @@ import type { ConsolePage } from '../../../core/console/pages';
 import { billersPage } from '../../../features/bills/admin/billers-page';
 import { donationsPage } from '../../../features/donate/donations-page';
 import { eventsPage } from '../../../features/events/console/events-page';
+import { posterPage } from '../../../features/instore/poster-page';
+import { tillPage } from '../../../features/instore/till-page';
 
 // One route holds every page of both consoles, so on the web they are one file that customers never fetch.
 const PAGES: ConsolePage[] = [
   // In the order of the sidebar.
+  tillPage,
+  posterPage,
   eventsPage,
   donationsPage,
   billersPage,
