@@ -6,6 +6,9 @@ import type { Transaction } from '../context.ts';
 import { notify } from '../notices/notices.ts';
 import { newSecrets } from './secrets.ts';
 
+/** Buyers share this lock and never queue. Editing or cancelling a show takes it alone, so misses no ticket. */
+export const showLock = (showId: string): string => `show:${showId}`;
+
 /** Gives the payer one ticket for each place. */
 export async function issueTickets(
   tx: Transaction,
@@ -13,8 +16,7 @@ export async function issueTickets(
   showId: string,
   places: { seat: string | null; tier: string }[],
 ): Promise<void> {
-  // Buyers share this lock and never queue. Cancelling the show takes it alone, and so misses no ticket.
-  await shareName(tx, `show:${showId}`);
+  await shareName(tx, showLock(showId));
   const show = await tx.db
     .selectFrom('shows')
     .select(['cancelled', 'startsAt'])
