@@ -2,6 +2,7 @@ import type { Api, Route } from '@faaji/contract/api';
 import { type FileRule, fileSizeError } from '@faaji/contract/files';
 import type { Problem } from '@faaji/contract/problems';
 import type { PickedFile } from '../device/pick-file';
+import { api } from './client';
 import { noteAnswer } from './connection';
 import { ApiError } from './errors';
 import { withToken } from './tokens';
@@ -56,6 +57,8 @@ export async function uploadFile<R extends FileRoute>(
   const given = Object.entries(query ?? {}).filter(([, value]) => value !== undefined);
   const search = new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString();
 
+  // Without this, an expired token would come to light only after the whole file had been sent.
+  await api('GET /me', {});
   return withToken(async (token) => {
     const request = await post(urlOf(route, params) + (search && `?${search}`), token, upload);
     if (upload.signal?.aborted || !noteAnswer({ get: (name) => request.getResponseHeader(name) })) {

@@ -3,10 +3,14 @@ import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { type FileRule, fileSizeError } from '@faaji/contract/files';
+import { MINUTE_MS } from '@faaji/contract/time';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../../platform/errors.ts';
 import { countCall } from '../../platform/rates.ts';
 import type { Caller, Context } from '../context.ts';
+
+/** A phone that loses its network closes nothing, so a body this quiet is dropped. */
+const SILENCE_MS = 2 * MINUTE_MS;
 
 /** Streams a request's body to a file that lasts for as long as `work` runs. */
 export async function receiveFile(
@@ -31,14 +35,18 @@ async function* boundedBody(body: IncomingMessage, rule: FileRule): AsyncIterabl
   // Destroying the body would close the connection that the refusal has to go back on.
   const chunks: AsyncIterable<Buffer> = body.iterator({ destroyOnReturn: false });
   let bytes = 0;
+  const silence = setTimeout(() => body.destroy(), SILENCE_MS);
   try {
     for await (const chunk of chunks) {
+      silence.refresh();
       requireSize((bytes += chunk.length), rule);
       yield chunk;
     }
   } catch (error) {
     body.resume();
     throw error instanceof Refusal ? error : new Refusal('invalid_request', 'The upload was cut short.');
+  } finally {
+    clearTimeout(silence);
   }
 }
 
