@@ -5,6 +5,7 @@ import { queryClient } from '../api/client';
 import { watchConnection } from '../api/connection';
 import { useSession, useSessionRestored } from '../core/session';
 import { SignedIn } from '../core/signed-in';
+import { MusicHost } from '../features/music/music-host';
 import { FirstPinScreen } from '../features/sign-in/first-pin-screen';
 import { SignInScreen } from '../features/sign-in/sign-in-screen';
 import { Theme } from '../ui/theme';
@@ -29,7 +30,9 @@ function Gate() {
   if (!me.hasPin) return <FirstPinScreen />;
   return (
     <SignedIn me={me}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <MusicHost>
+        <Stack screenOptions={{ headerShown: false }} />
+      </MusicHost>
     </SignedIn>
   );
 }

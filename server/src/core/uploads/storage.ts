@@ -1,6 +1,9 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
+import { access } from 'node:fs/promises';
+import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { Refusal } from '../../platform/errors.ts';
 import { saveCopies, WIDEST_COPY } from '../../platform/images.ts';
 import type { Context } from '../context.ts';
 import { checkVideo, readAudio, readImage } from './checks.ts';
@@ -34,6 +37,15 @@ export async function saveVideo({ files }: Context, path: string): Promise<strin
 
 /** A private file is known as `folder/name`, and has no lasting address. */
 export const privateKey = (file: string): string => `private/${file}`;
+
+/** The path of a private file that a form names. */
+export async function findPrivate({ files }: Context, file: string): Promise<string> {
+  const path = join(files.directory, privateKey(file));
+  await access(path).catch(() => {
+    throw new Refusal('invalid_request', 'We can’t find that upload. Upload the file again.');
+  });
+  return path;
+}
 
 export async function savePrivateImage({ files }: Context, path: string): Promise<string> {
   const file = `${await nameOf(path)}/${WIDEST_COPY}`;

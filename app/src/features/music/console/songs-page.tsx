@@ -1,0 +1,89 @@
+import type { ManagedSong } from '@faaji/contract/api/music';
+import { formatDay, formatTime } from '@faaji/contract/time';
+import { router, useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Music from 'lucide-react-native/icons/music';
+import Plus from 'lucide-react-native/icons/plus';
+import { usePages } from '../../../api/client';
+import { serverNow } from '../../../api/clock';
+import { ConsoleScreen } from '../../../core/console/console-screen';
+import type { ConsolePage } from '../../../core/console/pages';
+import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
+import { Badge } from '../../../ui/badge';
+import { Button } from '../../../ui/button';
+import { Column, Row } from '../../../ui/layout';
+import { Picture } from '../../../ui/picture';
+import { Empty } from '../../../ui/states';
+import { formatLength } from '../words';
+import { SongPanel } from './song-panel';
+
+const STATUSES = {
+  scheduled: { label: 'Scheduled', tone: 'wait', icon: Clock },
+  released: { label: 'Released', tone: 'good', icon: Check },
+  withdrawn: { label: 'Withdrawn', tone: 'muted', icon: EyeOff },
+} as const;
+
+const COLUMNS: TableColumn<ManagedSong>[] = [
+  {
+    title: 'Song',
+    share: 2,
+    cell: (song) => (
+      <Row gap={12} style={{ alignSelf: 'stretch' }}>
+        <Picture url={song.coverUrl} width={44} height={44} corner={8} placeholder={Music} />
+        <Column grow>
+          <TwoLines title={song.title} detail={`${song.artist} · ${formatLength(song.durationMs)}`} />
+        </Column>
+      </Row>
+    ),
+  },
+  {
+    title: 'Release',
+    cell: (song) => (
+      <TwoLines title={formatDay(song.releaseAt, serverNow())} detail={formatTime(song.releaseAt)} />
+    ),
+  },
+  { title: 'Status', cell: (song) => <Badge {...STATUSES[song.status]} /> },
+];
+
+const show = (open?: string) => router.setParams({ open });
+
+function SongsPage() {
+  const songs = usePages('GET /admin/songs', {});
+  const { open } = useLocalSearchParams<{ open?: string }>();
+  const song = songs.data?.find(({ id }) => id === open);
+  const editing = open === 'new' || song !== undefined;
+  return (
+    <ConsoleScreen
+      title="Songs"
+      subtitle="Until its release, only admins can see or hear a song."
+      actions={
+        <Button
+          compact
+          variant={editing ? 'plain' : 'main'}
+          icon={Plus}
+          label="Add a song"
+          onPress={() => show('new')}
+        />
+      }
+      panel={editing && <SongPanel key={open} song={song} onClose={() => show()} />}
+    >
+      <Table
+        query={songs}
+        columns={COLUMNS}
+        openId={open}
+        onOpen={({ id }) => show(id)}
+        empty={<Empty icon={Music} title="No songs yet" detail="Add a song, and choose when it comes out." />}
+      />
+    </ConsoleScreen>
+  );
+}
+
+export const songsPage: ConsolePage = {
+  slug: 'songs',
+  label: 'Songs',
+  icon: Music,
+  place: 'admin',
+  Page: SongsPage,
+};
