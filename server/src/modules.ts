@@ -16,6 +16,7 @@ import { instore, instoreKind } from './features/instore/index.ts';
 import { lottery, lotteryKind } from './features/lottery/index.ts';
 import { movieKind, movies } from './features/movies/index.ts';
 import { rewards } from './features/rewards/index.ts';
+import { music } from './features/music/index.ts';
 import { sales } from './features/sales/index.ts';
 import { send, sendKind } from './features/send/index.ts';
 import { fundKind, wallet } from './features/wallet/index.ts';
@@ -40,6 +41,7 @@ export const modules: Module[] = [
   donate,
   instore,
   lottery,
+  music,
 ];
 
 export const kinds: Kinds = {

@@ -9,6 +9,7 @@ import { identityEndpoints } from './identity.ts';
 import { instoreEndpoints, instoreRequest } from './instore.ts';
 import { lotteryEndpoints, lotteryRequest } from './lottery.ts';
 import { movieEndpoints, movieRequest } from './movies.ts';
+import { musicEndpoints } from './music.ts';
 import { noticeEndpoints } from './notices.ts';
 import { paymentEndpoints } from './payments.ts';
 import { rewardEndpoints } from './rewards.ts';
@@ -56,6 +57,7 @@ export const endpoints = {
   ...donateEndpoints,
   ...instoreEndpoints,
   ...lotteryEndpoints,
+  ...musicEndpoints,
 };
 
 export type Api = typeof endpoints;

@@ -5,6 +5,7 @@ import { loadCharities } from './charities.ts';
 import { loadEvents } from './events.ts';
 import { loadMovies } from './movies.ts';
 import { loadRetail } from './retail.ts';
+import { loadMusic } from './music.ts';
 import { loadShowtimes } from './showtimes.ts';
 
 const loaders = [
@@ -16,6 +17,7 @@ const loaders = [
   loadEvents,
   loadCharities,
   loadRetail,
+  loadMusic,
 ];
 
 /** Adds whatever demo data is missing for the days ahead. It runs at start, hourly, and when the clock moves. */

@@ -5,6 +5,7 @@ import { donationsPage } from '../../../features/donate/donations-page';
 import { eventsPage } from '../../../features/events/console/events-page';
 import { posterPage } from '../../../features/instore/poster-page';
 import { tillPage } from '../../../features/instore/till-page';
+import { songsPage } from '../../../features/music/console/songs-page';
 
 // One route holds every page of both consoles, so on the web they are one file that customers never fetch.
 const PAGES: ConsolePage[] = [
@@ -14,6 +15,7 @@ const PAGES: ConsolePage[] = [
   eventsPage,
   donationsPage,
   billersPage,
+  songsPage,
 ];
 
 export default function ConsoleRoute() {
