@@ -1,0 +1,132 @@
+import type { KitchenOrder } from '@faaji/contract/api/food';
+import { ACCEPT_WITHIN_MINUTES, nameLine, type OrderStatus } from '@faaji/contract/food';
+import { LIMITS } from '@faaji/contract/limits';
+import { formatNaira } from '@faaji/contract/money';
+import { formatDateTime } from '@faaji/contract/time';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import { useState } from 'react';
+import { usePages } from '../../../api/client';
+import { ConsoleScreen } from '../../../core/console/console-screen';
+import { useLiveStore } from '../../../core/console/live-store';
+import { useIsWide, useWorkplace } from '../../../core/console/pages';
+import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
+import { Badge } from '../../../ui/badge';
+import { Button } from '../../../ui/button';
+import { Chip } from '../../../ui/chip';
+import { Column } from '../../../ui/layout';
+import { Empty, Loaded } from '../../../ui/states';
+import { Heading, Text } from '../../../ui/text';
+import { useColours } from '../../../ui/theme';
+import { radius } from '../../../ui/tokens';
+import { ORDER_STATUSES, orderNumber } from '../orders/statuses';
+import { OrderCard } from './order-card';
+import { RefuseSheet } from './refuse-sheet';
+
+export function KitchenPage() {
+  const { id: storeId } = useWorkplace();
+  useLiveStore();
+  const [live, setLive] = useState(true);
+  return (
+    <ConsoleScreen
+      title="Kitchen"
+      subtitle={`An order that is not accepted in ${ACCEPT_WITHIN_MINUTES} minutes is refunded.`}
+      actions={
+        <>
+          <Chip label="Under way" selected={live} onPress={() => setLive(true)} />
+          <Chip label="Finished" selected={!live} onPress={() => setLive(false)} />
+        </>
+      }
+    >
+      {live ? <Board storeId={storeId} /> : <Finished storeId={storeId} />}
+    </ConsoleScreen>
+  );
+}
+
+const useOrders = (storeId: string, live: boolean) =>
+  usePages('GET /stores/:storeId/food-orders', {
+    params: { storeId },
+    query: { live, limit: LIMITS.pageItems },
+  });
+
+const LANES: { title: string; statuses: OrderStatus[]; empty: string }[] = [
+  { title: 'New', statuses: ['placed'], empty: 'Orders appear here the moment they are paid.' },
+  { title: 'In the kitchen', statuses: ['accepted', 'preparing'], empty: 'Nothing to prepare.' },
+  { title: 'With the rider', statuses: ['dispatched'], empty: 'Nothing on the road.' },
+];
+
+function Board({ storeId }: { storeId: string }) {
+  const orders = useOrders(storeId, true);
+  const [refusing, setRefusing] = useState<KitchenOrder>();
+  const wide = useIsWide();
+  const { sunken } = useColours();
+
+  function lane({ title, statuses, empty }: (typeof LANES)[number], all: KitchenOrder[]) {
+    const queue = all.filter(({ status }) => statuses.includes(status));
+    // The longest wait goes on top, so a new order never moves a button from under a finger.
+    queue.reverse();
+    return (
+      <Column
+        key={title}
+        role="group"
+        aria-label={title}
+        grow={wide}
+        gap={12}
+        padding={12}
+        style={{ borderRadius: radius.sheet, backgroundColor: sunken }}
+      >
+        <Heading style={{ paddingHorizontal: 4 }}>
+          {title} · {queue.length}
+        </Heading>
+        {queue.map((order) => (
+          <OrderCard key={order.id} order={order} onCancel={() => setRefusing(order)} />
+        ))}
+        {queue.length === 0 && (
+          <Text variant="small" colour="muted" style={{ padding: 4 }}>
+            {empty}
+          </Text>
+        )}
+      </Column>
+    );
+  }
+
+  return (
+    <>
+      <Loaded query={orders} skeleton={[240]}>
+        {(all) => (
+          <Column gap={12} style={wide && { flexDirection: 'row' }}>
+            {LANES.map((each) => lane(each, all))}
+          </Column>
+        )}
+      </Loaded>
+      {orders.hasNextPage && (
+        <Button label="Show older orders" busy={orders.isFetchingNextPage} onPress={orders.fetchNextPage} />
+      )}
+      {refusing && <RefuseSheet order={refusing} onClose={() => setRefusing(undefined)} />}
+    </>
+  );
+}
+
+const COLUMNS: TableColumn<KitchenOrder>[] = [
+  {
+    title: 'Order',
+    cell: (order) => <TwoLines title={orderNumber(order)} detail={formatDateTime(order.placedAt)} />,
+  },
+  { title: 'Items', share: 2, cell: ({ items }) => items.map(nameLine).join(', ') },
+  { title: 'Status', cell: ({ status }) => <Badge {...ORDER_STATUSES[status]} /> },
+  { title: 'Details', share: 2, cell: ({ cancellation, address }) => cancellation?.detail ?? address },
+  { title: 'Total', right: true, cell: ({ totalKobo }) => formatNaira(totalKobo) },
+];
+
+const Finished = ({ storeId }: { storeId: string }) => (
+  <Table
+    query={useOrders(storeId, false)}
+    columns={COLUMNS}
+    empty={
+      <Empty
+        icon={ChefHat}
+        title="No finished orders"
+        detail="Delivered and cancelled orders are kept here."
+      />
+    }
+  />
+);
