@@ -12,6 +12,7 @@ import { billKind, bills } from './features/bills/index.ts';
 import { donate, donateKind } from './features/donate/index.ts';
 import { door } from './features/door/index.ts';
 import { eventKind, events } from './features/events/index.ts';
+import { food, foodKind } from './features/food/index.ts';
 import { instore, instoreKind } from './features/instore/index.ts';
 import { lottery, lotteryKind } from './features/lottery/index.ts';
 import { movieKind, movies } from './features/movies/index.ts';
@@ -42,6 +43,7 @@ export const modules: Module[] = [
   instore,
   lottery,
   music,
+  food,
 ];
 
 export const kinds: Kinds = {
@@ -54,4 +56,5 @@ export const kinds: Kinds = {
   donate: donateKind,
   instore: instoreKind,
   lottery: lotteryKind,
+  food: foodKind,
 };

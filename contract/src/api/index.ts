@@ -5,6 +5,7 @@ import { billEndpoints, billerAdminEndpoints, billRequest } from './bills.ts';
 import { donateEndpoints, donateRequest } from './donate.ts';
 import { doorEndpoints } from './door.ts';
 import { eventEndpoints, eventRequest } from './events.ts';
+import { foodEndpoints, foodRequest } from './food.ts';
 import { identityEndpoints } from './identity.ts';
 import { instoreEndpoints, instoreRequest } from './instore.ts';
 import { lotteryEndpoints, lotteryRequest } from './lottery.ts';
@@ -31,6 +32,7 @@ const paymentRequest = z.discriminatedUnion('kind', [
   donateRequest,
   instoreRequest,
   lotteryRequest,
+  foodRequest,
 ]);
 
 export const checkoutEndpoints = paymentEndpoints(paymentRequest);
@@ -58,6 +60,7 @@ export const endpoints = {
   ...instoreEndpoints,
   ...lotteryEndpoints,
   ...musicEndpoints,
+  ...foodEndpoints,
 };
 
 export type Api = typeof endpoints;

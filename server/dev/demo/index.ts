@@ -3,6 +3,7 @@ import { loadAccounts } from './accounts.ts';
 import { loadBillers } from './bills.ts';
 import { loadCharities } from './charities.ts';
 import { loadEvents } from './events.ts';
+import { loadFood } from './food.ts';
 import { loadMovies } from './movies.ts';
 import { loadRetail } from './retail.ts';
 import { loadMusic } from './music.ts';
@@ -18,6 +19,7 @@ const loaders = [
   loadCharities,
   loadRetail,
   loadMusic,
+  loadFood,
 ];
 
 /** Adds whatever demo data is missing for the days ahead. It runs at start, hourly, and when the clock moves. */

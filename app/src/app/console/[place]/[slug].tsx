@@ -3,6 +3,7 @@ import type { ConsolePage } from '../../../core/console/pages';
 import { billersPage } from '../../../features/bills/admin/billers-page';
 import { donationsPage } from '../../../features/donate/donations-page';
 import { eventsPage } from '../../../features/events/console/events-page';
+import { FOOD_PAGES } from '../../../features/food/console/pages';
 import { posterPage } from '../../../features/instore/poster-page';
 import { tillPage } from '../../../features/instore/till-page';
 import { songsPage } from '../../../features/music/console/songs-page';
@@ -10,6 +11,7 @@ import { songsPage } from '../../../features/music/console/songs-page';
 // One route holds every page of both consoles, so on the web they are one file that customers never fetch.
 const PAGES: ConsolePage[] = [
   // In the order of the sidebar.
+  ...FOOD_PAGES,
   tillPage,
   posterPage,
   eventsPage,

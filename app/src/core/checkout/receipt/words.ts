@@ -12,11 +12,14 @@ export const isHeld = ({ timeline }: Payment): boolean => timeline.at(-1)?.step 
 
 export const standing = (payment: Payment) => STATUSES[isHeld(payment) ? 'held' : payment.status];
 
+/** Beside a food order, “Delivered” would be read as the food. */
+const GONE: Partial<Record<Payment['kind'], string>> = { reversal: 'Returned', food: 'With the store' };
+
 /** The short answer to "Where is my money?". */
 export function whereabouts(payment: Payment): string {
   if (isHeld(payment)) return 'Held safely';
   const { kind, status, direction } = payment;
-  const gone = kind === 'reversal' ? 'Returned' : 'Delivered';
+  const gone = GONE[kind] ?? 'Delivered';
   const incoming = direction === 'in';
   return {
     quoted: 'Not charged',
