@@ -25,8 +25,11 @@ const pointsMoved = sql<number>`ledger.amount_kobo / point_kobo() * case ledger.
 export const pointsHistory = (ctx: Context, userId: string) =>
   ctx.db
     .selectFrom('payments')
-    .innerJoin('ledger', (join) => join.on(movesItsPoints))
-    .select(['payments.id', 'kind as type', 'title', 'payments.createdAt', pointsMoved.as('points')])
+    // With a plain join, the planner reads a customer's whole history to find one page.
+    .crossJoinLateral((eb) =>
+      eb.selectFrom('ledger').select(pointsMoved.as('points')).where(movesItsPoints).limit(1).as('moved'),
+    )
+    .select(['payments.id', 'kind as type', 'title', 'payments.createdAt', 'moved.points'])
     .where('userId', '=', userId)
     .where(isConfirmed)
     .where(mayMovePoints);
