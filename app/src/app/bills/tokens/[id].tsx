@@ -1,1 +1,0 @@
-export { TokenScreen as default } from '../../../features/bills/token-screen';
