@@ -1,7 +1,7 @@
 import type { OwnEvent, OwnTier } from '@faaji/contract/api/events';
 import { parseCapacity, TIER_PRICE_RANGE } from '@faaji/contract/events';
 import { LIMITS } from '@faaji/contract/limits';
-import { formatCount, formatNaira, parseNaira } from '@faaji/contract/money';
+import { formatCount, parseNaira, typedNaira } from '@faaji/contract/money';
 import { valueOf } from '@faaji/contract/parsed';
 import { useForm } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
@@ -21,7 +21,7 @@ const valuesOf = (tier?: OwnTier) => ({
   id: tier?.id ?? randomUUID(),
   name: tier?.name ?? '',
   perks: tier?.perks ?? '',
-  price: tier ? formatNaira(tier.priceKobo).slice(1) : '',
+  price: tier ? typedNaira(tier.priceKobo) : '',
   capacity: tier ? formatCount(tier.capacity) : '',
   withdrawn: tier?.withdrawn ?? false,
 });
