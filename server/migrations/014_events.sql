@@ -19,12 +19,12 @@ create unique index one_tier_per_name on tiers (event_id, lower(name));
 
 -- A row for each ticket that a tier can sell, numbered from 1 to its capacity, so that buyers share no counter.
 create table places (
+  -- No foreign key: it would share-lock the tier's row for every buyer.
   tier_id uuid not null,
   number integer not null,
   payment_id uuid references payments,
   -- Set until the payment succeeds.
   reserved_until timestamptz check (reserved_until is null or payment_id is not null),
-  -- No foreign key to the tier: it would share-lock that row for every buyer.
   primary key (tier_id, number)
 );
 create index places_free on places (tier_id, number) where payment_id is null;

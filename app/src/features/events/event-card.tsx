@@ -1,9 +1,8 @@
 import type { ListedEvent } from '@faaji/contract/api/events';
 import { formatNaira } from '@faaji/contract/money';
-import { formatWhen, inLagos } from '@faaji/contract/time';
+import { formatTime, inLagos } from '@faaji/contract/time';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { serverNow } from '../../api/clock';
 import { Badge } from '../../ui/badge';
 import { BannerCard } from '../../ui/banner';
 import { Column, Row } from '../../ui/layout';
@@ -28,7 +27,7 @@ export const EventCard = ({ event }: { event: ListedEvent }) => (
         </Text>
         <Row wrap gap={4} justify="space-between">
           <Text variant="small" colour="muted">
-            {formatWhen(event.startsAt, serverNow())}
+            {inLagos(event.startsAt).toFormat('ccc')}, {formatTime(event.startsAt)}
           </Text>
           {event.fromKobo === null ? (
             <Badge tone="muted" label="Sold out" />
@@ -47,7 +46,6 @@ function DateLeaf({ startsAt }: { startsAt: string }) {
   const date = inLagos(startsAt);
   return (
     <Column
-      aria-hidden
       align="center"
       padding={8}
       style={{ minWidth: 52, borderRadius: radius.control, backgroundColor: useColours().linkSoft }}

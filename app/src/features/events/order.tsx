@@ -5,7 +5,7 @@ import { useOfflineReason } from '../../api/connection';
 import { checkOut } from '../../core/checkout/check-out';
 import { Amount } from '../../ui/amount';
 import { Button, IconButton } from '../../ui/button';
-import { Column, Row } from '../../ui/layout';
+import { Column, Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
 interface Props {
@@ -17,9 +17,10 @@ interface Props {
 
 /** How many of the chosen tier, what they come to, and the way on. */
 export function Order({ tier, quantity, most, onQuantity }: Props) {
-  const ceiling = most === tier.remaining ? 'All that are left' : 'The most in one order';
+  const ceiling = most === tier.remaining ? ' (all that are left)' : ' (the most at once)';
   return (
     <>
+      <Divider />
       <Row>
         <IconButton
           icon={Minus}
@@ -36,7 +37,8 @@ export function Order({ tier, quantity, most, onQuantity }: Props) {
         />
         <Column grow align="flex-end" aria-live="polite">
           <Text variant="caption" colour="muted" align="right">
-            {quantity === most ? ceiling : `${quantity} × ${tier.name}`}
+            {quantity} × {tier.name}
+            {quantity === most && ceiling}
           </Text>
           <Amount variant="title" kobo={quantity * tier.priceKobo} />
         </Column>

@@ -3,6 +3,7 @@ import { LIMITS } from '@faaji/contract/limits';
 import { plural } from '@faaji/contract/words';
 import type { Transaction } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
+import { showLock } from '../../core/tickets/issue.ts';
 import { onViolation } from '../../platform/database.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { lockName } from '../../platform/scope.ts';
@@ -10,7 +11,7 @@ import { type EventKey, findOwnEvent } from './own-events.ts';
 import { resizePlaces } from './places.ts';
 
 /** Waits for the event's buyers and holds off new ones, so that its counts can be relied on. */
-const pauseSales = (tx: Transaction, { eventId }: EventKey) => lockName(tx, `show:${eventId}`);
+const pauseSales = (tx: Transaction, { eventId }: EventKey) => lockName(tx, showLock(eventId));
 
 async function findEditable(tx: Transaction, key: EventKey) {
   const event = await findOwnEvent(tx, key);

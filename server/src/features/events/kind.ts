@@ -5,7 +5,7 @@ import { plural } from '@faaji/contract/words';
 import { type Kind, RESERVATION_MS } from '../../core/checkout/kind.ts';
 import type { Context, Transaction } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
-import { issueTickets, refundTickets } from '../../core/tickets/issue.ts';
+import { issueTickets, refundTickets, showLock } from '../../core/tickets/issue.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { shareName } from '../../platform/scope.ts';
 import { allEvents } from './listings.ts';
@@ -39,7 +39,7 @@ async function findOffer(ctx: Context, tierId: string, quantity: number) {
 
 /** Keeps the organiser from changing the event under a buyer, and catches a move since it was priced. */
 async function holdStart(tx: Transaction, { eventId, startsAt }: Terms): Promise<void> {
-  await shareName(tx, `show:${eventId}`);
+  await shareName(tx, showLock(eventId));
   await tx.db
     .selectFrom('shows')
     .select('id')
