@@ -41,19 +41,19 @@ test('statements equal the ledger to the kobo, and they and spending split at mi
   expect(money(await statement(ada, before))).toEqual([
     'Opening balance|||0.00',
     'Wallet funding|30000000.00||30000000.00',
-    'Transfer to Ọlábísí||128.14|29999871.86',
-    'Fee: Transfer to Ọlábísí||10.50|29999861.36',
+    'To Ọlábísí||128.14|29999871.86',
+    'Fee: To Ọlábísí||10.50|29999861.36',
     'Closing balance|||29999861.36',
   ]);
   expect(money(await statement(ada)).slice(-4)).toEqual([
-    'Reversed: Transfer to 0803 555 0100|500.00||29999840.35',
-    'Fee refunded: Transfer to 0803 555 0100|10.50||29999850.85',
+    'Reversed: To 0803 555 0100|500.00||29999840.35',
+    'Fee refunded: To 0803 555 0100|10.50||29999850.85',
     'Wallet funding|100.00||29999950.85',
     `Closing balance|||${(await ada.balance()) / 100}`,
   ]);
   expect(money(await statement(bisi))).toEqual([
     'Opening balance|||128.14',
-    'Transfer from Ada|0.01||128.15',
+    'From Ada|0.01||128.15',
     'Closing balance|||128.15',
   ]);
 

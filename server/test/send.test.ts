@@ -43,7 +43,7 @@ test('a transfer names its recipient first, happens once, earns no points and te
   const [ada, bisi] = [await funded(5000, 'Ada'), await funded(0, 'Ọlábísí')];
   const note = '<b>x</b> 🎉';
   const quote = await ada.post('/payments', to(bisi.phone.replace('+234', '0'), 1500, note));
-  expect(quote).toMatchObject({ title: 'Transfer to Ọlábísí', points: 0 });
+  expect(quote).toMatchObject({ title: 'To Ọlábísí', points: 0 });
   expect(await outcome(ada.confirm(quote, ada.card))).toBe('invalid_request');
 
   expect(await race(5, () => ada.confirm(quote))).toEqual({ ok: 5 });

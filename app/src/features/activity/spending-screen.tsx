@@ -12,6 +12,7 @@ import { SERVICES } from '../../core/services';
 import { Amount } from '../../ui/amount';
 import { BarChart } from '../../ui/bar-chart';
 import { IconButton } from '../../ui/button';
+import { Icon } from '../../ui/icon';
 import { Card, Column, Divider, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Empty, Loaded } from '../../ui/states';
@@ -27,13 +28,15 @@ export function SpendingScreen() {
   return (
     <Screen title="Spending">
       <Row>
-        <IconButton icon={ChevronLeft} label="Previous month" onPress={goEarlier} />
-        <Heading grow variant="heading" align="center" aria-live="polite">
+        <Heading grow variant="heading" aria-live="polite">
           {month.toFormat('LLLL yyyy')}
         </Heading>
-        <Column style={{ width: size.touch }}>
-          {monthsAgo > 0 && (
+        <IconButton icon={ChevronLeft} label="Previous month" onPress={goEarlier} />
+        <Column align="center" style={{ width: size.touch }}>
+          {monthsAgo > 0 ? (
             <IconButton icon={ChevronRight} label="Next month" onPress={() => setMonthsAgo(monthsAgo - 1)} />
+          ) : (
+            <Icon glyph={ChevronRight} colour="line" />
           )}
         </Column>
       </Row>

@@ -7,7 +7,7 @@ import { useOfflineReason } from '../../api/connection';
 import { useDownload } from '../../api/download';
 import { Button } from '../../ui/button';
 import { Failure } from '../../ui/callout';
-import { Chip } from '../../ui/chip';
+import { Chip, Rail } from '../../ui/chip';
 import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
@@ -47,7 +47,7 @@ export function StatementSheet({ onClose }: { onClose: () => void }) {
       <Text colour="muted">
         Every naira in and out of your wallet, with the balance after each, as a CSV file that opens in Excel.
       </Text>
-      <Row wrap>
+      <Rail>
         {Object.entries(periods).map(([label, period]) => (
           <Chip
             key={label}
@@ -56,7 +56,7 @@ export function StatementSheet({ onClose }: { onClose: () => void }) {
             onPress={() => change(period)}
           />
         ))}
-      </Row>
+      </Rail>
       <Row>
         <WhenField label="First day" mode="date" value={dates.from} onChange={(from) => change({ from })} />
         <WhenField label="Last day" mode="date" value={dates.to} onChange={(to) => change({ to })} />

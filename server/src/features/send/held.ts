@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import { findPayment, lockPayment, record } from '../../core/checkout/payments.ts';
 import { announce, reverse } from '../../core/checkout/refund.ts';
-import type { PaymentRow } from '../../core/checkout/tables.ts';
+import type { PaymentRow, Step } from '../../core/checkout/tables.ts';
 import type { Context, Transaction } from '../../core/context.ts';
 import { walletAccount } from '../../core/ledger/accounts.ts';
 import { moveMoney } from '../../core/ledger/ledger.ts';
@@ -44,7 +44,8 @@ async function handOver(tx: Transaction, sending: Sending, userId: string): Prom
   const entryId = await tellReceived(tx, sending, userId);
   await tx.db.updateTable('transfers').set({ status: 'claimed', entryId }).where('id', '=', id).execute();
   const detail = `${payeeName} signed in and got ${formatNaira(amountKobo)}`;
-  await announce(tx, await record(tx, sending, {}, { step: 'delivered', title: 'Money claimed', detail }));
+  const claimed: Step = { step: 'delivered', title: 'Money claimed', detail };
+  await announce(tx, await record(tx, sending, { subtitle: 'Claimed on signing in' }, claimed));
 }
 
 export async function takeBack(tx: Transaction, senderId: string, id: string): Promise<PaymentRow> {

@@ -38,7 +38,7 @@ export const sendKind: Kind<'send', Terms> = {
     const recipient = await findRecipient(ctx, phone);
     const name = recipient?.name ?? formatPhone(phone);
     return {
-      title: `Transfer to ${name}`,
+      title: `To ${name}`,
       subtitle: recipient ? formatPhone(phone) : 'No account yet, so invited by SMS',
       lines: [{ label: 'Amount', amountKobo }],
       facts: note ? [{ label: 'Note', value: note }] : [],

@@ -15,7 +15,7 @@ export async function tellReceived(tx: Transaction, sending: Sending, userId: st
   const entryId = await addEntry(tx, {
     userId,
     kind: 'receive',
-    title: `Transfer from ${terms.senderName}`,
+    title: `From ${terms.senderName}`,
     subtitle: 'To your wallet',
     amountKobo,
     facts: [...facts, { label: 'Sender’s reference', value: referenceOf(id) }],

@@ -1,3 +1,4 @@
+import type { Payment } from '@faaji/contract/api/payments';
 import { formatNaira } from '@faaji/contract/money';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
@@ -18,6 +19,9 @@ import { Tokens } from './tokens';
 import { isHeld, receiptText } from './words';
 
 const POLL_MS = 4000;
+
+/** Until money has arrived, where it is matters more than what it was for. */
+const hasArrived = (payment: Payment) => payment.status === 'success' && !isHeld(payment);
 
 /** The stream says when a pending payment settles; polling covers a network that lets no stream through. */
 function usePayment(id: string) {
@@ -79,11 +83,11 @@ export function ReceiptScreen() {
           <>
             <Outcome payment={shown} />
             {shown.tokens.length > 0 && <Tokens tokens={shown.tokens} facts={shown.facts} />}
-            {shown.status === 'success' && <Details payment={shown} />}
+            {hasArrived(shown) && <Details payment={shown} />}
             <Timeline payment={shown} balanceKobo={wallet.data?.balanceKobo} />
             {shown.status === 'pending' && <NotifyOffer reason="Get a notification when this settles." />}
             {isHeld(shown) && <NotifyOffer reason="Get a notification when it is claimed." />}
-            {shown.status !== 'success' && <Details payment={shown} />}
+            {!hasArrived(shown) && <Details payment={shown} />}
           </>
         )}
       </Loaded>
