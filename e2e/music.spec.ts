@@ -37,7 +37,7 @@ test('a song loads on a tap, seeks, follows across screens, and stops offline an
   const position = page.getByRole('slider', { name: 'Position in the song' });
   await position.press('Home');
   await position.press('ArrowRight');
-  await expect(position).toHaveAttribute('aria-valuetext', /^00:05 of/);
+  await expect(position).toHaveAttribute('aria-valuetext', /^0:05 of/);
   await position.tap();
   const share = () => page.locator('video').evaluate((sound) => sound.currentTime / sound.duration);
   await expect.poll(share).toBeCloseTo(0.5, 1);
