@@ -1,14 +1,13 @@
 import { addMs, DAY_MS, MINUTE_MS, SECOND_MS } from '@faaji/contract/time';
+import { callForEachDue } from '../../platform/due-calls.ts';
 import { transact } from '../../platform/scope.ts';
-import { eachDue, type Sweep } from '../../platform/sweeps.ts';
+import type { Sweep } from '../../platform/sweeps.ts';
 import type { Context, Transaction } from '../context.ts';
 import { askProvider, GATEWAY_TIMEOUT_MS } from './gateway.ts';
 import { lockPayment, record } from './payments.ts';
 import { settle } from './settle.ts';
 import * as steps from './steps.ts';
 import type { PaymentRow } from './tables.ts';
-
-const CALLS_AT_ONCE = 50;
 
 /** How long we go on asking about a call after settling its payment by hand. */
 const AFTERWATCH_MS = 30 * DAY_MS;
@@ -40,11 +39,16 @@ function keepWaiting(tx: Transaction, payment: PaymentRow): Promise<PaymentRow> 
   return record(tx, payment, { nextAttemptAt: addMs(now, backoffMs(payment.attempts)) }, ...news);
 }
 
-/** Claims a locked payment for one more question to its provider, asked once the transaction commits. */
-export async function askAgain(ctx: Context, tx: Transaction, payment: PaymentRow): Promise<void> {
+/** Claims a locked payment for one more question to its provider. */
+function claimToAsk(tx: Transaction, payment: PaymentRow): Promise<PaymentRow> {
   const lease = { attempts: payment.attempts + 1, nextAttemptAt: addMs(tx.clock.now(), GATEWAY_TIMEOUT_MS) };
   const news = payment.status === 'pending' && payment.attempts === 0 ? [steps.askedAgain] : [];
-  const claimed = await record(tx, payment, lease, ...news);
+  return record(tx, payment, lease, ...news);
+}
+
+/** Asks a locked payment's provider out of turn, once the transaction commits. */
+export async function askAgain(ctx: Context, tx: Transaction, payment: PaymentRow): Promise<void> {
+  const claimed = await claimToAsk(tx, payment);
   tx.afterCommit(() => advance(ctx, claimed));
 }
 
@@ -53,11 +57,9 @@ export const recoverPayments: Sweep<Context> = {
   name: 'recover payments',
   everyMs: SECOND_MS,
   runsAtOnce: GATEWAY_TIMEOUT_MS / SECOND_MS + 1,
-  run: (ctx) =>
-    eachDue(
-      ctx,
-      (db) => db.selectFrom('payments').selectAll().where('nextAttemptAt', '<=', ctx.clock.now()),
-      (tx, payment) => askAgain(ctx, tx, payment),
-      CALLS_AT_ONCE,
-    ),
+  run: callForEachDue(
+    (db, now) => db.selectFrom('payments').selectAll().where('nextAttemptAt', '<=', now),
+    claimToAsk,
+    advance,
+  ),
 };

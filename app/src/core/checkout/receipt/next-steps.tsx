@@ -6,7 +6,7 @@ import { Row } from '../../../ui/layout';
 import { SERVICES } from '../../services';
 import { newCheckout } from '../check-out';
 import { TakeBack } from './take-back';
-import { isHeld } from './words';
+import { fellThrough, isHeld } from './words';
 
 /** What can be had again just as it was. Seats, a draw and a store's bill are each for one occasion. */
 const AGAIN: Partial<Record<Payment['kind'], string>> = {
@@ -25,13 +25,11 @@ interface Props {
 }
 
 function mainAction({ payment, topUpFor }: Props) {
-  const { kind, status, request, timeline } = payment;
+  const { kind, status, request } = payment;
   const next = status === 'success' && SERVICES[kind].next?.(payment);
   if (next) return { label: next.label, onPress: () => router.dismissTo(next.href) };
 
-  const ended = status === 'failed' || status === 'reversed';
-  const delivered = timeline.some(({ step }) => step === 'delivered' || step === 'delivered_late');
-  if (!ended || delivered || !request) return undefined;
+  if (!fellThrough(payment) || !request) return undefined;
   return {
     label: 'Try again',
     icon: RotateCw,

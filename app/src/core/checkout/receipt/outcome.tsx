@@ -3,7 +3,7 @@ import { Amount } from '../../../ui/amount';
 import { IconDisc } from '../../../ui/icon';
 import { Column } from '../../../ui/layout';
 import { Heading, Text } from '../../../ui/text';
-import { paidAt, standing } from './words';
+import { fellThrough, paidAt, standing } from './words';
 
 const ADVICE: Partial<Record<Payment['status'], string>> = {
   quoted: 'Nothing was charged.',
@@ -12,15 +12,18 @@ const ADVICE: Partial<Record<Payment['status'], string>> = {
 };
 
 export function Outcome({ payment }: { payment: Payment }) {
-  const { status, totalKobo, title } = payment;
+  const { status, totalKobo, title, subtitle } = payment;
   const { label, tone, icon } = standing(payment);
+  const summary = fellThrough(payment)
+    ? `${title} didn’t go through · ${subtitle}`
+    : `${title} · ${paidAt(payment)}`;
   return (
     <Column gap={4} align="center" aria-live="polite">
       <IconDisc glyph={icon} tone={tone} size={48} solid={tone === 'good'} />
       <Heading colour={tone}>{label}</Heading>
       <Amount variant="display" kobo={totalKobo} />
       <Text variant="small" colour="muted" align="center">
-        {ADVICE[status] ?? `${title} · ${paidAt(payment)}`}
+        {ADVICE[status] ?? summary}
       </Text>
     </Column>
   );
