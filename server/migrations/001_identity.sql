@@ -13,6 +13,7 @@ create table users (
   pin_hash text,
   pin_failures integer not null default 0,
   pin_locked_until timestamptz,
+  pin_reset_at timestamptz,
   created_at timestamptz not null
 );
 

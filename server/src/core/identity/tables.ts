@@ -10,6 +10,7 @@ declare module '../../platform/database.ts' {
       pinHash: string | null;
       pinFailures: Generated<number>;
       pinLockedUntil: Date | null;
+      pinResetAt: Date | null;
       createdAt: Date;
     };
     codes: {
