@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import type { Endpoints, Wire } from './endpoint.ts';
+import { instant, kobo } from './fields.ts';
+
+const fault = z.object({
+  kind: z.enum(['wallet', 'points', 'clearing', 'held']),
+  subjectId: z.string().describe('The customer, for a wallet or its points; otherwise the payment.'),
+  subject: z.string().describe('Their number or its reference, to search by.'),
+  ledgerKobo: kobo,
+  recordedKobo: kobo.describe('What the wallet, the pending payment or the waiting transfer says instead.'),
+});
+export type Fault = Wire<typeof fault>;
+
+const books = z.object({
+  exact: z.boolean().describe('There is no fault and no difference.'),
+  walletsKobo: kobo,
+  pointsKobo: kobo,
+  storesKobo: kobo,
+  providersKobo: kobo,
+  clearingKobo: kobo.describe('Taken for orders that wait on a provider.'),
+  heldKobo: kobo.describe('Sent to numbers that have no account yet.'),
+  feesKobo: kobo,
+  rewardsKobo: kobo.describe('Negative: what points have cost the operator.'),
+  totalKobo: kobo.describe('The sum of all the above.'),
+  cashKobo: kobo.describe('What came in from outside, less what went back out.'),
+  faults: z.array(fault).describe('The first hundred of each kind.'),
+});
+export type Books = Wire<typeof books>;
+
+export const bookEndpoints = {
+  'GET /admin/books': {
+    summary: 'What is owed to whom, and every balance checked against the ledger',
+    access: 'admin',
+    answer: books.extend({ checkedAt: instant }),
+  },
+} as const satisfies Endpoints;
