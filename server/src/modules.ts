@@ -9,6 +9,7 @@ import { uploads } from './core/uploads/index.ts';
 import { activity } from './features/activity/index.ts';
 import { airtime, airtimeKind } from './features/airtime/index.ts';
 import { billKind, bills } from './features/bills/index.ts';
+import { books } from './features/books/index.ts';
 import { donate, donateKind } from './features/donate/index.ts';
 import { door } from './features/door/index.ts';
 import { eventKind, events } from './features/events/index.ts';
@@ -44,6 +45,7 @@ export const modules: Module[] = [
   lottery,
   music,
   food,
+  books,
 ];
 
 export const kinds: Kinds = {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { activityEndpoints } from './activity.ts';
 import { airtimeEndpoints, airtimeRequest } from './airtime.ts';
 import { billEndpoints, billerAdminEndpoints, billRequest } from './bills.ts';
+import { bookEndpoints } from './books.ts';
 import { donateEndpoints, donateRequest } from './donate.ts';
 import { doorEndpoints } from './door.ts';
 import { eventEndpoints, eventRequest } from './events.ts';
@@ -61,6 +62,7 @@ export const endpoints = {
   ...lotteryEndpoints,
   ...musicEndpoints,
   ...foodEndpoints,
+  ...bookEndpoints,
 };
 
 export type Api = typeof endpoints;
