@@ -10,9 +10,13 @@ create table shows (
   capacity integer not null,
   starts_at timestamptz not null,
   ends_at timestamptz not null check (ends_at > starts_at),
-  cancelled boolean not null default false
+  cancelled boolean not null default false,
+  cancel_reason text not null default '',
+  -- From its cancellation until its last ticket is refunded.
+  refunding boolean not null default false
 );
 create index on shows (store_id, starts_at, id);
+create index shows_refunding on shows (store_id) where refunding;
 
 create table tickets (
   id uuid primary key default gen_random_uuid(),

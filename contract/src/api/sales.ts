@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { pageOf, pageQuery, text } from './fields.ts';
+import { pageOf, pageQuery, reason, text } from './fields.ts';
 import { payment } from './payments.ts';
 
 const sale = payment
@@ -32,5 +32,15 @@ export const saleEndpoints = {
         .describe('A customer’s whole number, or part of their name or of a reference.'),
     }),
     answer: pageOf(sale),
+  },
+  'POST /stores/:storeId/shows/:id/cancel': {
+    summary: 'Cancel a showtime or an event; every ticket is then refunded. Safe to repeat',
+    access: 'owner',
+    body: z.object({ reason }),
+  },
+  'POST /admin/shows/:id/cancel': {
+    summary: 'Cancel a showtime or an event, even if its refunds leave the store in debt',
+    access: 'admin',
+    body: z.object({ reason }),
   },
 } as const satisfies Endpoints;

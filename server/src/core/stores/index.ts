@@ -4,6 +4,7 @@ import { page } from '../../platform/pages.ts';
 import type { Context, Handlers, Module } from '../context.ts';
 import { storeAccount } from '../ledger/accounts.ts';
 import { follow } from '../notices/streams.ts';
+import { closeStoreDays } from './days.ts';
 
 const tradingStores = (ctx: Context) =>
   ctx.db.selectFrom('stores').selectAll().where('suspended', '=', false);
@@ -24,4 +25,4 @@ const handlers: Handlers<typeof storeEndpoints> = {
     follow(ctx, caller, storeAccount(params.storeId)),
 };
 
-export const stores: Module = { handlers };
+export const stores: Module = { handlers, sweeps: [closeStoreDays] };

@@ -15,6 +15,18 @@ declare module '../../platform/database.ts' {
       code: string | null;
       suspended: Generated<boolean>;
     };
+    storeDays: {
+      storeId: string;
+      /** Its first instant in Lagos. */
+      day: Date;
+      orders: number;
+      refunds: number;
+      salesKobo: number;
+      refundsKobo: number;
+      pointsKobo: number;
+      payoutsKobo: number;
+      closingKobo: number;
+    };
     storeMembers: { userId: string; storeId: string; role: StoreRole };
   }
 }

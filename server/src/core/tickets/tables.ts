@@ -15,6 +15,8 @@ declare module '../../platform/database.ts' {
       startsAt: Date;
       endsAt: Date;
       cancelled: Generated<boolean>;
+      cancelReason: Generated<string>;
+      refunding: Generated<boolean>;
     };
     tickets: {
       id: Generated<string>;

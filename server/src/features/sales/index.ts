@@ -1,10 +1,15 @@
 import type { saleEndpoints } from '@faaji/contract/api/sales';
 import { parsePhone, publicName } from '@faaji/contract/phone';
+import { formatDateTime } from '@faaji/contract/time';
 import { sql, type SqlBool } from 'kysely';
+import { audit } from '../../core/audit/audit.ts';
 import { isConfirmed, referenceOf } from '../../core/checkout/payments.ts';
 import type { Context, Handlers, Module } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
+import { withoutDebt } from '../../core/stores/balance.ts';
+import { cancelShow, refundCancelledShows } from '../../core/tickets/cancel.ts';
 import { page } from '../../platform/pages.ts';
+import { transact } from '../../platform/scope.ts';
 import { mentions } from '../../platform/search.ts';
 
 const salesOf = (ctx: Context, storeId: string) =>
@@ -35,6 +40,21 @@ const handlers: Handlers<typeof saleEndpoints> = {
       nextCursor,
     };
   },
+
+  'POST /stores/:storeId/shows/:id/cancel': (ctx, { params, body }) =>
+    transact(ctx, (tx) => withoutDebt(tx, params.storeId, () => cancelShow(tx, params, body.reason))),
+
+  'POST /admin/shows/:id/cancel': (ctx, call) =>
+    transact(ctx, async (tx) => {
+      const show = await cancelShow(tx, call.params, call.body.reason);
+      if (show)
+        await audit(
+          tx,
+          call,
+          'Cancelled a show',
+          `${show.title}, ${formatDateTime(show.startsAt)}, ${show.venue}`,
+        );
+    }),
 };
 
-export const sales: Module = { handlers };
+export const sales: Module = { handlers, sweeps: [refundCancelledShows] };
