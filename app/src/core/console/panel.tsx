@@ -1,24 +1,28 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../ui/button';
-import { Card, Row } from '../../ui/layout';
+import { Card, Column, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Heading } from '../../ui/text';
 
 const WIDTH = 400;
 const NARROWEST_WINDOW = 1200;
 
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Stays in view on a desktop while the rest scrolls. */
+  footer?: ReactNode;
+}
+
 /** Stands beside the page on a desktop, and rises over it where there is no room. */
-export function Panel({
-  title,
-  onClose,
-  children,
-}: PropsWithChildren<{ title: string; onClose: () => void }>) {
+export function Panel({ title, onClose, footer, children }: PropsWithChildren<Props>) {
   if (useWindowDimensions().width < NARROWEST_WINDOW)
     return (
       <Sheet title={title} onClose={onClose}>
         {children}
+        {footer}
       </Sheet>
     );
   return (
@@ -40,6 +44,11 @@ export function Panel({
       >
         {children}
       </ScrollView>
+      {footer ? (
+        <Column gap={8} padding={16}>
+          {footer}
+        </Column>
+      ) : null}
     </Card>
   );
 }
