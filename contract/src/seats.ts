@@ -1,3 +1,4 @@
+import { LIMITS } from './limits.ts';
 import type { Parsed } from './parsed.ts';
 import { MINUTE_MS } from './time.ts';
 
@@ -9,7 +10,7 @@ export const HOLD_MS = 10 * MINUTE_MS;
  */
 export type SeatMap = string[];
 
-const PLACE = { seat: 'o', wheelchair: 'w', gap: '.', aisle: '|' } as const;
+export const PLACE = { seat: 'o', wheelchair: 'w', gap: '.', aisle: '|' } as const;
 
 export interface Seat {
   /** `F7` */
@@ -40,6 +41,14 @@ export function seatsOf(map: SeatMap): Seat[] {
         return place === PLACE.gap ? [] : [{ name: row + number, row, number, wheelchair, x, y }];
       }),
   );
+}
+
+export function seatMapError(map: SeatMap): string | undefined {
+  if (map.length > LIMITS.mapRows || map.some((row) => row.length > LIMITS.mapColumns))
+    return `A map has room for ${LIMITS.mapRows} rows of ${LIMITS.mapColumns} places, counting aisles and walkways.`;
+  if (map.some((row) => /[^ow.|]/.test(row)))
+    return 'A map holds only seats, wheelchair places, gaps and aisles.';
+  return seatsOf(map).length === 0 ? 'A screen needs at least one seat.' : undefined;
 }
 
 /** Reads `f7`, `F 7` or `F-07` as `F7`. */

@@ -12,7 +12,9 @@ create table movies (
   poster_url text,
   trailer_url text,
   is_imax boolean not null default false,
-  withdrawn boolean not null default false
+  withdrawn boolean not null default false,
+  -- The cinema that listed it, until another schedules it. Admins can edit any film.
+  editor_id uuid references stores
 );
 create index on movies (title, id);
 
@@ -21,6 +23,7 @@ create table screens (
   store_id uuid not null references stores,
   name text not null,
   seat_map text[] not null,
+  withdrawn boolean not null default false,
   constraint one_screen_per_name unique (store_id, name)
 );
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FORMATS } from '../cinema.ts';
 import { LIMITS } from '../limits.ts';
 import { parseSeat } from '../seats.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
@@ -6,7 +7,7 @@ import { flag, id, instant, kobo, pageOf, pageQuery, text, typed } from './field
 
 export const movieRequest = z.object({ kind: z.literal('movie'), holdId: id });
 
-const format = z.enum(['2D', '3D', 'IMAX']);
+export const format = z.enum(FORMATS);
 export type Format = Wire<typeof format>;
 
 const listedMovie = z.object({
@@ -20,7 +21,7 @@ const listedMovie = z.object({
 });
 export type ListedMovie = Wire<typeof listedMovie>;
 
-const movie = listedMovie.extend({
+export const movie = listedMovie.extend({
   plot: z.string(),
   certificate: z.string().describe('The censors’ age class, such as `12A`.'),
   imdbId: z.string().nullable(),

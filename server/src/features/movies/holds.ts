@@ -1,12 +1,13 @@
 import { LIMITS } from '@faaji/contract/limits';
-import { HOLD_MS, seatsOf } from '@faaji/contract/seats';
+import { HOLD_MS } from '@faaji/contract/seats';
 import { addMs, DAY_MS, earliest } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../core/context.ts';
 import { lockCustomer } from '../../core/identity/users.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { clearing } from '../../platform/sweeps.ts';
-import { seatsTopic, takeSeats } from './seats.ts';
+import { shareSales } from './locks.ts';
+import { requireOnMap, seatsTopic, takeSeats } from './seats.ts';
 import { findOnSale } from './showtimes.ts';
 
 // By row, and then by length so that F9 comes before F10.
@@ -32,10 +33,9 @@ export function requireUnpaid(hold: { paymentId: string | null }): void {
 /** Makes the customer's one hold on a showtime cover exactly these seats, or leaves it as it was. */
 export async function holdSeats(tx: Transaction, userId: string, showtimeId: string, seats: string[]) {
   await lockCustomer(tx, userId);
+  await shareSales(tx, showtimeId);
   const showtime = await findOnSale(tx, showtimeId);
-  const onMap = new Set(seatsOf(showtime.seatMap).map(({ name }) => name));
-  const unknown = seats.find((seat) => !onMap.has(seat));
-  if (unknown) throw new Refusal('invalid_request', `${showtime.screen} has no seat ${unknown}.`);
+  requireOnMap(showtime, seats);
 
   const running = await runningHolds(tx, userId).execute();
   const current = running.find((hold) => hold.showtimeId === showtimeId);

@@ -3,6 +3,7 @@ import type { Handlers, Module } from '../../core/context.ts';
 import { follow } from '../../core/notices/streams.ts';
 import { page } from '../../platform/pages.ts';
 import { transact } from '../../platform/scope.ts';
+import { consoleHandlers } from './console/handlers.ts';
 import { clearHolds, giveUpHold, holdSeats } from './holds.ts';
 import { cinemaCities, findMovie, moviesOnSale, scheduleOf, showtimesOf } from './listings.ts';
 import { seatingFor, seatStatesFor } from './seating.ts';
@@ -46,4 +47,7 @@ const handlers: Handlers<typeof movieEndpoints> = {
     transact(ctx, (tx) => giveUpHold(tx, caller.id, params.id)),
 };
 
-export const movies: Module = { handlers, sweeps: [freeLapsedSeats, clearHolds] };
+export const movies: Module = {
+  handlers: { ...handlers, ...consoleHandlers },
+  sweeps: [freeLapsedSeats, clearHolds],
+};

@@ -1,4 +1,4 @@
-import { formatSeats } from '@faaji/contract/seats';
+import { formatSeats, type SeatMap, seatsOf } from '@faaji/contract/seats';
 import { SECOND_MS } from '@faaji/contract/time';
 import { type Expression, sql } from 'kysely';
 import type { Context, Transaction } from '../../core/context.ts';
@@ -14,10 +14,22 @@ export const takenSeats = (ctx: Context, showtimeId: string | Expression<string>
     .where('takenSeats.showtimeId', '=', showtimeId)
     .where(sql`coalesce(taken_seats.expires_at, 'infinity')`, '>', ctx.clock.now());
 
-/** Gives a hold these seats, or refuses and names those that have gone. The primary key decides a race. */
+export function requireOnMap(
+  { seatMap, screen }: { seatMap: SeatMap; screen: string },
+  seats: string[],
+): void {
+  const onMap = new Set(seatsOf(seatMap).map(({ name }) => name));
+  const unknown = seats.find((seat) => !onMap.has(seat));
+  if (unknown) throw new Refusal('invalid_request', `${screen} has no seat ${unknown}.`);
+}
+
+/**
+ * Gives a hold these seats, or refuses and names those that have gone. The primary key decides a race.
+ * The box office takes them with no hold and no expiry.
+ */
 export async function takeSeats(
   tx: Transaction,
-  { id: holdId, showtimeId, expiresAt }: { id: string; showtimeId: string; expiresAt: Date },
+  { id: holdId, showtimeId, expiresAt }: { id: string | null; showtimeId: string; expiresAt: Date | null },
   seats: string[],
 ): Promise<void> {
   const won = await tx.db

@@ -4,8 +4,9 @@ import { addMs, MINUTE_MS } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { Context, Transaction } from '../../core/context.ts';
-import { onViolation } from '../../platform/database.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
+import { lockSchedule } from './locks.ts';
+import { onOverlap, requireRoom } from './timetable.ts';
 
 /** The showtimes that a customer can buy now. */
 export function onSale(ctx: Context, { city, cinemaId, imax }: ShowtimeFilter = {}) {
@@ -62,17 +63,15 @@ export async function addShowtimes(
   wanted: NewShowtime[],
 ): Promise<(NewShowtime & { id: string })[]> {
   if (wanted.length === 0) return [];
-  const { room, seatMap, name, area } = await tx.db
+  await lockSchedule(tx, storeId);
+  const { room, seatMap, withdrawn, name, area } = await tx.db
     .selectFrom('screens')
     .innerJoin('stores', 'stores.id', 'screens.storeId')
-    .select(['screens.name as room', 'seatMap', 'stores.name', 'area'])
+    .select(['screens.name as room', 'seatMap', 'screens.withdrawn', 'stores.name', 'area'])
     .where((eb) => eb.and({ 'screens.id': screenId, storeId }))
     .executeTakeFirstOrThrow(notFound('screen'));
-  const movies = await tx.db
-    .selectFrom('movies')
-    .select(['id', 'title', 'posterUrl', 'runtimeMinutes'])
-    .where('id', 'in', [...new Set(wanted.map(({ movieId }) => movieId))])
-    .execute();
+  if (withdrawn) throw new Refusal('conflict', `${room} has been withdrawn.`);
+  const movies = await claimMovies(tx, storeId, [...new Set(wanted.map(({ movieId }) => movieId))]);
 
   const place = {
     kind: 'movie',
@@ -84,6 +83,7 @@ export async function addShowtimes(
   const rows = wanted.map(({ movieId, startsAt, format, priceKobo }) => {
     const movie = movies.find(({ id }) => id === movieId);
     if (!movie) throw notFound('film')();
+    if (movie.withdrawn) throw new Refusal('conflict', `${movie.title} has been withdrawn.`);
     const slot = { id: uuid(), startsAt, endsAt: addMs(startsAt, movie.runtimeMinutes * MINUTE_MS) };
     return {
       show: { ...slot, ...place, title: movie.title, imageUrl: movie.posterUrl },
@@ -92,12 +92,28 @@ export async function addShowtimes(
   });
   const [shows, showtimes] = [rows.map((row) => row.show), rows.map((row) => row.showtime)];
 
-  const overlap = () => new Refusal('conflict', `That overlaps another showtime on ${room}.`);
+  await requireRoom(
+    tx,
+    storeId,
+    shows.map((show) => ({ ...show, screenId, screen: room })),
+  );
   await tx.db.insertInto('shows').values(shows).execute();
-  await tx.db
-    .insertInto('showtimes')
-    .values(showtimes)
-    .execute()
-    .catch(onViolation('one_showtime_at_a_time', overlap));
+  await tx.db.insertInto('showtimes').values(showtimes).execute().catch(onOverlap);
   return showtimes;
+}
+
+/** Keeps the films as they are until the transaction ends. One that another cinema listed passes to the admins. */
+async function claimMovies(tx: Transaction, storeId: string, ids: string[]) {
+  await tx.db
+    .updateTable('movies')
+    .set({ editorId: null })
+    .where('id', 'in', ids)
+    .where('editorId', '!=', storeId)
+    .execute();
+  return tx.db
+    .selectFrom('movies')
+    .select(['id', 'title', 'posterUrl', 'runtimeMinutes', 'withdrawn'])
+    .where('id', 'in', ids)
+    .forShare()
+    .execute();
 }

@@ -20,8 +20,16 @@ declare module '../../platform/database.ts' {
       trailerUrl: string | null;
       isImax: Generated<boolean>;
       withdrawn: Generated<boolean>;
+      /** The one cinema that may edit it. */
+      editorId: string | null;
     };
-    screens: { id: Generated<string>; storeId: string; name: string; seatMap: SeatMap };
+    screens: {
+      id: Generated<string>;
+      storeId: string;
+      name: string;
+      seatMap: SeatMap;
+      withdrawn: Generated<boolean>;
+    };
     showtimes: {
       id: string;
       movieId: string;

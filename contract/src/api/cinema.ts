@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { SCHEDULE_FILE } from '../cinema.ts';
+import { LIMITS } from '../limits.ts';
+import * as shapes from './cinema-shapes.ts';
+import type { Endpoints } from './endpoint.ts';
+import { id, pageOf, pageQuery, reason, text } from './fields.ts';
+
+const filmList = {
+  query: pageQuery.extend({ search: text(LIMITS.filmTitleLength).optional().describe('Part of a title.') }),
+  answer: pageOf(shapes.film),
+};
+
+const scheduleFile = { access: 'owner', query: shapes.importQuery, file: SCHEDULE_FILE } as const;
+
+export const cinemaEndpoints = {
+  'GET /admin/films': { summary: 'Every film, by title', access: 'admin', ...filmList },
+  'PUT /admin/films/:filmId': {
+    summary: 'List a film under a new UUID, or edit any film',
+    access: 'admin',
+    body: shapes.filmDraft.extend({ reason }),
+  },
+  'GET /stores/:storeId/films': {
+    summary: 'The films that any cinema may schedule, and this cinema’s withdrawn ones, by title',
+    access: 'owner',
+    ...filmList,
+  },
+  'PUT /stores/:storeId/films/:filmId': {
+    summary: 'List a film under a new UUID, or edit one that no other cinema has scheduled',
+    access: 'owner',
+    body: shapes.filmDraft,
+  },
+  'GET /stores/:storeId/screens': {
+    summary: 'A cinema’s screens, by name',
+    access: 'owner',
+    query: pageQuery,
+    answer: pageOf(shapes.screen),
+  },
+  'PUT /stores/:storeId/screens/:screenId': {
+    summary: 'Add a screen under a new UUID, or edit one; it keeps every seat taken for a coming show',
+    access: 'owner',
+    body: shapes.screenDraft,
+  },
+  'GET /stores/:storeId/showtimes': {
+    summary: 'A cinema’s showtimes on one Lagos date, today by default',
+    access: 'staff',
+    query: pageQuery.extend({ date: z.iso.date().optional() }),
+    answer: pageOf(shapes.ownShowtime),
+  },
+  'POST /stores/:storeId/showtimes': {
+    summary: 'Put a film on sale at each of these starts, or at none',
+    access: 'owner',
+    body: shapes.newShowtimes,
+    answer: z.object({ ids: z.array(id) }),
+  },
+  'GET /stores/:storeId/showtimes/:showtimeId': {
+    summary: 'A showtime with its seats that are sold, held or blocked',
+    access: 'staff',
+    answer: shapes.house,
+  },
+  'PUT /stores/:storeId/showtimes/:showtimeId': {
+    summary: 'Edit a showtime; while a seat is sold or held, only its price can change',
+    access: 'owner',
+    body: shapes.showtimeDraft,
+  },
+  'DELETE /stores/:storeId/showtimes/:showtimeId': {
+    summary: 'Withdraw a showtime that has no seat sold or held',
+    access: 'owner',
+  },
+  'POST /stores/:storeId/showtimes/:showtimeId/block': {
+    summary: 'Keep all of these seats for the box office, or none',
+    access: 'staff',
+    body: shapes.seatList,
+  },
+  'POST /stores/:storeId/showtimes/:showtimeId/release': {
+    summary: 'Put blocked seats back on sale',
+    access: 'staff',
+    body: shapes.seatList,
+  },
+  'GET /stores/:storeId/schedule-template': {
+    summary: 'A schedule to fill in, with an example row for each screen',
+    access: 'owner',
+    produces: 'text/csv',
+  },
+  'POST /stores/:storeId/schedule-previews': {
+    summary: 'How each row of a schedule would be imported; nothing changes',
+    ...scheduleFile,
+    answer: shapes.importReport,
+  },
+  'POST /stores/:storeId/schedule-imports': {
+    summary: 'Put a schedule’s ready rows on sale; safe to repeat',
+    ...scheduleFile,
+    answer: z.object({ added: z.int() }),
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,36 @@
+import type { Context, Transaction } from '../../core/context.ts';
+import { notFound } from '../../platform/errors.ts';
+import { lockName, shareName } from '../../platform/scope.ts';
+
+const screenLock = (screenId: string) => `screen:${screenId}`;
+
+/** A cinema's screens and showtimes change one edit at a time. Buyers do not wait for it. */
+export const lockSchedule = (tx: Transaction, storeId: string) => lockName(tx, `schedule:${storeId}`);
+
+/** Showtimes that are neither over nor cancelled. */
+export const comingShowtimes = (ctx: Context) =>
+  ctx.db
+    .selectFrom('showtimes')
+    .where('showtimes.endsAt', '>', ctx.clock.now())
+    .where('showtimes.cancelled', '=', false);
+
+/** Whoever takes a seat shares its screen's lock, so that the map and the showtime stay as they were read. */
+export async function shareSales(tx: Transaction, showtimeId: string): Promise<void> {
+  const { screenId } = await tx.db
+    .selectFrom('showtimes')
+    .select('screenId')
+    .where('id', '=', showtimeId)
+    .executeTakeFirstOrThrow(notFound('showtime'));
+  await shareName(tx, screenLock(screenId));
+}
+
+/** From here to the end of the transaction, a seat of this screen that is free stays free. */
+export async function pauseSales(tx: Transaction, screenId: string): Promise<void> {
+  await lockName(tx, screenLock(screenId));
+  // A hold that looks lapsed may have been paid for in its last instant. Deleting it waits for that payment.
+  await tx.db
+    .deleteFrom('takenSeats')
+    .where('expiresAt', '<=', tx.clock.now())
+    .where('showtimeId', 'in', comingShowtimes(tx).select('id').where('screenId', '=', screenId))
+    .execute();
+}
