@@ -1,44 +1,37 @@
-import { memo, useId, useState } from 'react';
-import { Platform, type View } from 'react-native';
+import { memo, useId } from 'react';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useColours } from '../../../ui/theme';
 import { size } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
-import { type FloorPlan, neighbour, type PlacedSeat, SCREEN_HEIGHT } from './floor-plan';
+import { type ArrowKeys, useArrowKeys } from './arrow-keys';
+import { type FloorPlan, type PlacedSeat, SCREEN_HEIGHT } from './floor-plan';
 import { SeatDrawing, type SeatState } from './seat';
 
 interface Props {
   plan: FloorPlan;
   selected: string[];
   taken: ReadonlySet<string>;
+  /** The box office's own seats, which it can choose in order to release them. */
+  blocked?: ReadonlySet<string>;
   /** Must keep its identity, or a tap redraws every seat. */
   onToggle: (name: string) => void;
 }
 
-/** The screen and its seats. In a browser they are one stop for Tab, and the arrow keys move among them. */
-export function Auditorium({ plan, selected, taken, onToggle }: Props) {
-  const [views] = useState(() => new Map<string, View | null>());
-  const [focused, setFocused] = useState<PlacedSeat>();
-  const stateOf = ({ name }: PlacedSeat) =>
-    selected.includes(name) ? 'selected' : taken.has(name) ? 'taken' : 'free';
-  const open = plan.seats.filter((seat) => stateOf(seat) !== 'taken');
-  const current = focused && open.includes(focused) ? focused : open[0];
-
-  const keys = Platform.OS === 'web' && {
-    onKeyDown(event: { nativeEvent: { key: string }; preventDefault: () => void }) {
-      const next = current && neighbour(open, current, event.nativeEvent.key);
-      if (!next) return;
-      event.preventDefault();
-      views.get(next.name)?.focus();
-    },
-  };
+/** The screen and its seats. */
+export function Auditorium({ plan, selected, taken, blocked, onToggle }: Props) {
+  function stateOf({ name }: PlacedSeat): SeatState {
+    if (selected.includes(name)) return 'selected';
+    if (blocked?.has(name)) return 'blocked';
+    return taken.has(name) ? 'taken' : 'free';
+  }
+  const { groupProps, seatProps } = useArrowKeys(plan.seats.filter((seat) => stateOf(seat) !== 'taken'));
   return (
     <Column
       role="group"
       aria-label="Seats, from the screen back"
-      {...keys}
+      {...groupProps}
       style={{ width: plan.width, height: plan.height }}
     >
       <CinemaScreen width={plan.width} />
@@ -47,9 +40,7 @@ export function Auditorium({ plan, selected, taken, onToggle }: Props) {
           key={seat.name}
           seat={seat}
           state={stateOf(seat)}
-          tabStop={!keys || seat === current}
-          views={views}
-          onFocus={setFocused}
+          {...seatProps(seat)}
           onToggle={onToggle}
         />
       ))}
@@ -57,12 +48,9 @@ export function Auditorium({ plan, selected, taken, onToggle }: Props) {
   );
 }
 
-interface SeatProps extends Pick<Props, 'onToggle'> {
+interface SeatProps extends ArrowKeys, Pick<Props, 'onToggle'> {
   seat: PlacedSeat;
   state: SeatState;
-  tabStop: boolean;
-  views: Map<string, View | null>;
-  onFocus: (seat: PlacedSeat) => void;
 }
 
 const SeatButton = memo(({ seat, state, tabStop, views, onFocus, onToggle }: SeatProps) => (
@@ -71,7 +59,7 @@ const SeatButton = memo(({ seat, state, tabStop, views, onFocus, onToggle }: Sea
     aria-label={`Row ${seat.row}, seat ${seat.number}, ${seat.wheelchair ? 'wheelchair place, ' : ''}${state}`}
     disabled={state === 'taken'}
     tabIndex={tabStop ? 0 : -1}
-    onFocus={() => onFocus(seat)}
+    onFocus={() => onFocus(seat.name)}
     onPress={() => onToggle(seat.name)}
     style={{ position: 'absolute', left: seat.left, top: seat.top, alignItems: 'center' }}
   >
@@ -79,7 +67,7 @@ const SeatButton = memo(({ seat, state, tabStop, views, onFocus, onToggle }: Sea
   </Touchable>
 ));
 
-function CinemaScreen({ width }: { width: number }) {
+export function CinemaScreen({ width }: { width: number }) {
   const { link } = useColours();
   const glowId = useId();
   const curve = `M24 28 Q${width / 2} -12 ${width - 24} 28`;

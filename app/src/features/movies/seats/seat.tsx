@@ -1,16 +1,18 @@
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
 import { Icon } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useColours } from '../../../ui/theme';
 
-export type SeatState = 'free' | 'selected' | 'taken';
+export type SeatState = 'free' | 'selected' | 'taken' | 'blocked';
 
 const LOOKS = {
   free: { fill: 'surface', edge: 'edge' },
   selected: { fill: 'link', edge: 'link' },
   taken: { fill: 'sunken', edge: 'sunken' },
+  blocked: { fill: 'waitSoft', edge: 'wait' },
 } as const;
 
 interface Props {
@@ -45,6 +47,7 @@ export function SeatDrawing(props: Props) {
 
 function Mark({ state, size, name, wheelchair }: Props) {
   if (state === 'selected') return <Icon glyph={Check} size={size * 0.6} colour="canvas" />;
+  if (state === 'blocked') return <Icon glyph={Lock} size={size * 0.5} colour="wait" />;
   if (state === 'free' && wheelchair) return <Icon glyph={Accessibility} size={size * 0.6} colour="link" />;
   // Text, because hundreds of drawn crosses would slow a cheap phone.
   const taken = state === 'taken';
@@ -64,12 +67,13 @@ const KEY = [
   { label: 'Free', state: 'free' },
   { label: 'Selected', state: 'selected' },
   { label: 'Taken', state: 'taken' },
+  { label: 'Box office', state: 'blocked' },
   { label: 'Wheelchair', state: 'free', wheelchair: true },
 ] as const;
 
-export const Legend = () => (
+export const Legend = ({ boxOffice }: { boxOffice?: boolean }) => (
   <Row aria-hidden wrap justify="center" gap={12} padding={8}>
-    {KEY.map(({ label, ...look }) => (
+    {KEY.filter(({ state }) => boxOffice || state !== 'blocked').map(({ label, ...look }) => (
       <Row key={label} gap={4}>
         <SeatDrawing size={20} {...look} />
         <Text variant="caption" colour="muted">

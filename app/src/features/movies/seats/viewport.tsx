@@ -90,6 +90,7 @@ export function Viewport({ width, height, start, ref, children }: PropsWithChild
     >
       <ScrollView
         ref={down}
+        nestedScrollEnabled
         scrollEnabled={!pinch}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => (scrolled.current.y = nativeEvent.contentOffset.y)}

@@ -1,0 +1,162 @@
+import type { Film } from '@faaji/contract/api/cinema-shapes';
+import { CERTIFICATES, parseImdbId, parseRating, parseRuntime } from '@faaji/contract/cinema';
+import { LIMITS } from '@faaji/contract/limits';
+import { valueOf } from '@faaji/contract/parsed';
+import { useForm } from '@tanstack/react-form';
+import { randomUUID } from 'expo-crypto';
+import { use, useState } from 'react';
+import { useChange } from '../../../../api/client';
+import { OpenConsole } from '../../../../core/console/pages';
+import { Panel } from '../../../../core/console/panel';
+import { UploadField } from '../../../../core/console/upload-field';
+import { Checkbox, Choice } from '../../../../ui/choice';
+import { Field } from '../../../../ui/field';
+import { bind, checkedBy, required } from '../../../../ui/form';
+import { SaveButton } from '../save-button';
+
+const NEEDED_TEXTS = [
+  ['title', required('Enter a title.'), { label: 'Title', maxLength: LIMITS.filmTitleLength }],
+  ['genre', required('Enter a genre.'), { label: 'Genre', maxLength: LIMITS.nameLength }],
+  ['runtime', checkedBy(parseRuntime), { label: 'Running time', placeholder: '112 min' }],
+] as const;
+
+const OPTIONAL_TEXTS = [
+  [
+    'plot',
+    undefined,
+    {
+      label: 'Plot (optional)',
+      multiline: true,
+      numberOfLines: 3,
+      maxLength: LIMITS.aboutLength,
+      onSubmitEditing: undefined,
+    },
+  ],
+  ['rating', checkedBy(parseRating), { label: 'Rating out of 10 (optional)', inputMode: 'decimal' }],
+  ['imdb', checkedBy(parseImdbId), { label: 'IMDb address (optional)', autoCapitalize: 'none' }],
+] as const;
+
+const NEW_FILM = {
+  title: '',
+  genre: '',
+  plot: '',
+  certificate: '',
+  posterUrl: null,
+  trailerUrl: null,
+  isImax: false,
+  withdrawn: false,
+};
+
+function valuesOf(film?: Film) {
+  const { title, genre, plot, certificate, posterUrl, trailerUrl, isImax, withdrawn } = film ?? NEW_FILM;
+  const typed = {
+    runtime: String(film?.runtimeMinutes ?? ''),
+    rating: String(film?.rating ?? ''),
+    imdb: film?.imdbId ?? '',
+    reason: '',
+  };
+  return { ...typed, title, genre, plot, certificate, posterUrl, trailerUrl, isImax, withdrawn };
+}
+
+function useFilmForm(film: Film | undefined, onSaved: () => void) {
+  const { store } = use(OpenConsole);
+  const [filmId] = useState(() => film?.id ?? randomUUID());
+  const asCinema = useChange('PUT /stores/:storeId/films/:filmId', onSaved);
+  const asAdmin = useChange('PUT /admin/films/:filmId', onSaved);
+  const form = useForm({
+    defaultValues: valuesOf(film),
+    onSubmit({ value: { runtime, rating, imdb, reason, ...rest } }) {
+      const body = {
+        ...rest,
+        runtimeMinutes: valueOf(parseRuntime(runtime)),
+        rating: valueOf(parseRating(rating)),
+        imdbId: valueOf(parseImdbId(imdb)),
+      };
+      if (store) asCinema.mutate({ params: { storeId: store.id, filmId }, body });
+      else asAdmin.mutate({ params: { filmId }, body: { ...body, reason } });
+    },
+  });
+  return { form, saving: store ? asCinema : asAdmin, isAdmin: !store };
+}
+
+export function FilmForm({ film, onClose }: { film?: Film; onClose: () => void }) {
+  const { form, saving, isAdmin } = useFilmForm(film, onClose);
+  const [sendingPoster, setSendingPoster] = useState(false);
+  const [sendingTrailer, setSendingTrailer] = useState(false);
+  const uploads = [
+    { name: 'posterUrl', label: 'Poster', type: 'image', onBusyChange: setSendingPoster },
+    { name: 'trailerUrl', label: 'Trailer', type: 'video', onBusyChange: setSendingTrailer },
+  ] as const;
+
+  const textField = ([name, validators, props]: (typeof NEEDED_TEXTS | typeof OPTIONAL_TEXTS)[number]) => (
+    <form.Field key={name} name={name} validators={validators}>
+      {(field) => <Field {...bind(field)} {...props} />}
+    </form.Field>
+  );
+  const footer = (
+    <form.Subscribe selector={({ isFieldsValid }) => isFieldsValid}>
+      {(valid) => (
+        <SaveButton
+          label="Save film"
+          saving={saving}
+          disabledBecause={
+            sendingPoster || sendingTrailer
+              ? 'Wait for the upload to finish.'
+              : !valid && 'Fix the fields marked above.'
+          }
+          onPress={() => form.handleSubmit()}
+        />
+      )}
+    </form.Subscribe>
+  );
+  return (
+    <Panel title={film ? 'Edit film' : 'New film'} onClose={onClose} footer={footer}>
+      {NEEDED_TEXTS.map(textField)}
+      <form.Field name="certificate" validators={required('Choose the censors’ age class.')}>
+        {({ state, handleChange }) => (
+          <Choice
+            label="Age class"
+            options={CERTIFICATES}
+            value={state.value}
+            error={state.meta.errors[0]}
+            onChange={(value) => handleChange(value)}
+          />
+        )}
+      </form.Field>
+      {uploads.map(({ name, ...props }) => (
+        <form.Field key={name} name={name}>
+          {(field) => <UploadField {...props} value={field.state.value} onChange={field.handleChange} />}
+        </form.Field>
+      ))}
+      {OPTIONAL_TEXTS.map(textField)}
+      <form.Field name="isImax">
+        {(field) => (
+          <Checkbox label="Made for IMAX" value={field.state.value} onChange={field.handleChange} />
+        )}
+      </form.Field>
+      {film && (
+        <form.Field name="withdrawn">
+          {(field) => (
+            <Checkbox
+              label="Withdrawn. Sales stop, and sold tickets still admit."
+              value={field.state.value}
+              onChange={field.handleChange}
+            />
+          )}
+        </form.Field>
+      )}
+      {isAdmin && (
+        <form.Field name="reason" validators={required('Give a reason.')}>
+          {(field) => (
+            <Field
+              label="Reason"
+              hint="Kept in the audit log."
+              maxLength={LIMITS.noteLength}
+              {...bind(field)}
+            />
+          )}
+        </form.Field>
+      )}
+    </Panel>
+  );
+}

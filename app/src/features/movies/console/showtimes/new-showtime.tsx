@@ -1,0 +1,80 @@
+import { parseSeatPrice } from '@faaji/contract/cinema';
+import { valueOf } from '@faaji/contract/parsed';
+import { plural } from '@faaji/contract/words';
+import { useForm } from '@tanstack/react-form';
+import { useChange } from '../../../../api/client';
+import { useWorkplace } from '../../../../core/console/pages';
+import { Panel } from '../../../../core/console/panel';
+import { AmountField } from '../../../../ui/fields';
+import { bind, checkedBy, required } from '../../../../ui/form';
+import { showToast } from '../../../../ui/toast';
+import { SaveButton } from '../save-button';
+import { FilmPicker, ScreenPicker } from './pickers';
+import { ONCE, RepeatFields, startsOf } from './repeat-fields';
+import { type Slot, SlotFields } from './slot-fields';
+
+interface Props {
+  date: string;
+  onSaved: (firstStart: string) => void;
+  onClose: () => void;
+}
+
+export function NewShowtime({ date, onSaved, onClose }: Props) {
+  const params = { storeId: useWorkplace().id };
+  const save = useChange('POST /stores/:storeId/showtimes', ({ ids }) =>
+    showToast({ title: `${plural(ids.length, 'showtime')} now on sale` }),
+  );
+  const slot: Slot = { date, time: '19:00', format: '2D' };
+  const form = useForm({
+    defaultValues: { movieId: '', screenId: '', slot, price: '', repeat: ONCE },
+    onSubmit({ value: { movieId, screenId, price, ...when } }) {
+      const starts = startsOf(when);
+      const body = {
+        movieId,
+        screenId,
+        starts,
+        format: when.slot.format,
+        priceKobo: valueOf(parseSeatPrice(price)),
+      };
+      save.mutate({ params, body }, { onSuccess: () => onSaved(starts[0] ?? date) });
+    },
+  });
+
+  const footer = (
+    <form.Subscribe
+      selector={(state) => ({ count: startsOf(state.values).length, valid: state.isFieldsValid })}
+    >
+      {({ count, valid }) => (
+        <SaveButton
+          label={`Put ${plural(count, 'showtime')} on sale`}
+          saving={save}
+          disabledBecause={
+            count === 0 ? 'Choose at least one day.' : !valid && 'It needs a film, a screen and a price.'
+          }
+          onPress={() => form.handleSubmit()}
+        />
+      )}
+    </form.Subscribe>
+  );
+  return (
+    <Panel title="New showtime" onClose={onClose} footer={footer}>
+      <form.Field name="movieId" validators={required('Choose a film.')}>
+        {({ state, handleChange }) => <FilmPicker error={state.meta.errors[0]} onChange={handleChange} />}
+      </form.Field>
+      <form.Field name="screenId" validators={required('Choose a screen.')}>
+        {({ state, handleChange }) => (
+          <ScreenPicker value={state.value} error={state.meta.errors[0]} onChange={handleChange} />
+        )}
+      </form.Field>
+      <form.Field name="slot">
+        {({ state, handleChange }) => <SlotFields value={state.value} onChange={handleChange} />}
+      </form.Field>
+      <form.Field name="price" validators={checkedBy(parseSeatPrice)}>
+        {(field) => <AmountField label="Price" {...bind(field)} />}
+      </form.Field>
+      <form.Field name="repeat">
+        {({ state, handleChange }) => <RepeatFields value={state.value} onChange={handleChange} />}
+      </form.Field>
+    </Panel>
+  );
+}

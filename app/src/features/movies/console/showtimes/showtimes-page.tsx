@@ -1,0 +1,124 @@
+import type { OwnShowtime } from '@faaji/contract/api/cinema-shapes';
+import { formatNaira } from '@faaji/contract/money';
+import { addMs, DAY_MS, formatTime, inLagos, lagosDate } from '@faaji/contract/time';
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { usePages } from '../../../../api/client';
+import { useNow } from '../../../../api/clock';
+import { ConsoleScreen } from '../../../../core/console/console-screen';
+import { useLiveStore } from '../../../../core/console/live-store';
+import { type ConsolePage, useWorkplace } from '../../../../core/console/pages';
+import { Table, type TableColumn, TwoLines } from '../../../../core/console/table';
+import { Button } from '../../../../ui/button';
+import { Column, Row } from '../../../../ui/layout';
+import { Empty } from '../../../../ui/states';
+import { WhenInput } from '../../../../ui/when-input';
+import { Days } from '../../schedule';
+import { ImportPanel } from '../import/import-panel';
+import { BoxOffice } from './box-office';
+import { NewShowtime } from './new-showtime';
+import { ShowtimePanel } from './showtime-panel';
+import { Fullness, Standing } from './standing';
+
+export const showtimesPage: ConsolePage = {
+  slug: 'showtimes',
+  label: 'Showtimes',
+  icon: CalendarDays,
+  place: ['cinema'],
+  Page: Showtimes,
+};
+
+const COLUMNS: TableColumn<OwnShowtime>[] = [
+  { title: 'Time', share: 0.8, cell: (show) => formatTime(show.startsAt) },
+  {
+    title: 'Film',
+    share: 2.1,
+    cell: (show) => (
+      <TwoLines
+        title={show.title}
+        detail={[show.screen, show.format, formatNaira(show.priceKobo)].join(' · ')}
+      />
+    ),
+  },
+  { title: 'Seats', share: 1.8, cell: (show) => <Fullness show={show} /> },
+  { title: 'Status', cell: (show) => <Standing show={show} /> },
+];
+
+/** `open` is `new`, `import` or a showtime's id; with `view=seats`, that showtime's box office. */
+const go = (open?: string, view?: 'seats') => router.setParams({ open, view });
+
+function Showtimes() {
+  const { open, view } = useLocalSearchParams<{ open?: string; view?: string }>();
+  const { id: storeId, role } = useWorkplace();
+  const now = useNow();
+  const [chosen, choose] = useState<string>();
+  const date = chosen ?? lagosDate(now);
+  const showtimes = usePages('GET /stores/:storeId/showtimes', { params: { storeId }, query: { date } });
+  useLiveStore();
+  if (open && view) return <BoxOffice showtimeId={open} onClose={() => go(open)} />;
+
+  function panel() {
+    const onSaved = (firstStart: string) => {
+      choose(lagosDate(firstStart));
+      go();
+    };
+    const props = { onSaved, onClose: () => go() };
+    if (open === 'new') return <NewShowtime date={date} {...props} />;
+    if (open === 'import') return <ImportPanel {...props} />;
+    return open ? (
+      <ShowtimePanel key={open} showtimeId={open} onSeats={() => go(open, 'seats')} {...props} />
+    ) : null;
+  }
+  const actions = role === 'owner' && (
+    <>
+      <Button
+        compact
+        icon={FileUp}
+        label="Import"
+        aria-label="Import schedule"
+        onPress={() => go('import')}
+      />
+      <Button
+        compact
+        variant={open ? 'plain' : 'main'}
+        icon={Plus}
+        label="Add showtime"
+        onPress={() => go('new')}
+      />
+    </>
+  );
+  const week = Array.from({ length: 7 }, (_, day) => lagosDate(addMs(now, day * DAY_MS)));
+  return (
+    <ConsoleScreen
+      title="Showtimes"
+      subtitle={inLagos(date).toFormat('cccc d LLLL')}
+      actions={actions}
+      panel={panel()}
+    >
+      <Row wrap gap={8}>
+        <Column style={{ flexGrow: 100, flexBasis: 280, overflow: 'hidden' }}>
+          <Days dates={week} chosen={date} onChoose={choose} />
+        </Column>
+        <Column style={{ flexGrow: 1, flexBasis: 152 }}>
+          <WhenInput mode="date" label="Go to a day" value={date} onChange={choose} />
+        </Column>
+      </Row>
+      <Table
+        query={showtimes}
+        columns={COLUMNS}
+        openId={open}
+        onOpen={({ id }) => go(id)}
+        empty={
+          <Empty
+            icon={CalendarDays}
+            title="Nothing on this day"
+            detail={actions ? 'Add a showtime, or import a week from a spreadsheet.' : 'Choose another day.'}
+          />
+        }
+      />
+    </ConsoleScreen>
+  );
+}
