@@ -3,6 +3,7 @@ import { activityEndpoints } from './activity.ts';
 import { airtimeEndpoints, airtimeRequest } from './airtime.ts';
 import { billEndpoints, billerAdminEndpoints, billRequest } from './bills.ts';
 import { bookEndpoints } from './books.ts';
+import { cinemaEndpoints } from './cinema.ts';
 import { donateEndpoints, donateRequest } from './donate.ts';
 import { doorEndpoints } from './door.ts';
 import { eventEndpoints, eventRequest } from './events.ts';
@@ -56,6 +57,7 @@ export const endpoints = {
   ...ticketEndpoints,
   ...doorEndpoints,
   ...movieEndpoints,
+  ...cinemaEndpoints,
   ...eventEndpoints,
   ...donateEndpoints,
   ...instoreEndpoints,

@@ -6,6 +6,9 @@ import { eventsPage } from '../../../features/events/console/events-page';
 import { FOOD_PAGES } from '../../../features/food/console/pages';
 import { posterPage } from '../../../features/instore/poster-page';
 import { tillPage } from '../../../features/instore/till-page';
+import { adminFilmsPage, filmsPage } from '../../../features/movies/console/films/films-page';
+import { screensPage } from '../../../features/movies/console/screens/screens-page';
+import { showtimesPage } from '../../../features/movies/console/showtimes/showtimes-page';
 import { songsPage } from '../../../features/music/console/songs-page';
 
 // One route holds every page of both consoles, so on the web they are one file that customers never fetch.
@@ -14,9 +17,13 @@ const PAGES: ConsolePage[] = [
   ...FOOD_PAGES,
   tillPage,
   posterPage,
+  showtimesPage,
+  filmsPage,
+  screensPage,
   eventsPage,
   donationsPage,
   billersPage,
+  adminFilmsPage,
   songsPage,
 ];
 
