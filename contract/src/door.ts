@@ -1,3 +1,4 @@
+import { parseTicketCode } from './short-codes.ts';
 import { addMs, HOUR_MS, type Moment } from './time.ts';
 
 export const SCAN_RESULTS = [
@@ -18,6 +19,9 @@ export const DOORS_OPEN_BEFORE_MS = 2 * HOUR_MS;
 
 export const doorsOpenAt = (startsAt: Moment): Date => addMs(startsAt, -DOORS_OPEN_BEFORE_MS);
 
+/** What was scanned or typed, spelled as a ticket would hold it. */
+export const storedCode = (presented: string): string => parseTicketCode(presented).value ?? presented.trim();
+
 export interface Scan {
   scanId: string;
   storeId: string;
@@ -26,8 +30,12 @@ export interface Scan {
   admitEarly?: boolean;
 }
 
+export const TICKET_STATES = ['active', 'transferred', 'used', 'refunded'] as const;
+
+export type TicketState = (typeof TICKET_STATES)[number];
+
 interface ScannedTicket {
-  status: 'active' | 'transferred' | 'used' | 'refunded';
+  status: TicketState;
   /** The scan that admitted it. */
   scanId: string | null;
   storeId: string;
@@ -50,4 +58,9 @@ export function judgeScan(scan: Scan, ticket: ScannedTicket | undefined, now: Da
   if (scan.showId && scan.showId !== ticket.showId) return 'wrong_show';
   if (now < doorsOpenAt(ticket.startsAt) && !scan.admitEarly) return 'too_early';
   return 'admitted';
+}
+
+export function addHeadcounts(shows: { admitted: number; sold: number }[]) {
+  const total = (count: 'admitted' | 'sold') => shows.reduce((sum, show) => sum + show[count], 0);
+  return { admitted: total('admitted'), sold: total('sold') };
 }

@@ -1,5 +1,5 @@
 import type { Headcount } from '@faaji/contract/api/door';
-import { DOORS_OPEN_BEFORE_MS } from '@faaji/contract/door';
+import { addHeadcounts, DOORS_OPEN_BEFORE_MS } from '@faaji/contract/door';
 import { addMs } from '@faaji/contract/time';
 import type { Context } from '../../core/context.ts';
 import { notFound } from '../../platform/errors.ts';
@@ -7,7 +7,7 @@ import { notFound } from '../../platform/errors.ts';
 const countedShows = (ctx: Context, storeId: string) =>
   ctx.db
     .selectFrom('shows')
-    .select(['id', 'kind', 'title', 'room', 'startsAt', 'endsAt'])
+    .select(['id', 'kind', 'title', 'room', 'startsAt', 'endsAt', 'cancelled'])
     .select((eb) => {
       const sold = eb
         .selectFrom('tickets')
@@ -22,13 +22,12 @@ const countedShows = (ctx: Context, storeId: string) =>
 export const comingShows = (ctx: Context, storeId: string) =>
   countedShows(ctx, storeId).where('endsAt', '>', ctx.clock.now()).where('cancelled', '=', false);
 
-export const countShow = (ctx: Context, storeId: string, showId: string): Promise<Headcount> =>
+export const countShow = (ctx: Context, storeId: string, showId: string) =>
   countedShows(ctx, storeId).where('id', '=', showId).executeTakeFirstOrThrow(notFound('show'));
 
 export async function countOpenShows(ctx: Context, storeId: string): Promise<Headcount> {
   const shows = await comingShows(ctx, storeId)
     .where('startsAt', '<=', addMs(ctx.clock.now(), DOORS_OPEN_BEFORE_MS))
     .execute();
-  const total = (count: keyof Headcount) => shows.reduce((sum, show) => sum + show[count], 0);
-  return { admitted: total('admitted'), sold: total('sold') };
+  return addHeadcounts(shows);
 }

@@ -1,28 +1,9 @@
 import { judgeScan, type Scan, type ScanResult } from '@faaji/contract/door';
 import { publicName } from '@faaji/contract/phone';
-import { parseTicketCode } from '@faaji/contract/short-codes';
 import type { Context } from '../../core/context.ts';
 import { storeAccount, walletAccount } from '../../core/ledger/accounts.ts';
+import { type PresentedTicket, ticketsWithCodes } from './presented.ts';
 import type { ScanRow } from './tables.ts';
-
-/** A camera can read anything, including bytes that PostgreSQL refuses. Our secrets are printable ASCII. */
-const COULD_BE_SECRET = /^[!-~]+$/;
-
-async function findTicket(ctx: Context, code: string) {
-  const shortCode = parseTicketCode(code).value;
-  if (!shortCode && !COULD_BE_SECRET.test(code)) return undefined;
-  return ctx.db
-    .selectFrom('tickets')
-    .innerJoin('shows', 'shows.id', 'tickets.showId')
-    .leftJoin('scans', 'scans.ticketId', 'tickets.id')
-    .leftJoin('users as scanner', 'scanner.id', 'scans.scannedBy')
-    .select(['tickets.id', 'tickets.status', 'tickets.showId', 'tickets.seat', 'tickets.tier'])
-    .select(['shows.storeId', 'shows.kind', 'shows.title', 'shows.room'])
-    .select(['shows.startsAt', 'shows.endsAt', 'shows.cancelled'])
-    .select(['scans.scanId', 'scans.scannedAt', 'scanner.displayName', 'scanner.phone'])
-    .where(shortCode ? 'tickets.shortCode' : 'tickets.qrCode', '=', shortCode ?? code)
-    .executeTakeFirst();
-}
 
 /** Uses a ticket up, in one statement. Returns nothing if it is no longer active. */
 const admit = (ctx: Context, { ticketId, scanId, scannedBy, scannedAt }: ScanRow) =>
@@ -54,7 +35,7 @@ const admit = (ctx: Context, { ticketId, scanId, scannedBy, scannedAt }: ScanRow
     .select('ownerId')
     .executeTakeFirst();
 
-function describeVerdict(result: ScanResult, ticket: Awaited<ReturnType<typeof findTicket>>) {
+function describeVerdict(result: ScanResult, ticket: PresentedTicket | undefined) {
   if (!ticket || result === 'wrong_venue') return { result };
   const { seat, tier, showId, kind, title, room, startsAt, endsAt, scannedAt, displayName, phone } = ticket;
   return {
@@ -72,7 +53,7 @@ export async function scanTicket(
   code: string,
   scan: Scan & { scannedBy: string },
 ): Promise<ReturnType<typeof describeVerdict>> {
-  const ticket = await findTicket(ctx, code);
+  const ticket = await ticketsWithCodes(ctx, [code]).executeTakeFirst();
   const now = ctx.clock.now();
   const result = judgeScan(scan, ticket, now);
 
