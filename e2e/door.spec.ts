@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { inFours } from '@faaji/contract/short-codes';
 import { DAY_MS, MINUTE_MS } from '@faaji/contract/time';
 import { addShow, giveTickets } from '../server/test/support/tickets.ts';
 import { giveCamera, photographTicket } from './support/camera.ts';
+import { typeCode } from './support/door.ts';
 import { tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
@@ -21,12 +23,6 @@ async function photograph(open, guest, tickets) {
   }
   await phone.close();
   return pictures;
-}
-
-async function typeCode(door, code) {
-  await tap(door, 'Type the code');
-  await door.getByLabel('Ticket code').fill(code);
-  await tap(door, 'Check ticket');
 }
 
 async function scanPhoto(door, buffer) {
@@ -113,14 +109,83 @@ test('a door keeps to its show, admits early when told to, and survives lost rep
   await typeCode(door, tickets[0].shortCode);
   await expect(verdict).toContainText('Too early');
 
+  await expect(text(door, 'Ready for offline')).toBeVisible();
   await door.route('**/scans', async (route) => {
     await route.fetch();
     await route.abort();
   });
   await tap(door, 'Admit anyway');
-  await expect(verdict).toContainText('Not checked');
+  await expect(verdict).toContainText('Not on list');
   await door.unroute('**/scans');
   await tap(door, 'Try again');
   await expect(verdict).toContainText('Admitted');
   await expect(text(door, '1 of 2 admitted')).toBeVisible();
+});
+
+test('a door admits with no network, survives a restart, and reports what syncing finds', async ({
+  server,
+  open,
+}) => {
+  const { show, guest, tickets, door } = await venue(server, open);
+  const [passedOn] = await giveTickets(server, guest, show, ['F9']);
+  const verdict = door.getByRole('alert');
+  await tap(door, 'Choose a show');
+  await door.getByRole('button', { name: show.title }).click();
+  await expect(text(door, 'Ready for offline · 3 tickets')).toBeVisible();
+
+  await door.route('**/{v1/**,health}', (route) => route.abort());
+  const [newer] = await giveTickets(server, guest, show, ['F10']);
+  const otherDoor = await server.user({ staffOf: show.storeId, displayName: 'Amaka' });
+  await otherDoor.post(`/stores/${show.storeId}/scans`, { qrCode: tickets[1].qrCode, scanId: randomUUID() });
+  await guest.post(`/tickets/${passedOn.id}/transfer`, { phone: otherDoor.phone, pin: guest.pin });
+
+  for (const { shortCode, seat } of [...tickets, passedOn]) {
+    await typeCode(door, shortCode);
+    await expect(verdict).toContainText(new RegExp(`Admitted.*${seat}`));
+  }
+  await expect(text(door, 'Offline · List from')).toBeVisible();
+  await expect(text(door, 'Payments')).toBeHidden();
+
+  await door.reload();
+  await expect(text(door, '3 to sync')).toBeVisible();
+  await expect(text(door, '3 of 3 admitted')).toBeVisible();
+  await expect(text(door, 'Any show')).toBeHidden();
+  await typeCode(door, tickets[0].shortCode);
+  await expect(verdict).toContainText(/Already used.*First scanned by this door/);
+  await typeCode(door, newer.shortCode);
+  await expect(verdict).toContainText(/Not on list.*List saved: /);
+
+  await door.unrouteAll();
+  await tap(door, 'Try again');
+  await expect(verdict).toContainText(/Admitted.*F10/);
+  await tap(door, 'Syncing found 2 problems');
+  await expect(text(door, 'Admitted twice: Seat F8')).toBeVisible();
+  await expect(text(door, 'Transferred: Seat F9')).toBeVisible();
+  await tap(door, 'Clear from this door');
+  await expect(text(door, /to sync|Syncing found/)).toBeHidden();
+  await expect(text(door, '3 of 4 admitted')).toBeVisible();
+  expect(await guest.get(`/tickets/${tickets[0].id}`)).toMatchObject({ status: 'used' });
+
+  await door.goto(`/console/${show.storeId}/door-report`);
+  await expect(text(door, 'Also let in by Amaka')).toBeVisible();
+  await expect(text(door, 'Seat F9')).toBeVisible();
+});
+
+test('when the network hangs the list answers, and the scan that did arrive counts once', async ({
+  server,
+  open,
+}) => {
+  const { guest, tickets, door } = await venue(server, open);
+  await expect(text(door, 'Ready for offline · 2 tickets')).toBeVisible();
+
+  // The request arrives, and its reply never does.
+  await door.route('**/scans', (route) => route.fetch());
+  await typeCode(door, tickets[0].shortCode);
+  await expect.poll(() => guest.get(`/tickets/${tickets[0].id}`)).toMatchObject({ status: 'used' });
+  await expect(door.getByRole('alert')).toContainText(/Admitted.*F7/);
+
+  await door.reload();
+  await expect(text(door, 'Ready for offline')).toBeVisible();
+  await expect(text(door, '1 of 2 admitted')).toBeVisible();
+  await expect(text(door, /to sync|Syncing found/)).toBeHidden();
 });

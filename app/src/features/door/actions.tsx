@@ -4,6 +4,7 @@ import { PhotoButton } from '../../core/scanner/photo-button';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import type { Scans } from './use-scans';
+import { isUnlisted } from './words';
 
 interface Props {
   scans: Scans;
@@ -13,7 +14,7 @@ interface Props {
 
 /** What staff can still do for the guest in front of them. */
 function remedyFor({ error, verdict, retry, admitEarly }: Scans) {
-  if (error) return { label: 'Try again', onPress: retry };
+  if (error || (verdict && isUnlisted(verdict))) return { label: 'Try again', onPress: retry };
   if (verdict?.result === 'too_early') return { label: 'Admit anyway', onPress: admitEarly };
   return undefined;
 }

@@ -10,15 +10,20 @@ import { useMe } from '../../core/session';
 import { IconButton } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { goBack, Screen } from '../../ui/screen';
+import { ConfirmSheet } from '../../ui/sheet';
 import { Empty } from '../../ui/states';
 import { Theme } from '../../ui/theme';
 import { Actions } from './actions';
+import { useChosenShow } from './chosen-show';
 import { CodeSheet } from './code-sheet';
+import { ConflictsSheet } from './conflicts-sheet';
 import { LiveHeadcount } from './headcount';
+import { ListStatus } from './list-status';
 import { Outcome } from './outcome';
 import { ShowSheet } from './show-sheet';
+import { useOfflineDoor } from './use-offline-door';
 import { useScans } from './use-scans';
-import { describeShow, VERDICTS } from './words';
+import { describeShow, rulingOn } from './words';
 
 export function DoorScreen({ storeId }: { storeId: string }) {
   const store = useMe().stores.find(({ id }) => id === storeId);
@@ -41,12 +46,24 @@ const StaffOnly = () => (
   </Screen>
 );
 
+const LeaveSheet = ({ onClose }: { onClose: () => void }) => (
+  <ConfirmSheet
+    title="Leave before syncing?"
+    detail="Some scans are only on this device. Open the door again when you have a network, and before you sign out."
+    confirmLabel="Leave the door"
+    onConfirm={goBack}
+    onClose={onClose}
+  />
+);
+
 function Door({ storeId, venue }: { storeId: string; venue: string }) {
   const now = useNow();
-  const [show, setShow] = useState<DoorShow>();
-  const [sheet, setSheet] = useState<'code' | 'show'>();
+  const [show, setShow] = useChosenShow(storeId);
+  const [sheet, setSheet] = useState<'code' | 'show' | 'conflicts' | 'leave'>();
   const viewfinder = useRef<ViewfinderHandle>(null);
-  const scans = useScans(storeId, show);
+  const readiness = useOfflineDoor(storeId, show?.id);
+  const { door, status } = readiness;
+  const scans = useScans(door, show);
 
   const closeSheet = () => setSheet(undefined);
   function scanNext() {
@@ -63,28 +80,43 @@ function Door({ storeId, venue }: { storeId: string; venue: string }) {
     <Screen
       title="Door"
       subtitle={show ? describeShow(show, now) : `${venue} · Any show`}
-      onClose={goBack}
+      onClose={status.unsynced > 0 ? () => setSheet('leave') : goBack}
       action={<IconButton icon={CalendarClock} label="Choose a show" onPress={() => setSheet('show')} />}
-      offlineNote="Tickets can’t be checked."
+      offlineNote={false}
       scroll={false}
       footer={<Actions scans={scans} onNext={scanNext} onType={() => setSheet('code')} />}
     >
+      <ListStatus readiness={readiness} onConflicts={() => setSheet('conflicts')} />
       <ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
         <Viewfinder
           ref={viewfinder}
           paused={scans.isPending || sheet !== undefined}
-          frameColour={scans.verdict && VERDICTS[scans.verdict.result].tone}
+          frameColour={scans.verdict && rulingOn(scans.verdict).tone}
           onCode={scans.check}
         />
         <Column aria-live="assertive" justify="center" style={{ minHeight: 200 }}>
           <Outcome scans={scans} />
         </Column>
-        <LiveHeadcount storeId={storeId} show={show ?? scans.lastShow} />
+        <LiveHeadcount storeId={storeId} show={show ?? scans.lastShow} listed={status.shows} />
       </ScrollView>
       {sheet === 'code' && <CodeSheet onCode={scans.check} onClose={closeSheet} />}
       {sheet === 'show' && (
-        <ShowSheet storeId={storeId} chosen={show} onChoose={chooseShow} onClose={closeSheet} />
+        <ShowSheet
+          storeId={storeId}
+          listed={status.shows}
+          chosen={show}
+          onChoose={chooseShow}
+          onClose={closeSheet}
+        />
       )}
+      {sheet === 'conflicts' && (
+        <ConflictsSheet
+          conflicts={status.conflicts}
+          onDismiss={() => door.dismissConflicts().then(closeSheet)}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'leave' && <LeaveSheet onClose={closeSheet} />}
     </Screen>
   );
 }

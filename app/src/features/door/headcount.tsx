@@ -1,16 +1,36 @@
 import type { DoorShow, Headcount } from '@faaji/contract/api/door';
+import { addHeadcounts, doorsOpenAt } from '@faaji/contract/door';
 import { formatCount } from '@faaji/contract/money';
-import { useApi } from '../../api/client';
+import { queryClient, useApi } from '../../api/client';
 import { useNow } from '../../api/clock';
+import { useOnline } from '../../api/connection';
 import { useStream } from '../../api/stream';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useColours } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
+import type { DoorStatus } from './offline/offline-door';
 import { describeShow } from './words';
 
-/** How many are in, through all of the store's doors, as it happens. */
-export function LiveHeadcount({ storeId, show }: { storeId: string; show?: DoorShow }) {
+export const recount = (): void =>
+  void queryClient.invalidateQueries({ queryKey: ['GET /stores/:storeId/headcount'] });
+
+interface Props {
+  storeId: string;
+  show?: DoorShow;
+  listed: DoorStatus['shows'];
+}
+
+function countListed({ listed, show }: Props, now: number): Headcount | undefined {
+  const counted = listed.filter(({ id, startsAt, endsAt, cancelled }) =>
+    show ? id === show.id : !cancelled && doorsOpenAt(startsAt).getTime() <= now && now < Date.parse(endsAt),
+  );
+  return counted.length > 0 ? addHeadcounts(counted) : undefined;
+}
+
+/** How many are in, through all of the store's doors, as it happens. Offline, as far as this door knows. */
+export function LiveHeadcount(props: Props) {
+  const { storeId, show } = props;
   const now = useNow();
   const params = { storeId };
   const count = useApi(
@@ -19,11 +39,12 @@ export function LiveHeadcount({ storeId, show }: { storeId: string; show?: DoorS
     { staleTime: 0 },
   );
   useStream('GET /stores/:storeId/stream', { params }, () => count.refetch());
+  const tally = (useOnline() && count.data) || countListed(props, now);
 
   return (
     <Column gap={4} justify="center" style={{ minHeight: 76, paddingHorizontal: 16, paddingTop: 8 }}>
-      {count.data ? (
-        <Tally {...count.data} />
+      {tally ? (
+        <Tally {...tally} />
       ) : (
         <Text colour="muted">{count.isFetching ? 'Counting…' : 'The count will be back shortly.'}</Text>
       )}

@@ -7,18 +7,14 @@ import { Text } from '../../ui/text';
 import { useColours } from '../../ui/theme';
 import type { Scans } from './use-scans';
 import { VerdictPanel } from './verdict-panel';
-import { explain, NOT_CHECKED, VERDICTS } from './words';
+import { explain, NOT_CHECKED, rulingOn } from './words';
 
 /** Where the latest scan stands. */
 export function Outcome({ scans: { verdict, error, isPending } }: { scans: Scans }) {
   const { ink } = useColours();
   if (verdict) {
     return (
-      <VerdictPanel
-        ruling={VERDICTS[verdict.result]}
-        ticket={verdict.ticket}
-        note={explain(verdict, serverNow())}
-      />
+      <VerdictPanel ruling={rulingOn(verdict)} ticket={verdict.ticket} note={explain(verdict, serverNow())} />
     );
   }
   if (error) return <VerdictPanel ruling={NOT_CHECKED} note={error.message} />;

@@ -2,32 +2,31 @@ import type { DoorShow, ScanRequest } from '@faaji/contract/api/door';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { api, queryClient } from '../../api/client';
-import { isUncertain } from '../../api/errors';
 import { vibrate } from '../../device/haptics';
-import { VERDICTS } from './words';
+import { checkTicket } from './check-ticket';
+import { recount } from './headcount';
+import type { OfflineDoor } from './offline/offline-door';
+import { rulingOn } from './words';
 
-const RETRIES = 2;
-const RETRY_MS = 500;
 /** A green screen left standing would let in the next guest, whose code was never read. */
 const ADMITTED_SHOWN_MS = 15_000;
 
 /** Checks codes at a store's door, which may be set to one show. */
-export function useScans(storeId: string, show: DoorShow | undefined) {
+export function useScans(door: OfflineDoor, show: DoorShow | undefined) {
   // A scan with no reply may have used its ticket up. Only the same id gets "admitted" for it again.
   const [unanswered] = useState(() => new Map<string, string>());
   const [lastShow, setLastShow] = useState<DoorShow>();
 
   const { mutate, reset, variables, data, error, isPending } = useMutation({
-    mutationFn: (body: ScanRequest) => api('POST /stores/:storeId/scans', { params: { storeId }, body }),
-    retry: (failures, failure) => isUncertain(failure) && failures < RETRIES,
-    retryDelay: RETRY_MS,
-    onSuccess({ result, ticket }, { qrCode }) {
-      unanswered.delete(qrCode);
-      vibrate(VERDICTS[result].tone);
+    mutationFn: ({ insist, ...request }: ScanRequest & { insist?: boolean }) =>
+      checkTicket(door, request, insist),
+    onSuccess(verdict, { qrCode }) {
+      const { result, ticket, listedAt } = verdict;
+      if (!listedAt || result === 'admitted') unanswered.delete(qrCode);
+      vibrate(rulingOn(verdict).tone);
       if (result !== 'admitted') return;
       setLastShow(ticket?.show);
-      void queryClient.invalidateQueries({ queryKey: ['GET /stores/:storeId/headcount'] });
+      recount();
     },
     onError: () => vibrate('wait'),
   });
@@ -37,11 +36,11 @@ export function useScans(storeId: string, show: DoorShow | undefined) {
     return () => clearTimeout(timer);
   }, [data, reset]);
 
-  function check(qrCode: string, admitEarly?: boolean) {
+  function check(qrCode: string, options?: { admitEarly?: boolean; insist?: boolean }) {
     const scanId = unanswered.get(qrCode) ?? randomUUID();
     unanswered.set(qrCode, scanId);
     const only = show?.kind === 'event' ? { eventId: show.id } : { showtimeId: show?.id };
-    mutate({ qrCode, scanId, admitEarly, ...only });
+    mutate({ qrCode, scanId, ...options, ...only });
   }
 
   return {
@@ -51,8 +50,8 @@ export function useScans(storeId: string, show: DoorShow | undefined) {
     /** The show that this door last admitted someone to. */
     lastShow,
     check: (code: string) => check(code),
-    retry: () => variables && check(variables.qrCode, variables.admitEarly),
-    admitEarly: () => variables && check(variables.qrCode, true),
+    retry: () => variables && check(variables.qrCode, { admitEarly: variables.admitEarly, insist: true }),
+    admitEarly: () => variables && check(variables.qrCode, { admitEarly: true }),
     clear: reset,
   };
 }

@@ -1,7 +1,8 @@
-import type { DoorShow, Verdict } from '@faaji/contract/api/door';
+import type { Conflict, DoorShow } from '@faaji/contract/api/door';
 import { doorsOpenAt, type ScanResult } from '@faaji/contract/door';
 import { formatWhen, HOUR_MS, MINUTE_MS } from '@faaji/contract/time';
 import { APP_NAME, plural } from '@faaji/contract/words';
+import type { DoorVerdict } from './offline/offline-door';
 
 export interface Ruling {
   tone: 'good' | 'wait' | 'bad';
@@ -11,7 +12,7 @@ export interface Ruling {
 
 const refusal = (title: string): Ruling => ({ tone: 'bad', title, order: 'Do not admit' });
 
-export const VERDICTS: Record<ScanResult, Ruling> = {
+const VERDICTS: Record<ScanResult, Ruling> = {
   admitted: { tone: 'good', title: 'Admitted', order: 'Let one guest in' },
   too_early: { tone: 'wait', title: 'Too early', order: 'Check the date' },
   already_used: refusal('Already used'),
@@ -24,6 +25,13 @@ export const VERDICTS: Record<ScanResult, Ruling> = {
 };
 
 export const NOT_CHECKED: Ruling = { tone: 'wait', title: 'Not checked', order: 'Ask the guest to wait' };
+
+/** A list cannot tell a false code from a ticket that is newer than itself. */
+export const isUnlisted = ({ result, listedAt }: DoorVerdict): boolean =>
+  result === 'unknown' && listedAt !== undefined;
+
+export const rulingOn = (verdict: DoorVerdict): Ruling =>
+  isUnlisted(verdict) ? { ...NOT_CHECKED, title: 'Not on list' } : VERDICTS[verdict.result];
 
 export const whenAndWhere = ({ startsAt, room }: DoorShow, now: number): string =>
   [formatWhen(startsAt, now), room].filter(Boolean).join(' · ');
@@ -47,14 +55,39 @@ function howLongAgo(elapsedMs: number): string {
     : ` (${plural(Math.floor(elapsedMs / MINUTE_MS), 'minute')} ago)`;
 }
 
+const withAge = (at: number, now: number) => `${formatWhen(at, now)}${howLongAgo(now - at)}`;
+
+export const describeScan = ({ at, by }: Conflict['scan'], now: number): string =>
+  `${by}: ${withAge(Date.parse(at), now)}`;
+
 /** What staff can tell the guest. */
-export function explain({ result, ticket, firstScan }: Verdict, now: number): string | undefined {
-  if (firstScan) {
-    const { at, by } = firstScan;
-    return `First scanned by ${by}: ${formatWhen(at, now)}${howLongAgo(now - Date.parse(at))}.`;
-  }
+export function explain(
+  { result, ticket, firstScan, listedAt }: DoorVerdict,
+  now: number,
+): string | undefined {
+  if (firstScan) return `First scanned by ${describeScan(firstScan, now)}.`;
   if (result === 'too_early' && ticket) {
     return `Doors open: ${formatWhen(doorsOpenAt(ticket.show.startsAt), now)}.`;
   }
+  if (listedAt && result === 'unknown') {
+    return `List saved: ${withAge(listedAt, now)}. The code may be newer, for another show, or false.`;
+  }
+  if (listedAt && result === 'already_used') return 'Reconnect to see when it was scanned, and by whom.';
   return ADVICE[result];
 }
+
+const CONFLICTS: Partial<Record<ScanResult, { title: string; detail: string }>> = {
+  transferred: { title: 'Transferred', detail: 'It was passed on, and the new holder’s code admits too.' },
+  refunded: { title: 'Refunded', detail: 'Its money goes back to whoever paid.' },
+  unknown: { title: 'Old code', detail: 'It was sent on and taken back, and its new code admits too.' },
+};
+
+export function describeConflict({ result, firstScan }: Conflict, now: number) {
+  if (result === 'already_used' && firstScan) {
+    return { title: 'Admitted twice', detail: `Also let in by ${describeScan(firstScan, now)}.` };
+  }
+  return CONFLICTS[result] ?? { title: VERDICTS[result].title, detail: ADVICE[result] ?? '' };
+}
+
+export const describeTicket = ({ seat, tier }: Conflict): string =>
+  seat ? `Seat ${seat}` : (tier ?? 'Unknown ticket');
