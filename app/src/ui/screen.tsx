@@ -31,8 +31,8 @@ interface Props {
   footer?: ReactNode;
   /** False when the content scrolls and pads itself, as a list does. */
   scroll?: boolean;
-  /** What still works here when offline. */
-  offlineNote?: string;
+  /** What still works here when offline; false if the screen draws a banner of its own. */
+  offlineNote?: string | false;
 }
 
 export function Screen({
@@ -52,7 +52,7 @@ export function Screen({
         style={[CENTRED_COLUMN, { paddingTop: top + 12, paddingBottom: header.tab ? 0 : bottom }]}
       >
         {header.title ? <Header {...header} /> : null}
-        <OfflineBanner note={offlineNote} />
+        {offlineNote !== false && <OfflineBanner note={offlineNote} />}
         {scroll ? (
           <ScrollView
             tabIndex={0}

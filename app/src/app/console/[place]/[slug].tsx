@@ -2,6 +2,7 @@ import { Console } from '../../../core/console/console';
 import type { ConsolePage } from '../../../core/console/pages';
 import { billersPage } from '../../../features/bills/admin/billers-page';
 import { donationsPage } from '../../../features/donate/donations-page';
+import { doorReportPage } from '../../../features/door/report-page';
 import { eventsPage } from '../../../features/events/console/events-page';
 import { FOOD_PAGES } from '../../../features/food/console/pages';
 import { posterPage } from '../../../features/instore/poster-page';
@@ -21,6 +22,7 @@ const PAGES: ConsolePage[] = [
   filmsPage,
   screensPage,
   eventsPage,
+  doorReportPage,
   donationsPage,
   billersPage,
   adminFilmsPage,
