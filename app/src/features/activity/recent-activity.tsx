@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useApi } from '../../api/client';
 import { useNow } from '../../api/clock';
+import { RECENT_ACTIVITY } from '../../core/offline/kept';
 import { Button } from '../../ui/button';
 import { ItemCard, Section } from '../../ui/rows';
 import { Loaded } from '../../ui/states';
@@ -8,7 +9,7 @@ import { EntryRow } from './entry-row';
 import { NoActivity } from './no-activity';
 
 export function RecentActivity() {
-  const recent = useApi('GET /activity', { query: { limit: 4 } });
+  const recent = useApi(...RECENT_ACTIVITY);
   const now = useNow();
   return (
     <Section

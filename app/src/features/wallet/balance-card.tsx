@@ -1,4 +1,3 @@
-import { formatWhen } from '@faaji/contract/time';
 import { plural } from '@faaji/contract/words';
 import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
@@ -7,13 +6,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Send from 'lucide-react-native/icons/send';
 import Sparkle from 'lucide-react-native/icons/sparkle';
 import { useApi } from '../../api/client';
-import { useNow } from '../../api/clock';
 import { useOnline } from '../../api/connection';
+import { isFromEarlierVisit } from '../../api/freshness';
 import { Balance, toggleBalance, useBalanceHidden } from '../../core/balance';
 import { Adire } from '../../ui/adire';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
+import { LastUpdated } from '../../ui/offline-banner';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/text';
 import { useColours } from '../../ui/theme';
@@ -23,8 +23,7 @@ import { Touchable } from '../../ui/touchable';
 export function BalanceCard() {
   const wallet = useApi('GET /wallet', {});
   const { brand } = useColours();
-  const now = useNow();
-  const outOfDate = !useOnline() || wallet.isError;
+  const outOfDate = !useOnline() || wallet.isError || isFromEarlierVisit(wallet.dataUpdatedAt);
   return (
     <Loaded query={wallet} skeleton={[168]}>
       {({ balanceKobo, points }) => (
@@ -39,12 +38,10 @@ export function BalanceCard() {
           </Column>
           <Caption />
           <Balance variant="display" colour="onBrand" koboColour="onBrandMuted" kobo={balanceKobo} />
-          {outOfDate && (
-            <Text variant="caption" colour="onBrandMuted">
-              Last updated: {formatWhen(wallet.dataUpdatedAt, now)}
-            </Text>
-          )}
-          <Row wrap style={{ marginTop: 12 }}>
+          <Column style={{ minHeight: 16 }}>
+            {outOfDate && <LastUpdated at={wallet.dataUpdatedAt} colour="onBrandMuted" />}
+          </Column>
+          <Row wrap style={{ marginTop: 4 }}>
             <Button compact variant="main" icon={Plus} label="Fund" onPress={() => router.push('/fund')} />
             <Button
               compact
