@@ -48,6 +48,7 @@ export const RATES = {
   codesPerAddress: { count: 1000, windowMs: HOUR_MS },
   codesOverall: { count: 50_000, windowMs: HOUR_MS },
   cardSetups: { count: 20, windowMs: HOUR_MS },
+  dataExports: { count: 10, windowMs: HOUR_MS },
   uploads: { count: 300, windowMs: HOUR_MS },
   accountLookUps: { count: 60, windowMs: 10 * MINUTE_MS },
   quotes: { count: 600, windowMs: 10 * MINUTE_MS },

@@ -11,6 +11,8 @@ export const PROBLEM_STATUS = {
   forbidden: 403,
   wrong_pin: 403,
   pin_required: 403,
+  frozen: 403,
+  recent_pin_reset: 403,
   age_unconfirmed: 403,
   not_found: 404,
   conflict: 409,

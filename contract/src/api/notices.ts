@@ -12,6 +12,7 @@ const notice = z.object({
     'lottery_result',
     'payment_settled',
     'ticket_refunded',
+    'freeze_changed',
   ]),
   title: z.string(),
   body: z.string(),

@@ -1,6 +1,8 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Tables } from './database.ts';
 
+const BATCH_ROWS = 500;
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
@@ -30,4 +32,17 @@ export async function page<Schema, From extends keyof Schema, Row extends { id: 
     .execute();
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+}
+
+/** Every row of a query, a page at a time. No connection is held between pages. */
+export async function* everyRow<Schema, From extends keyof Schema, Row extends { id: string }>(
+  query: SelectQueryBuilder<Schema, From, Row>,
+  orderBy: Column,
+): AsyncGenerator<Row> {
+  let cursor: string | undefined;
+  do {
+    const { items, nextCursor } = await page(query, { cursor, limit: BATCH_ROWS }, orderBy, 'asc');
+    yield* items;
+    cursor = nextCursor ?? undefined;
+  } while (cursor);
 }

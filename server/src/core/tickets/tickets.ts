@@ -24,7 +24,7 @@ const ticketsOf = (ctx: Context, userId: string) =>
 function describe(row: InferResult<ReturnType<typeof ticketsOf>>[number], now: Date) {
   const over = row.endsAt <= now;
   const status: Ticket['status'] = over && row.status === 'active' ? 'expired' : row.status;
-  if (!row.nextPhone) return { ...row, status, transferredTo: null };
+  if (row.nextPhone === null) return { ...row, status, transferredTo: null };
 
   const transferredTo = {
     phone: row.nextPhone,

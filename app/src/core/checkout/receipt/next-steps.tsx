@@ -24,8 +24,13 @@ interface Props {
   onDone: () => void;
 }
 
+/** Once the other side has closed their account, only the request's kind is left. */
+const requestToRepeat = ({ request }: Payment) =>
+  request && Object.keys(request).length > 1 ? request : null;
+
 function mainAction({ payment, topUpFor }: Props) {
-  const { kind, status, request } = payment;
+  const { kind, status } = payment;
+  const request = requestToRepeat(payment);
   const next = status === 'success' && SERVICES[kind].next?.(payment);
   if (next) return { label: next.label, onPress: () => router.dismissTo(next.href) };
 
@@ -38,7 +43,8 @@ function mainAction({ payment, topUpFor }: Props) {
 }
 
 function sideAction({ payment, topUpFor }: Props) {
-  const { kind, status, request } = payment;
+  const { kind, status } = payment;
+  const request = requestToRepeat(payment);
   const label = AGAIN[kind];
   if (isHeld(payment)) return <TakeBack payment={payment} />;
   if (!label || !request || status !== 'success' || topUpFor) return null;
