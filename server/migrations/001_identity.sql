@@ -7,15 +7,29 @@ create index on rate_counts (expires_at);
 
 create table users (
   id uuid primary key default gen_random_uuid(),
-  phone text not null unique,
+  -- Empty once the account has closed.
+  phone text not null,
   display_name text,
   is_admin boolean not null default false,
   pin_hash text,
   pin_failures integer not null default 0,
   pin_locked_until timestamptz,
   pin_reset_at timestamptz,
-  created_at timestamptz not null
+  -- Spending counts against the cap from here: the first of any resets that follow each other closely.
+  capped_since timestamptz,
+  frozen_by_customer boolean not null default false,
+  frozen_by_admin boolean not null default false,
+  frozen_by text generated always as (
+    case when frozen_by_admin then 'admin' when frozen_by_customer then 'customer' end
+  ) stored,
+  created_at timestamptz not null,
+  closed_at timestamptz
 );
+-- The second part is null for closed accounts, so they never clash.
+create unique index one_open_account_per_phone on users (phone, nullif(closed_at is null, false));
+create index on users (created_at, id);
+create index users_frozen on users (created_at, id) where frozen_by is not null;
+create index users_closed on users (created_at, id) where closed_at is not null;
 
 create table codes (
   id bigint generated always as identity primary key,
@@ -37,5 +51,5 @@ create table sessions (
   created_at timestamptz not null,
   refreshed_at timestamptz not null
 );
-create index on sessions (user_id);
+create index on sessions (user_id, created_at, id);
 create index on sessions (refreshed_at);

@@ -13,5 +13,5 @@ create table transfers (
 );
 create index on transfers (sender_id, created_at);
 create index transfers_held_by_sender on transfers (sender_id, created_at, id) where status = 'held';
-create index transfers_held_for_phone on transfers (phone) where status = 'held';
+create index on transfers (phone);
 create index transfers_due on transfers (expires_at) where status = 'held';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { code, id, instant, newPin, phone, pin, text } from './fields.ts';
+import { code, id, instant, kobo, newPin, phone, pin, text } from './fields.ts';
 import { storeKind, storeRole } from './stores.ts';
 
 const tokens = z.object({
@@ -16,6 +16,8 @@ const me = z.object({
   role: z.enum(['customer', 'merchant', 'admin']),
   hasPin: z.boolean(),
   pinLockedUntil: instant.nullable(),
+  frozenBy: z.enum(['customer', 'admin']).nullable().describe('`admin` if both have frozen it.'),
+  spendingCap: z.object({ leftKobo: kobo, until: instant }).nullable().describe('Follows a PIN reset.'),
   stores: z.array(z.object({ id, name: z.string(), area: z.string(), kind: storeKind, role: storeRole })),
 });
 export type Me = Wire<typeof me>;
@@ -64,6 +66,12 @@ export const identityEndpoints = {
     summary: 'Set the first PIN, or change it',
     access: 'customer',
     body: z.object({ pin: newPin, currentPin: pin.optional() }),
+  },
+  'POST /me/pin-reset': {
+    summary:
+      'Replace a forgotten PIN with a fresh code; other devices are signed out, and spending is capped',
+    access: 'customer',
+    body: z.object({ code, pin: newPin }),
   },
   'GET /recipients': {
     summary: 'Who a number belongs to, before sending them money or a ticket',

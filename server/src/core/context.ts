@@ -11,6 +11,7 @@ import type { Ports } from '../ports.ts';
 import type { Settings } from '../settings.ts';
 import type { Kinds } from './checkout/kind.ts';
 import type { PaymentRow, Step } from './checkout/tables.ts';
+import type { PersonalData } from './identity/personal-data.ts';
 
 /** Everything that server code may use. It is every function's first argument. */
 export interface Context extends Scope, Ports {
@@ -60,6 +61,7 @@ export type Handlers<Table> = {
 export interface Module {
   handlers: Record<string, (ctx: Context, call: never) => unknown>;
   sweeps?: Sweep<Context>[];
+  personal?: PersonalData;
   /** A number has just opened its account: hand over whatever was waiting for it. */
   onSignUp?: (tx: Transaction, user: { id: string; phone: string }) => Promise<void>;
   /** A payment has just taken this step of its timeline. */

@@ -5,7 +5,8 @@ import { clearRateCounts, countCall } from '../../platform/rates.ts';
 import { transact } from '../../platform/scope.ts';
 import type { Handlers, Module } from '../context.ts';
 import { clearCodes, sendCode, spendCode } from './codes.ts';
-import { setPin } from './pins.ts';
+import { personal } from './personal.ts';
+import { resetPin, setPin } from './pins.ts';
 import {
   clearSessions,
   endSession,
@@ -14,7 +15,7 @@ import {
   SESSION_IDLE_MS,
   type Tokens,
 } from './sessions.ts';
-import { describeUser, ensureUser, findRecipient } from './users.ts';
+import { describeUser, ensureUser, findRecipient, updateOpenAccount } from './users.ts';
 
 const COOKIE = 'refreshToken';
 const COOKIE_OPTIONS = { path: '/v1/auth', httpOnly: true, sameSite: 'strict', secure: 'auto' } as const;
@@ -30,8 +31,11 @@ const handlers: Handlers<typeof identityEndpoints> = {
 
   'POST /auth/sessions': async (ctx, { body, reply }) => {
     await spendCode(ctx, body.phone, body.code);
-    const userId = await transact(ctx, (tx) => ensureUser(tx, body.phone));
-    const tokens = await openSession(ctx, userId, body.device);
+    // One transaction, so that the account cannot close between the two.
+    const { userId, tokens } = await transact(ctx, async (tx) => {
+      const id = await ensureUser(tx, body.phone);
+      return { userId: id, tokens: await openSession(tx, id, body.device) };
+    });
     return { ...(body.cookie ? inCookie(reply, tokens) : tokens), me: await describeUser(ctx, userId) };
   },
 
@@ -48,11 +52,13 @@ const handlers: Handlers<typeof identityEndpoints> = {
   'GET /me': (ctx, { caller }) => describeUser(ctx, caller.id),
 
   'PATCH /me': async (ctx, { caller, body }) => {
-    await ctx.db.updateTable('users').set(body).where('id', '=', caller.id).execute();
+    await updateOpenAccount(ctx, caller.id).set(body).execute();
     return describeUser(ctx, caller.id);
   },
 
   'PUT /me/pin': (ctx, { caller, body }) => setPin(ctx, caller.id, body.pin, body.currentPin),
+
+  'POST /me/pin-reset': (ctx, { caller, body }) => resetPin(ctx, caller, body.code, body.pin),
 
   'GET /recipients': async (ctx, { caller, query: { phone } }) => {
     await countCall(ctx, 'recipientLookUps', caller.id);
@@ -60,4 +66,4 @@ const handlers: Handlers<typeof identityEndpoints> = {
   },
 };
 
-export const identity: Module = { handlers, sweeps: [clearCodes, clearSessions, clearRateCounts] };
+export const identity: Module = { handlers, personal, sweeps: [clearCodes, clearSessions, clearRateCounts] };

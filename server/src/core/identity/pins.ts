@@ -3,14 +3,22 @@ import { plural } from '@faaji/contract/words';
 import { sql } from 'kysely';
 import { Refusal } from '../../platform/errors.ts';
 import { describeWait } from '../../platform/rates.ts';
-import type { Context } from '../context.ts';
+import { transact } from '../../platform/scope.ts';
+import type { Caller, Context } from '../context.ts';
+import { spendCode } from './codes.ts';
 import { hashPin, pinMatches } from './pin-hash.ts';
+import { cappedUntil } from './restrictions.ts';
+import { endOtherSessions } from './sessions.ts';
+import { lockCustomer, updateOpenAccount } from './users.ts';
 
 const MAX_FAILURES = 5;
 const LOCK_MS = 30 * MINUTE_MS;
 
-/** Refuses unless this is the person's PIN. Call it outside a transaction, so that a wrong try stays counted. */
-export async function checkPin(ctx: Context, userId: string, pin: string): Promise<void> {
+/**
+ * Refuses unless this is the person's PIN, and returns the hash that it matched.
+ * Call it outside a transaction, so that a wrong try stays counted.
+ */
+export async function checkPin(ctx: Context, userId: string, pin: string): Promise<string> {
   const { pinHash } = await readUnlocked(ctx, userId);
   if (!pinHash) throw new Refusal('pin_required', 'Set your PIN first.');
   if (!(await pinMatches(pinHash, pin, ctx.settings.pinPepper))) return refuseWrongPin(ctx, userId);
@@ -19,6 +27,7 @@ export async function checkPin(ctx: Context, userId: string, pin: string): Promi
   const { pinFailures } = await readUnlocked(ctx, userId);
   if (pinFailures > 0)
     await ctx.db.updateTable('users').set({ pinFailures: 0 }).where('id', '=', userId).execute();
+  return pinHash;
 }
 
 async function readUnlocked(
@@ -61,12 +70,26 @@ async function refuseWrongPin(ctx: Context, userId: string): Promise<never> {
 }
 
 export async function setPin(ctx: Context, userId: string, pin: string, currentPin?: string): Promise<void> {
-  if (currentPin) await checkPin(ctx, userId, currentPin);
-  await ctx.db
-    .updateTable('users')
+  // Only the PIN that was checked is replaced, so a change that was under way cannot undo a reset.
+  const pinHash = currentPin ? await checkPin(ctx, userId, currentPin) : null;
+  await updateOpenAccount(ctx, userId)
     .set({ pinHash: await hashPin(pin, ctx.settings.pinPepper) })
-    .where('id', '=', userId)
-    .$if(!currentPin, (query) => query.where('pinHash', 'is', null))
+    .where((eb) => eb.and({ pinHash }))
     .returning('id')
     .executeTakeFirstOrThrow(() => new Refusal('pin_required', 'Enter your current PIN to change it.'));
+}
+
+/** A second reset makes the cap last longer, but brings no new allowance. A running lock stays. */
+export async function resetPin(ctx: Context, caller: Caller, code: string, pin: string): Promise<void> {
+  await spendCode(ctx, caller.phone, code);
+  const pinHash = await hashPin(pin, ctx.settings.pinPepper);
+  await transact(ctx, async (tx) => {
+    const customer = await lockCustomer(tx, caller.id);
+    const pinResetAt = tx.clock.now();
+    const cappedSince = cappedUntil(tx, customer) ? customer.cappedSince : pinResetAt;
+    await updateOpenAccount(tx, caller.id)
+      .set({ pinHash, pinFailures: 0, pinResetAt, cappedSince })
+      .execute();
+    await endOtherSessions(tx, caller);
+  });
 }

@@ -111,4 +111,9 @@ export async function endSession(ctx: Context, refreshToken: string): Promise<vo
   if (ended) ctx.wake(accessTopic(ended.userId));
 }
 
+export async function endOtherSessions(ctx: Context, { id, sessionId }: Caller): Promise<void> {
+  await ctx.db.deleteFrom('sessions').where('userId', '=', id).where('id', '<>', sessionId).execute();
+  ctx.wake(accessTopic(id));
+}
+
 export const clearSessions = clearing('sessions', 'refreshedAt', SESSION_IDLE_MS);

@@ -1,4 +1,5 @@
-import type { Generated } from 'kysely';
+import type { Freezer } from '@faaji/contract/restrictions';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 declare module '../../platform/database.ts' {
   interface Tables {
@@ -11,7 +12,12 @@ declare module '../../platform/database.ts' {
       pinFailures: Generated<number>;
       pinLockedUntil: Date | null;
       pinResetAt: Date | null;
+      cappedSince: Date | null;
+      frozenByCustomer: Generated<boolean>;
+      frozenByAdmin: Generated<boolean>;
+      frozenBy: GeneratedAlways<Freezer | null>;
       createdAt: Date;
+      closedAt: Date | null;
     };
     codes: {
       id: Generated<number>;

@@ -1,7 +1,9 @@
 import { publicName } from '@faaji/contract/phone';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { Refusal } from '../../platform/errors.ts';
 import { lockName } from '../../platform/scope.ts';
 import type { Context, Transaction } from '../context.ts';
+import { spendingCap, STANDING, type Standing } from './restrictions.ts';
 
 export interface Recipient {
   id: string;
@@ -23,10 +25,20 @@ export async function lockRecipient(tx: Transaction, phone: string): Promise<Rec
   return findRecipient(tx, phone);
 }
 
-/** Makes one customer's debits and transfers take turns, so that a limit can be summed and then relied on. */
-export async function lockCustomer(tx: Transaction, userId: string): Promise<void> {
-  await tx.db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
-}
+/**
+ * Makes one customer's debits and transfers take turns, so that a limit can be summed and then relied on.
+ * It refuses a request that was under way as the account closed.
+ */
+export const lockCustomer = (tx: Transaction, userId: string): Promise<Standing> =>
+  tx.db
+    .selectFrom('users')
+    .select(STANDING)
+    .where((eb) => eb.and({ id: userId, closedAt: null }))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new Refusal('signed_out', 'This account has been closed.'));
+
+export const updateOpenAccount = (ctx: Context, userId: string) =>
+  ctx.db.updateTable('users').where((eb) => eb.and({ id: userId, closedAt: null }));
 
 /** Returns the id of the number's account, opening one with a wallet if there is none. */
 export async function ensureUser(tx: Transaction, phone: string): Promise<string> {
@@ -48,7 +60,7 @@ export async function describeUser(ctx: Context, userId: string) {
   const { isAdmin, pinHash, ...user } = await ctx.db
     .selectFrom('users')
     .select((eb) => [
-      'id',
+      ...STANDING,
       'phone',
       'displayName',
       'isAdmin',
@@ -67,5 +79,10 @@ export async function describeUser(ctx: Context, userId: string) {
     .executeTakeFirstOrThrow();
 
   const workRole = user.stores.length > 0 ? ('merchant' as const) : ('customer' as const);
-  return { ...user, role: isAdmin ? ('admin' as const) : workRole, hasPin: pinHash !== null };
+  return {
+    ...user,
+    role: isAdmin ? ('admin' as const) : workRole,
+    hasPin: pinHash !== null,
+    spendingCap: await spendingCap(ctx, user),
+  };
 }

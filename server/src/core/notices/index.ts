@@ -4,6 +4,7 @@ import { transact } from '../../platform/scope.ts';
 import type { Handlers, Module } from '../context.ts';
 import { keepDeviceToken } from './device-tokens.ts';
 import { noticesAfter } from './notices.ts';
+import { personal } from './personal.ts';
 import { followNotices } from './streams.ts';
 import { clearTexts, sendTexts } from './texts.ts';
 
@@ -25,4 +26,4 @@ const handlers: Handlers<typeof noticeEndpoints> = {
   'GET /stream': (ctx, { caller, request }) => followNotices(ctx, caller, request.headers['last-event-id']),
 };
 
-export const notices: Module = { handlers, sweeps: [sendTexts, clearTexts] };
+export const notices: Module = { handlers, personal, sweeps: [sendTexts, clearTexts] };

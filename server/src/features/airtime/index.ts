@@ -4,6 +4,7 @@ import { checkPin } from '../../core/identity/pins.ts';
 import { page } from '../../platform/pages.ts';
 import { transact } from '../../platform/scope.ts';
 import { numbersOf } from './numbers.ts';
+import { personal } from './personal.ts';
 import {
   createRule,
   deleteRule,
@@ -64,6 +65,7 @@ const handlers: Handlers<typeof airtimeEndpoints> = {
 
 export const airtime: Module = {
   handlers,
+  personal,
   sweeps: [runDueRules],
   async onPaymentStep(tx, { kind, userId }, step) {
     if (kind === 'fund' && step === 'delivered') await scheduleRetries(tx, userId);

@@ -2,10 +2,10 @@ import type { RuleTerms } from '@faaji/contract/api/airtime';
 import { LIMITS } from '@faaji/contract/limits';
 import { nextAfter } from '@faaji/contract/schedules';
 import type { Context, Transaction } from '../../core/context.ts';
+import { lockCustomer } from '../../core/identity/users.ts';
 import { walletAccount } from '../../core/ledger/accounts.ts';
 import { onViolation } from '../../platform/database.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
-import { lockName } from '../../platform/scope.ts';
 import { rememberNumber } from './numbers.ts';
 import type { RuleRow } from './tables.ts';
 
@@ -50,7 +50,7 @@ export const activeFrom = (nextRunAt: Date) => ({ status: 'active', nextRunAt, f
 /** Returns the rule's id. Its terms are its key, so a repeated request finds the rule that the first made. */
 export async function createRule(tx: Transaction, userId: string, asked: RuleTerms): Promise<string> {
   const { network, ...terms } = asked;
-  await lockName(tx, `airtime-rules:${userId}`);
+  await lockCustomer(tx, userId);
   const own = tx.db.selectFrom('airtimeRules').select('id').where('userId', '=', userId);
   const existing = await own.where((eb) => eb.and(terms)).executeTakeFirst();
   if (existing) return existing.id;

@@ -7,6 +7,7 @@ import type { PaymentRow } from '../../core/checkout/tables.ts';
 import type { Context, Transaction } from '../../core/context.ts';
 import { lockCustomer } from '../../core/identity/users.ts';
 import { notify } from '../../core/notices/notices.ts';
+import type { Refusal } from '../../platform/errors.ts';
 import { refusalOf } from '../../platform/scope.ts';
 import { activeFrom, updateRule } from './rules.ts';
 import type { RuleRow } from './tables.ts';
@@ -38,7 +39,7 @@ export async function runRule(
     .insertInto('airtimeRuns')
     .values({ ruleId, dueAt, ranAt, amountKobo, paymentId: payment?.id, failure: refusal?.message })
     .execute();
-  if (refusal) await failRule(tx, rule, refusal.message);
+  if (refusal) await failRun(tx, rule, refusal);
   else await updateRule(tx, rule, activeFrom(nextAfter(rule, ranAt)));
   return payment;
 }
@@ -49,8 +50,11 @@ async function lockFunds(tx: Transaction, userId: string): Promise<void> {
   await tx.db.selectFrom('wallets').select('userId').where('userId', '=', userId).forNoKeyUpdate().execute();
 }
 
-async function failRule(tx: Transaction, rule: RuleRow, failure: string): Promise<void> {
-  await updateRule(tx, rule, { status: 'failed', nextRunAt: null, failure });
+async function failRun(tx: Transaction, rule: RuleRow, { code, message: failure }: Refusal): Promise<void> {
+  // No funding would end these, so the rule skips this run and keeps its schedule.
+  if (code === 'frozen' || code === 'recent_pin_reset')
+    await updateRule(tx, rule, activeFrom(nextAfter(rule, tx.clock.now())));
+  else await updateRule(tx, rule, { status: 'failed', nextRunAt: null, failure });
   await notify(tx, rule.userId, {
     type: 'autorecharge_failed',
     title: 'Auto-recharge failed',

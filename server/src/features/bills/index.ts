@@ -7,6 +7,7 @@ import { page } from '../../platform/pages.ts';
 import { clearLookUps, lookUp } from './accounts.ts';
 import { adminHandlers } from './admin.ts';
 import { billersWith, findBiller } from './billers.ts';
+import { personal } from './personal.ts';
 
 export { billKind } from './kind.ts';
 
@@ -58,4 +59,8 @@ const handlers: Handlers<typeof billEndpoints> = {
   },
 };
 
-export const bills: Module = { handlers: { ...handlers, ...adminHandlers }, sweeps: [clearLookUps] };
+export const bills: Module = {
+  handlers: { ...handlers, ...adminHandlers },
+  personal,
+  sweeps: [clearLookUps],
+};

@@ -5,6 +5,7 @@ import { transact } from '../../platform/scope.ts';
 import { addressesOf, forgetAddress } from './addresses.ts';
 import { addItem, arrangeSections, editItem, menuOf, updateItem } from './menu.ts';
 import { findOrder, listOrders } from './orders.ts';
+import { personal } from './personal.ts';
 import {
   announceCancellation,
   cancelAsCustomer,
@@ -68,4 +69,9 @@ const handlers: Handlers<typeof foodEndpoints> = {
   'PUT /stores/:storeId/delivery': (ctx, { params, body }) => setDelivery(ctx, params.storeId, body),
 };
 
-export const food: Module = { handlers, sweeps: [cancelUnaccepted], onPaymentStep: announceCancellation };
+export const food: Module = {
+  handlers,
+  personal,
+  sweeps: [cancelUnaccepted],
+  onPaymentStep: announceCancellation,
+};

@@ -3,6 +3,7 @@ import type { Handlers, Module } from '../../core/context.ts';
 import { confirmAge, hasConfirmedAge } from './age.ts';
 import { copyDraws, latestResults, nextDraw } from './draws.ts';
 import { countEntries, listEntries } from './entries.ts';
+import { personal } from './personal.ts';
 import { settleEntries } from './settle.ts';
 
 export { lotteryKind } from './kind.ts';
@@ -23,4 +24,4 @@ const handlers: Handlers<typeof lotteryEndpoints> = {
   'PUT /lottery/age-confirmation': (ctx, { caller }) => confirmAge(ctx, caller.id),
 };
 
-export const lottery: Module = { handlers, sweeps: [copyDraws, settleEntries] };
+export const lottery: Module = { handlers, personal, sweeps: [copyDraws, settleEntries] };

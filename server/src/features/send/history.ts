@@ -21,6 +21,7 @@ export async function leftToday(ctx: Context, senderId: string): Promise<number>
 export async function recentRecipients(ctx: Context, senderId: string) {
   const latest = sentBy(ctx, senderId)
     .select(['phone', 'createdAt'])
+    .where('phone', '<>', '')
     .orderBy('createdAt', 'desc')
     .limit(RECENT_TRANSFERS);
   const people = await ctx.db

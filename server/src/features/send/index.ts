@@ -5,6 +5,7 @@ import { page } from '../../platform/pages.ts';
 import { transact } from '../../platform/scope.ts';
 import { claimMoney, heldTransfers, refundUnclaimed, takeBack } from './held.ts';
 import { leftToday, recentRecipients } from './history.ts';
+import { personal } from './personal.ts';
 
 export { sendKind } from './kind.ts';
 
@@ -26,4 +27,4 @@ const handlers: Handlers<typeof sendEndpoints> = {
     present(await transact(ctx, (tx) => takeBack(tx, caller.id, params.id))),
 };
 
-export const send: Module = { handlers, sweeps: [refundUnclaimed], onSignUp: claimMoney };
+export const send: Module = { handlers, personal, sweeps: [refundUnclaimed], onSignUp: claimMoney };

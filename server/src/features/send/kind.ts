@@ -53,11 +53,12 @@ export const sendKind: Kind<'send', Terms> = {
     };
   },
 
-  /** Keeps the number from signing up until this money is there for it to find. */
+  /** Keeps the number from opening or closing an account until this money is there for it to find. */
   async reserve(tx, { terms }) {
-    if (!terms.recipientId && (await lockRecipient(tx, terms.phone))) {
-      throw new Refusal('price_changed', 'This number has just opened an account. Nothing was charged.');
-    }
+    const recipientId = (await lockRecipient(tx, terms.phone))?.id ?? null;
+    if (recipientId === terms.recipientId) return;
+    const change = recipientId ? 'opened an account' : 'closed its account';
+    throw new Refusal('price_changed', `This number has just ${change}. Nothing was charged.`);
   },
 
   async fulfil(tx, sending) {

@@ -16,6 +16,7 @@ declare module '../../platform/database.ts' {
       /** The sender's payment. Lock that before changing this row. */
       id: string;
       senderId: string;
+      /** Empty once either side has closed their account. */
       phone: string;
       amountKobo: number;
       status: 'held' | 'claimed' | 'refunded';

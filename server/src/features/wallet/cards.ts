@@ -4,9 +4,10 @@ import { DAY_MS } from '@faaji/contract/time';
 import { APP_SCHEME } from '@faaji/contract/words';
 import { orUnavailable } from '../../core/checkout/gateway.ts';
 import type { Context } from '../../core/context.ts';
+import { lockCustomer } from '../../core/identity/users.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { countCall } from '../../platform/rates.ts';
-import { lockName, transact } from '../../platform/scope.ts';
+import { transact } from '../../platform/scope.ts';
 import { clearing } from '../../platform/sweeps.ts';
 import type { GatewayCard } from '../../ports.ts';
 
@@ -52,7 +53,7 @@ export async function finishCardSetup(ctx: Context, userId: string, id: string):
 /** Adding the same card again renews it. */
 export const saveCard = (ctx: Context, userId: string, { token, ...card }: GatewayCard): Promise<Card> =>
   transact(ctx, async (tx) => {
-    await lockName(tx, `cards:${userId}`);
+    await lockCustomer(tx, userId);
     const others = await tx.db
       .selectFrom('cards')
       .select('id')

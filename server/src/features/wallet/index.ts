@@ -3,16 +3,12 @@ import type { Handlers, Module } from '../../core/context.ts';
 import { notFound } from '../../platform/errors.ts';
 import { page } from '../../platform/pages.ts';
 import { clearCardSetups, finishCardSetup, startCardSetup } from './cards.ts';
+import { personal, walletOf } from './personal.ts';
 
 export { fundKind } from './kind.ts';
 
 const handlers: Handlers<typeof walletEndpoints> = {
-  'GET /wallet': (ctx, { caller }) =>
-    ctx.db
-      .selectFrom('wallets')
-      .select(['balanceKobo', 'points'])
-      .where('userId', '=', caller.id)
-      .executeTakeFirstOrThrow(),
+  'GET /wallet': (ctx, { caller }) => walletOf(ctx, caller.id).executeTakeFirstOrThrow(),
 
   'GET /cards': (ctx, { caller, query }) =>
     page(
@@ -37,4 +33,4 @@ const handlers: Handlers<typeof walletEndpoints> = {
   'POST /card-setups/:id/finish': (ctx, { caller, params }) => finishCardSetup(ctx, caller.id, params.id),
 };
 
-export const wallet: Module = { handlers, sweeps: [clearCardSetups] };
+export const wallet: Module = { handlers, personal, sweeps: [clearCardSetups] };
