@@ -34,11 +34,12 @@ export function ResendCode({
   busy,
   onPress,
 }: {
-  resendAt: string;
+  /** Missing until a code has gone. */
+  resendAt?: string;
   busy: boolean;
   onPress: () => void;
 }) {
-  const leftMs = Date.parse(resendAt) - useNow(SECOND_MS);
+  const leftMs = new Date(resendAt ?? 0).getTime() - useNow(SECOND_MS);
   if (leftMs <= 0) return <Button variant="link" label="Send a new code" busy={busy} onPress={onPress} />;
   return (
     <Text variant="small" colour="muted" align="center">

@@ -1,21 +1,22 @@
 import { formatPhone } from '@faaji/contract/phone';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Phone from 'lucide-react-native/icons/phone';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Avatar } from '../../core/avatar';
-import { signOut, useMe } from '../../core/session';
+import { useMe } from '../../core/session';
 import { Button } from '../../ui/button';
-import { Icon, IconDisc } from '../../ui/icon';
+import { IconDisc } from '../../ui/icon';
 import { Item, ItemCard, Section } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { ConfirmSheet } from '../../ui/sheet';
 import { size } from '../../ui/tokens';
-
-const CHEVRON = <Icon glyph={ChevronRight} colour="muted" />;
+import { useLeave } from './leave';
+import { CHEVRON } from './menu-item';
+import { Security } from './security';
+import { YourData } from './your-data';
 
 export function AccountScreen() {
   const { displayName, phone, stores, role: myRole } = useMe();
@@ -61,6 +62,8 @@ export function AccountScreen() {
           </ItemCard>
         </Section>
       )}
+      <Security />
+      <YourData />
       <Button variant="danger" icon={LogOut} label="Sign out" onPress={() => setLeaving(true)} />
       {leaving && <SignOut onClose={() => setLeaving(false)} />}
     </Screen>
@@ -68,18 +71,12 @@ export function AccountScreen() {
 }
 
 function SignOut({ onClose }: { onClose: () => void }) {
-  // The routes outlast a sign-in, so this screen closes first and the next person starts on Home.
-  const confirmed = useRef(false);
-  useEffect(() => () => void (confirmed.current && signOut()), []);
   return (
     <ConfirmSheet
       title="Sign out?"
       detail="Your money and tickets stay in your account. Signing in again takes a code by SMS."
       confirmLabel="Yes, sign out"
-      onConfirm={() => {
-        confirmed.current = true;
-        router.dismissTo('/');
-      }}
+      onConfirm={useLeave()}
       onClose={onClose}
     />
   );

@@ -1,0 +1,15 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ComponentProps } from 'react';
+import { type Glyph, Icon, IconDisc } from '../../ui/icon';
+import { Item } from '../../ui/rows';
+import { size, type Tone } from '../../ui/tokens';
+
+export const CHEVRON = <Icon glyph={ChevronRight} colour="muted" />;
+
+export const MenuItem = ({
+  icon,
+  tone,
+  ...item
+}: ComponentProps<typeof Item> & { icon: Glyph; tone?: Tone }) => (
+  <Item before={<IconDisc glyph={icon} tone={tone} size={size.touch} />} after={CHEVRON} {...item} />
+);
