@@ -6,6 +6,7 @@ import { notices } from './core/notices/index.ts';
 import { stores } from './core/stores/index.ts';
 import { tickets } from './core/tickets/index.ts';
 import { uploads } from './core/uploads/index.ts';
+import { account } from './features/account/index.ts';
 import { activity } from './features/activity/index.ts';
 import { airtime, airtimeKind } from './features/airtime/index.ts';
 import { billKind, bills } from './features/bills/index.ts';
@@ -30,6 +31,7 @@ export const modules: Module[] = [
   tickets,
   notices,
   uploads,
+  account,
   wallet,
   rewards,
   bills,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { accountEndpoints } from './account.ts';
 import { activityEndpoints } from './activity.ts';
 import { airtimeEndpoints, airtimeRequest } from './airtime.ts';
 import { billEndpoints, billerAdminEndpoints, billRequest } from './bills.ts';
@@ -42,6 +43,7 @@ export const checkoutEndpoints = paymentEndpoints(paymentRequest);
 /** The whole API under `/v1`. Validation, access, OpenAPI and the app's client all come from this table. */
 export const endpoints = {
   ...identityEndpoints,
+  ...accountEndpoints,
   ...checkoutEndpoints,
   ...noticeEndpoints,
   ...storeEndpoints,

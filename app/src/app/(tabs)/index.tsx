@@ -1,3 +1,4 @@
+import { Restrictions } from '../../core/restrictions/restrictions';
 import { RecentActivity } from '../../features/activity/recent-activity';
 import { Greeting } from '../../features/home/greeting';
 import { ServiceTiles } from '../../features/home/service-tiles';
@@ -10,6 +11,7 @@ export default function Home() {
     <Screen tab>
       <Greeting />
       <BalanceCard />
+      <Restrictions />
       <NextTicket />
       <ServiceTiles />
       <RecentActivity />

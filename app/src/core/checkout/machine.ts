@@ -137,7 +137,14 @@ export const checkoutMachine = setup({
             actions: [keepProblem, 'saveUnpaid'],
           },
           {
-            guard: refusedAs('wrong_pin', 'pin_locked', 'insufficient_funds', 'not_found', 'rate_limited'),
+            guard: refusedAs(
+              'wrong_pin',
+              'pin_locked',
+              'frozen',
+              'insufficient_funds',
+              'not_found',
+              'rate_limited',
+            ),
             target: 'ready',
             actions: keepProblem,
           },

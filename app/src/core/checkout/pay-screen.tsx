@@ -7,12 +7,15 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useNow } from '../../api/clock';
 import { useOfflineReason } from '../../api/connection';
+import { hasCode } from '../../api/errors';
 import { Button } from '../../ui/button';
 import { Callout } from '../../ui/callout';
 import { Column } from '../../ui/layout';
-import { PinPad } from '../../ui/pin-pad';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { MyPinPad } from '../pin/my-pin-pad';
+import { Restrictions } from '../restrictions/restrictions';
+import { useRestrictions } from '../restrictions/use-restrictions';
 import { useMe } from '../session';
 import type { CheckoutParams } from './check-out';
 import type { Approval } from './ports';
@@ -69,9 +72,15 @@ export function PayScreen({
 
   const lockedUntil = new Date(useMe().pinLockedUntil ?? 0).getTime();
   const locked = lockedUntil > now;
-  const warning = pinError ?? adding.error?.message ?? (problem && !locked ? explain(problem) : undefined);
+  const { frozenBy, whyNotPay } = useRestrictions();
+  // A lock and a freeze have their own notices, which end when they do.
+  const explained = locked || hasCode(problem, 'frozen');
+  const warning = pinError ?? adding.error?.message ?? (problem && !explained ? explain(problem) : undefined);
   const obstacle =
-    useOfflineReason() || (locked && 'Wait for the lock to end.') || (!source && whyNoSource(quote));
+    useOfflineReason() ||
+    whyNotPay(quote) ||
+    (locked && 'Wait for the lock to end.') ||
+    (!source && whyNoSource(quote));
 
   return (
     <Screen
@@ -103,13 +112,16 @@ export function PayScreen({
           funds={funds}
           onTopUp={(shortKobo) => router.push({ pathname: '/fund', params: { shortKobo, topUpFor: visit } })}
         />
+        <Restrictions />
         {locked ? (
           <PinLocked until={lockedUntil} now={now} />
         ) : (
-          <PinPad
-            value={paying ? '•'.repeat(PIN_LENGTH) : pin}
-            onChange={(typed) => !paying && form.setFieldValue('pin', typed)}
-          />
+          !frozenBy && (
+            <MyPinPad
+              value={paying ? '•'.repeat(PIN_LENGTH) : pin}
+              onChange={(typed) => !paying && form.setFieldValue('pin', typed)}
+            />
+          )
         )}
       </Column>
     </Screen>

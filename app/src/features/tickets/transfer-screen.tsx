@@ -8,6 +8,7 @@ import { api } from '../../api/client';
 import { useNow } from '../../api/clock';
 import { useOfflineReason } from '../../api/connection';
 import { ContactField } from '../../core/contacts/contact-field';
+import { useRestrictions } from '../../core/restrictions/use-restrictions';
 import { useMe } from '../../core/session';
 import { Button } from '../../ui/button';
 import { Callout, Failure } from '../../ui/callout';
@@ -26,7 +27,9 @@ export function TransferScreen() {
   const me = useMe();
   const now = useNow();
   const offlineReason = useOfflineReason();
-  const disabledBecause = (query.data && whyNotTransferable(query.data, now)) || offlineReason;
+  const { whyNotTransfer } = useRestrictions();
+  const disabledBecause =
+    (query.data && whyNotTransferable(query.data, now)) || whyNotTransfer() || offlineReason;
 
   const lookUp = useMutation({ mutationFn: (phone: string) => api('GET /recipients', { query: { phone } }) });
   const form = useForm({

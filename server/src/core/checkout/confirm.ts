@@ -5,6 +5,7 @@ import { notFound, Refusal } from '../../platform/errors.ts';
 import { transact } from '../../platform/scope.ts';
 import type { Context, Transaction } from '../context.ts';
 import { checkPin } from '../identity/pins.ts';
+import { requireMayPay } from '../identity/restrictions.ts';
 import { lockCustomer } from '../identity/users.ts';
 import { debitWallet } from '../ledger/ledger.ts';
 import { advance } from './advance.ts';
@@ -41,12 +42,13 @@ export async function startPayment(
   { id, userId }: PaymentRow,
   source: Source,
 ): Promise<PaymentRow | undefined> {
-  await lockCustomer(tx, userId);
+  const customer = await lockCustomer(tx, userId);
   const quoted = await lockPayment(tx, id);
   if (quoted.status !== 'quoted') return undefined;
   if (!quoted.sources.includes(source.type))
     throw new Refusal('invalid_request', `This cannot be paid from a ${source.type}.`);
 
+  await requireMayPay(tx, customer, quoted);
   const { enjoyedAt } = await checkQuote(tx, quoted);
   const now = tx.clock.now();
   const times = { createdAt: now, payableAt: addMs(startOfLagosDay(enjoyedAt ?? now), DAY_MS) };

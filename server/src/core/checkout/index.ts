@@ -5,6 +5,7 @@ import { recoverPayments } from './advance.ts';
 import { confirm } from './confirm.ts';
 import { kindNamed } from './kind.ts';
 import { findPayment, present } from './payments.ts';
+import { personal } from './personal.ts';
 import { clearQuotes, quote } from './quote.ts';
 
 const handlers: Handlers<typeof checkoutEndpoints> = {
@@ -21,4 +22,4 @@ const handlers: Handlers<typeof checkoutEndpoints> = {
     present(await findPayment(ctx, caller.id, params.id)),
 };
 
-export const checkout: Module = { handlers, sweeps: [recoverPayments, clearQuotes] };
+export const checkout: Module = { handlers, personal, sweeps: [recoverPayments, clearQuotes] };

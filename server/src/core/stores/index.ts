@@ -5,6 +5,7 @@ import type { Context, Handlers, Module } from '../context.ts';
 import { storeAccount } from '../ledger/accounts.ts';
 import { follow } from '../notices/streams.ts';
 import { closeStoreDays } from './days.ts';
+import { personal } from './personal.ts';
 
 const tradingStores = (ctx: Context) =>
   ctx.db.selectFrom('stores').selectAll().where('suspended', '=', false);
@@ -25,4 +26,4 @@ const handlers: Handlers<typeof storeEndpoints> = {
     follow(ctx, caller, storeAccount(params.storeId)),
 };
 
-export const stores: Module = { handlers, sweeps: [closeStoreDays] };
+export const stores: Module = { handlers, personal, sweeps: [closeStoreDays] };

@@ -1,6 +1,7 @@
 import type { ticketEndpoints } from '@faaji/contract/api/tickets';
 import { transact } from '../../platform/scope.ts';
 import type { Handlers, Module } from '../context.ts';
+import { personal } from './personal.ts';
 import { findTicket, listTickets } from './tickets.ts';
 import { claimTickets, takeBack, transfer } from './transfer.ts';
 
@@ -15,4 +16,4 @@ const handlers: Handlers<typeof ticketEndpoints> = {
     transact(ctx, (tx) => takeBack(tx, caller.id, params.id)),
 };
 
-export const tickets: Module = { handlers, onSignUp: claimTickets };
+export const tickets: Module = { handlers, personal, onSignUp: claimTickets };

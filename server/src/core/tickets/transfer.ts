@@ -7,6 +7,7 @@ import { transact } from '../../platform/scope.ts';
 import { lockPayment } from '../checkout/payments.ts';
 import type { Caller, Context, Transaction } from '../context.ts';
 import { checkPin } from '../identity/pins.ts';
+import { requireMayTransfer } from '../identity/restrictions.ts';
 import { lockCustomer, lockRecipient } from '../identity/users.ts';
 import { walletAccount } from '../ledger/accounts.ts';
 import { notify } from '../notices/notices.ts';
@@ -50,7 +51,9 @@ export async function transfer(
 }
 
 async function passOn(tx: Transaction, sender: Caller, ticket: HeldTicket, phone: string): Promise<void> {
-  await lockCustomer(tx, sender.id);
+  const customer = await lockCustomer(tx, sender.id);
+  // Repeating a transfer that has already happened changes nothing.
+  if (ticket.status === 'active') requireMayTransfer(tx, customer);
   const recipient = await lockRecipient(tx, phone);
   // A refund holds this lock too. Without it, the refund could miss the new ticket.
   await lockPayment(tx, ticket.paymentId);

@@ -1,5 +1,6 @@
 import { Console } from '../../../core/console/console';
 import type { ConsolePage } from '../../../core/console/pages';
+import { customersPage } from '../../../features/account/admin/customers-page';
 import { billersPage } from '../../../features/bills/admin/billers-page';
 import { donationsPage } from '../../../features/donate/donations-page';
 import { doorReportPage } from '../../../features/door/report-page';
@@ -24,6 +25,7 @@ const PAGES: ConsolePage[] = [
   eventsPage,
   doorReportPage,
   donationsPage,
+  customersPage,
   billersPage,
   adminFilmsPage,
   songsPage,
