@@ -1,13 +1,14 @@
 import { naira } from '@faaji/contract/money';
 import { formatPhone } from '@faaji/contract/phone';
-import { DAY_MS } from '@faaji/contract/time';
+import { HOUR_MS } from '@faaji/contract/time';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { moveMoney } from '../src/core/ledger/ledger.ts';
 import { checkBooks } from '../src/features/books/check.ts';
 import { buySeats, makeCinema } from './support/cinema.ts';
 import { behind } from './support/locks.ts';
 import { testServer } from './support/server.ts';
+import { airtime, stall } from './support/stalled.ts';
 
 const server = await testServer();
 const empty = await checkBooks(server);
@@ -19,11 +20,9 @@ await server.db
   .values({ kind: 'movie', feeKobo: naira(100) })
   .execute();
 await buySeats(user, await makeCinema(server), ['A1']);
-await user.pay({ kind: 'airtime', phone: '08031234567', amountKobo: naira(1000) });
+await user.pay(airtime(1000));
 const held = await user.pay({ kind: 'send', phone: '07010000001', amountKobo: naira(700) });
-await server.setGateway({ vend: 'arrive_late', delayMs: DAY_MS });
-const pending = await user.pay({ kind: 'airtime', phone: '08031234567', amountKobo: naira(500) });
-await sql`update payments set next_attempt_at = next_attempt_at + interval '1 day'`.execute(server.db);
+const pending = await stall(server, user, airtime(500));
 
 /** Changes one row behind the ledger's back, until the test ends. */
 async function damage(table, key, changes) {
@@ -33,8 +32,7 @@ async function damage(table, key, changes) {
     .select(Object.keys(changes))
     .where(where)
     .executeTakeFirstOrThrow();
-  const write = async (values) =>
-    void (await server.db.updateTable(table).set(values).where(where).execute());
+  const write = (values) => server.db.updateTable(table).set(values).where(where).execute();
   await write(changes);
   onTestFinished(() => write(before));
 }
@@ -72,6 +70,17 @@ test('a damaged wallet is named, with what the ledger says it holds', async () =
       { kind: 'points', ...whose, ledgerKobo: naira(31), recordedKobo: naira(40) },
     ],
   });
+});
+
+test('pages can read the last check, and it is renewed hourly', async () => {
+  await admin.get('/admin/books');
+  await damage('wallets', { userId: user.id }, { points: 0 });
+  expect((await admin.get('/admin/books?last=true')).exact).toBe(true);
+
+  const alarm = vi.spyOn(server.ctx.log, 'error').mockReturnValue();
+  await server.advance(HOUR_MS);
+  expect((await admin.get('/admin/books?last=true')).exact).toBe(false);
+  expect(alarm).toHaveBeenCalledWith(expect.stringContaining('do not balance'));
 });
 
 test('money left in clearing is found, though the totals agree', async () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { instant, kobo } from './fields.ts';
+import { flag, instant, kobo } from './fields.ts';
 
 const fault = z.object({
   kind: z.enum(['wallet', 'points', 'clearing', 'held']),
@@ -27,10 +27,18 @@ const books = z.object({
 });
 export type Books = Wire<typeof books>;
 
+const bookCheck = books.extend({ checkedAt: instant });
+export type BookCheck = Wire<typeof bookCheck>;
+
 export const bookEndpoints = {
   'GET /admin/books': {
     summary: 'What is owed to whom, and every balance checked against the ledger',
     access: 'admin',
-    answer: books.extend({ checkedAt: instant }),
+    query: z.object({
+      last: flag
+        .optional()
+        .describe('Answer with the last check, made hourly, instead of reading the whole ledger.'),
+    }),
+    answer: bookCheck,
   },
 } as const satisfies Endpoints;

@@ -14,12 +14,15 @@ import type { PaymentRow } from './tables.ts';
 const QUOTE_MS = 10 * MINUTE_MS;
 
 async function priceWithFee(ctx: Context, userId: string, request: RequestOf<PaymentKind>) {
-  const price = await kindNamed(ctx, request.kind).price(ctx, userId, request);
   const fee = await ctx.db
     .selectFrom('fees')
-    .select('feeKobo')
+    .select(['feeKobo', 'switchedOff'])
     .where('kind', '=', request.kind)
     .executeTakeFirst();
+  if (fee?.switchedOff)
+    throw new Refusal('not_on_sale', 'This service is closed for now. Nothing was charged.');
+
+  const price = await kindNamed(ctx, request.kind).price(ctx, userId, request);
   const amountKobo = price.lines.reduce((sum, line) => sum + line.amountKobo, 0);
   const feeKobo = fee?.feeKobo ?? 0;
   return { ...price, amountKobo, feeKobo, totalKobo: amountKobo + feeKobo };

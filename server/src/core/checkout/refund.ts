@@ -1,3 +1,4 @@
+import { formatNaira } from '@faaji/contract/money';
 import { Refusal } from '../../platform/errors.ts';
 import type { Transaction } from '../context.ts';
 import { walletAccount } from '../ledger/accounts.ts';
@@ -48,6 +49,7 @@ export async function refund(tx: Transaction, payment: PaymentRow, cause: Step):
 
   if (payment.status === 'success') await kind.revoke?.(tx, payment);
   if (payment.status === 'pending') await kind.release?.(tx, payment);
+  if (unfunding) await requireUnspent(tx, payment);
   const keptKobo = await refundPayment(tx, payment, holder, unfunding ? 'cards' : wallet);
 
   const amountKobo = unfunding ? payment.amountKobo : payment.totalKobo - keptKobo;
@@ -63,6 +65,21 @@ export async function refund(tx: Transaction, payment: PaymentRow, cause: Step):
     timeline,
   });
   return record(tx, payment, { status: 'reversed' }, ...timeline);
+}
+
+async function requireUnspent(tx: Transaction, { userId, amountKobo }: PaymentRow): Promise<void> {
+  const { balanceKobo } = await tx.db
+    .selectFrom('wallets')
+    .select('balanceKobo')
+    .where('userId', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  if (balanceKobo < amountKobo) {
+    throw new Refusal(
+      'insufficient_funds',
+      `This funding has been spent: the wallet holds only ${formatNaira(balanceKobo)}.`,
+    );
+  }
 }
 
 /** Tells the customer how a payment ended, when it did so out of their sight. */
