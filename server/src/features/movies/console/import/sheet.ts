@@ -8,6 +8,7 @@ import { isWorkbook, readWorkbook } from './workbook.ts';
 const SEPARATORS = ['\t', ';', ',', '|'];
 /** Leaves room for titles and empty rows. */
 const MOST_LINES = 4 * LIMITS.sheetRows;
+const MOST_COLUMNS = 52;
 const CELL_LENGTH = 2 * LIMITS.filmTitleLength;
 
 const tooManyRows = () =>
@@ -27,10 +28,10 @@ function decode(bytes: Buffer): string {
 
 /** The separator is the one that splits the header, since titles and prices hold commas of their own. */
 function splitText(text: string): string[][] {
-  const top = text.split(/\r\n?|\n/, HEADER_WITHIN_ROWS);
-  const delimiter = SEPARATORS.find((mark) =>
-    top.some((line) => isHeader(line.split(mark, LIMITS.pageItems))),
-  );
+  const lines = text.split(/\r\n?|\n/, MOST_LINES + 1);
+  if (lines.length > MOST_LINES) throw tooManyRows();
+  const top = lines.slice(0, HEADER_WITHIN_ROWS);
+  const delimiter = SEPARATORS.find((mark) => top.some((line) => isHeader(line.split(mark, MOST_COLUMNS))));
   try {
     return parse(text, {
       delimiter,
@@ -38,7 +39,6 @@ function splitText(text: string): string[][] {
       relax_column_count: true,
       relax_quotes: true,
       ltrim: true,
-      to: MOST_LINES + 1,
     });
   } catch {
     throw new Refusal(
@@ -61,7 +61,7 @@ const tidy = (cell: string) =>
 export async function readSchedule(bytes: Buffer): Promise<TypedRow[]> {
   const grid = isWorkbook(bytes) ? await readWorkbook(bytes) : splitText(decode(bytes));
   if (grid.length > MOST_LINES) throw tooManyRows();
-  const lines = grid.map((cells) => cells.map(tidy));
+  const lines = grid.map((cells) => cells.slice(0, MOST_COLUMNS).map(tidy));
   const header = findHeader(lines);
 
   const rows = lines.flatMap((cells, index) =>
