@@ -28,3 +28,7 @@ const maskPhone = (phone: string): string => phone.replace(/^\+234(\d{3})\d{3}/,
 /** What other people see of someone: their name, or a masked number until they set one. */
 export const publicName = (person: { displayName: string | null; phone: string }): string =>
   person.displayName ?? maskPhone(person.phone);
+
+/** What an admin sees of someone. */
+export const nameOrNumber = (person: { displayName: string | null; phone: string }): string =>
+  person.displayName ?? formatPhone(person.phone);

@@ -1,3 +1,4 @@
+import { auditLog } from './core/audit/index.ts';
 import { checkout } from './core/checkout/index.ts';
 import type { Kinds } from './core/checkout/kind.ts';
 import type { Module } from './core/context.ts';
@@ -22,6 +23,8 @@ import { rewards } from './features/rewards/index.ts';
 import { music } from './features/music/index.ts';
 import { sales } from './features/sales/index.ts';
 import { send, sendKind } from './features/send/index.ts';
+import { services } from './features/services/index.ts';
+import { support } from './features/support/index.ts';
 import { fundKind, wallet } from './features/wallet/index.ts';
 
 export const modules: Module[] = [
@@ -47,6 +50,9 @@ export const modules: Module[] = [
   lottery,
   music,
   food,
+  support,
+  services,
+  auditLog,
   books,
 ];
 

@@ -64,7 +64,11 @@ export const pagesQuery = <R extends ListRoute>(route: R, input: Input<R>) =>
   });
 
 /** A list endpoint's items, a page at a time. */
-export function usePages<R extends ListRoute>(route: R, input: Input<R>, options?: { enabled?: boolean }) {
+export function usePages<R extends ListRoute>(
+  route: R,
+  input: Input<R>,
+  options?: { enabled?: boolean; refetchInterval?: number },
+) {
   return useInfiniteQuery({ ...pagesQuery(route, input), ...options, subscribed: useIsFocused() });
 }
 

@@ -19,6 +19,7 @@ const me = z.object({
   frozenBy: z.enum(['customer', 'admin']).nullable().describe('`admin` if both have frozen it.'),
   spendingCap: z.object({ leftKobo: kobo, until: instant }).nullable().describe('Follows a PIN reset.'),
   stores: z.array(z.object({ id, name: z.string(), area: z.string(), kind: storeKind, role: storeRole })),
+  switchedOff: z.array(z.string()).describe('The kinds of payment that the operator has switched off.'),
 });
 export type Me = Wire<typeof me>;
 

@@ -2,12 +2,14 @@ import { z } from 'zod';
 import { accountEndpoints } from './account.ts';
 import { activityEndpoints } from './activity.ts';
 import { airtimeEndpoints, airtimeRequest } from './airtime.ts';
+import { auditEndpoints } from './audit.ts';
 import { billEndpoints, billerAdminEndpoints, billRequest } from './bills.ts';
 import { bookEndpoints } from './books.ts';
 import { cinemaEndpoints } from './cinema.ts';
 import { donateEndpoints, donateRequest } from './donate.ts';
 import { doorEndpoints } from './door.ts';
 import { eventEndpoints, eventRequest } from './events.ts';
+import { flagEndpoints } from './flags.ts';
 import { foodEndpoints, foodRequest } from './food.ts';
 import { identityEndpoints } from './identity.ts';
 import { instoreEndpoints, instoreRequest } from './instore.ts';
@@ -19,7 +21,9 @@ import { paymentEndpoints } from './payments.ts';
 import { rewardEndpoints } from './rewards.ts';
 import { saleEndpoints } from './sales.ts';
 import { sendEndpoints, sendRequest } from './send.ts';
+import { serviceEndpoints } from './services.ts';
 import { storeEndpoints } from './stores.ts';
+import { supportEndpoints } from './support.ts';
 import { ticketEndpoints } from './tickets.ts';
 import { uploadEndpoints } from './uploads.ts';
 import { fundRequest, walletEndpoints } from './wallet.ts';
@@ -66,6 +70,10 @@ export const endpoints = {
   ...lotteryEndpoints,
   ...musicEndpoints,
   ...foodEndpoints,
+  ...flagEndpoints,
+  ...supportEndpoints,
+  ...serviceEndpoints,
+  ...auditEndpoints,
   ...bookEndpoints,
 };
 

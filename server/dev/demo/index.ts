@@ -3,6 +3,7 @@ import { loadAccounts } from './accounts.ts';
 import { loadBillers } from './bills.ts';
 import { loadCharities } from './charities.ts';
 import { loadEvents } from './events.ts';
+import { loadFlags } from './flags.ts';
 import { loadFood } from './food.ts';
 import { loadMovies } from './movies.ts';
 import { loadRetail } from './retail.ts';
@@ -13,6 +14,7 @@ const loaders = [
   // Each may rely on those before it.
   loadAccounts,
   loadBillers,
+  loadFlags,
   loadMovies,
   loadShowtimes,
   loadEvents,

@@ -1,10 +1,11 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
-const IGNORED = String.raw`[\u0300-\u036f\s'‘’.,:!?-]`;
+const containing = (search: string) =>
+  sql`'%' || regexp_replace(folded(${search}), '[%_#]', '#\\&', 'g') || '%'`;
 
-const folded = (words: Expression<unknown> | string) =>
-  sql`regexp_replace(lower(normalize(${words}, nfkd)), ${IGNORED}, '', 'g')`;
-
-/** Case, accents, spaces and punctuation make no difference: `bisi's` finds “Bísí’s”. */
+/**
+ * Case, accents, spaces and punctuation make no difference: `bisi's` finds “Bísí’s”.
+ * A trigram index on `folded(words)` serves it.
+ */
 export const mentions = (words: Expression<unknown>, search: string) =>
-  sql<SqlBool>`strpos(${folded(words)}, ${folded(search)}) > 0`;
+  sql<SqlBool>`(folded(${words}) like ${containing(search)} escape '#')`;

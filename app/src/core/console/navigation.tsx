@@ -38,7 +38,7 @@ function PlaceName() {
 function Links() {
   const { store, pages, slug: openSlug } = use(OpenConsole);
   const { onBrand } = useColours();
-  return pages.map(({ slug, label, icon }) => {
+  return pages.map(({ slug, label, icon, Count }) => {
     const isOpen = slug === openSlug;
     const colour = isOpen ? 'brand' : 'onBrand';
     return (
@@ -53,9 +53,10 @@ function Links() {
       >
         <Row gap={12}>
           <Icon glyph={icon} colour={colour} />
-          <Text variant="small" strong colour={colour}>
+          <Text variant="small" strong grow colour={colour}>
             {label}
           </Text>
+          {Count && <Count />}
         </Row>
       </Touchable>
     );

@@ -13,6 +13,8 @@ export interface ConsolePage {
   place: 'admin' | 'store' | StoreKind[];
   ownerOnly?: boolean;
   Page: ComponentType;
+  /** How much is waiting there, shown beside the label. */
+  Count?: ComponentType;
 }
 
 export type Workplace = Me['stores'][number];

@@ -1,4 +1,5 @@
 import { publicName } from '@faaji/contract/phone';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { Refusal } from '../../platform/errors.ts';
 import { lockName } from '../../platform/scope.ts';
@@ -74,6 +75,7 @@ export async function describeUser(ctx: Context, userId: string) {
           .whereRef('userId', '=', 'users.id')
           .orderBy('name'),
       ).as('stores'),
+      sql<string[]>`array(select kind from fees where switched_off)`.as('switchedOff'),
     ])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();

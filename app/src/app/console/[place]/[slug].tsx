@@ -12,10 +12,18 @@ import { adminFilmsPage, filmsPage } from '../../../features/movies/console/film
 import { screensPage } from '../../../features/movies/console/screens/screens-page';
 import { showtimesPage } from '../../../features/movies/console/showtimes/showtimes-page';
 import { songsPage } from '../../../features/music/console/songs-page';
+import { auditPage } from '../../../features/operations/audit-page';
+import { booksPage } from '../../../features/operations/books-page';
+import { flagsPage } from '../../../features/operations/flags-page';
+import { servicesPage } from '../../../features/operations/services-page';
+import { transactionsPage } from '../../../features/operations/transactions-page';
 
 // One route holds every page of both consoles, so on the web they are one file that customers never fetch.
 const PAGES: ConsolePage[] = [
   // In the order of the sidebar.
+  flagsPage,
+  transactionsPage,
+  booksPage,
   ...FOOD_PAGES,
   tillPage,
   posterPage,
@@ -29,6 +37,8 @@ const PAGES: ConsolePage[] = [
   billersPage,
   adminFilmsPage,
   songsPage,
+  servicesPage,
+  auditPage,
 ];
 
 export default function ConsoleRoute() {

@@ -42,10 +42,8 @@ export function Timeline({ payment, balanceKobo }: { payment: Payment; balanceKo
         <Heading>Where is my money?</Heading>
         <Badge label={whereabouts(payment)} tone={tone} icon={glyph} />
       </Row>
-      <Column role="list" style={{ paddingHorizontal: 16 }}>
-        {payment.timeline.map((step, index, { length }) => (
-          <Step key={index} {...step} last={index === length - 1} />
-        ))}
+      <Column style={{ paddingHorizontal: 16 }}>
+        <Steps timeline={payment.timeline} />
       </Column>
       {balanceKobo !== undefined && (
         <Row wrap padding={16} justify="space-between" style={{ backgroundColor: colours[`${tone}Soft`] }}>
@@ -58,6 +56,14 @@ export function Timeline({ payment, balanceKobo }: { payment: Payment; balanceKo
     </Card>
   );
 }
+
+export const Steps = ({ timeline }: Pick<Payment, 'timeline'>) => (
+  <Column role="list">
+    {timeline.map((step, index) => (
+      <Step key={index} {...step} last={index === timeline.length - 1} />
+    ))}
+  </Column>
+);
 
 function Step({ step, title, detail, at, last }: TimelineStep & { last: boolean }) {
   const { line } = useColours();
