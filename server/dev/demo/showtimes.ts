@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { type Seat, seatsOf } from '@faaji/contract/seats';
-import { addMs, DAY_MS, HOUR_MS, inLagos, MINUTE_MS, startOfLagosDay } from '@faaji/contract/time';
+import { addMs, DAY_MS, HOUR_MS, inLagos, lagosDate, MINUTE_MS, startOfLagosDay } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../src/core/context.ts';
 import { addShowtimes, type NewShowtime } from '../../src/features/movies/showtimes.ts';
@@ -43,9 +43,12 @@ async function loadScreen(
     .where('screenId', '=', screenId)
     .where('endsAt', '>', now)
     .execute();
+  // A day that has any showtime is left alone, because a gap in it may be one that a merchant made.
+  const bookedDays = new Set(booked.map(({ startsAt }) => lagosDate(startsAt)));
   const missing = programme(screen, addMs(startOfLagosDay(now), FIRST_SHOW_MS + index * STAGGER_MS)).filter(
     ({ startsAt }) =>
       startsAt > now &&
+      !bookedDays.has(lagosDate(startsAt)) &&
       !booked.some((show) => show.endsAt > startsAt && show.startsAt < addMs(startsAt, SLOT_MS)),
   );
   if (missing.length === 0) return;
