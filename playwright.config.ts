@@ -13,6 +13,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     // Not Lagos, so that every test would notice a time shown in the device's zone.
     timezoneId: 'Europe/London',
+    // A worker downloads the whole app, so only the tests that reload offline allow one.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -1,9 +1,14 @@
 import { refreshTokenStore } from '../device/refresh-token';
+import { deviceFlag } from '../device/storage';
 import { hasCode } from './errors';
 import { type Answer, send } from './transport';
 
+/** Set until the server has heard of a sign-out, since only it can void the refresh token. */
+const signOutOwed = deviceFlag('sign-out-owed');
+
 let accessToken: string | undefined;
 let refreshing: Promise<string> | undefined;
+let signingOut = Promise.resolve();
 let onSignedOut: () => unknown = () => undefined;
 
 /** Names what to do when the server says that this device is no longer signed in. */
@@ -17,12 +22,25 @@ export async function keepTokens(tokens: Answer<'POST /auth/refresh'>): Promise<
   return accessToken;
 }
 
-/** Ends the sign-in here, and at the server if it can be reached. */
-export async function dropTokens(): Promise<void> {
-  const refreshToken = await refreshTokenStore.read();
+async function tellServerOfSignOut(): Promise<void> {
+  if (!(await signOutOwed.isSet())) return;
+  // A refresh that is on its way would bring new tokens.
+  await refreshing?.catch(() => undefined);
+  await send('POST /auth/sign-out', { body: { refreshToken: await refreshTokenStore.read() } });
   accessToken = undefined;
   await refreshTokenStore.remove();
-  await send('POST /auth/sign-out', { body: { refreshToken } }).catch(() => undefined);
+  await signOutOwed.clear();
+}
+
+/** Finishes a sign-out that the server has not heard of, if there is one. Calls take turns. */
+export const finishSignOut = (): Promise<void> =>
+  (signingOut = signingOut.then(tellServerOfSignOut, tellServerOfSignOut));
+
+/** Ends the sign-in here, and at the server as soon as it can be reached. */
+export async function dropTokens(): Promise<void> {
+  accessToken = undefined;
+  await signOutOwed.set();
+  await finishSignOut().catch(() => undefined);
 }
 
 async function refresh(): Promise<string> {

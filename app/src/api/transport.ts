@@ -37,6 +37,7 @@ export async function send<R extends Route>(
   accessToken?: string,
 ): Promise<Answer<R>> {
   const method = route.slice(0, route.indexOf(' '));
+  const askedAt = performance.now();
   const response = await ofetch
     .raw<Answer<R> & Problem>(urlOf(route, params), {
       method,
@@ -51,7 +52,7 @@ export async function send<R extends Route>(
     })
     .catch(() => undefined);
 
-  if (!noteAnswer(response?.headers) || !response) {
+  if (!noteAnswer(response?.headers, askedAt) || !response) {
     throw new ApiError('no_answer', 'We can’t reach the network. Check your connection and try again.');
   }
   // oxlint-disable-next-line typescript/no-non-null-assertion -- missing only where the answer is `void`

@@ -3,14 +3,23 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { queryClient } from '../api/client';
 import { watchConnection } from '../api/connection';
-import { useSession, useSessionRestored } from '../core/session';
+import { CrashedApp, CrashedScreen } from '../core/crash-screen';
+import { OfflineCache } from '../core/offline/cache';
+import { useSession, useSessionRestored, watchSession } from '../core/session';
 import { SignedIn } from '../core/signed-in';
+import { keepAppInstalled } from '../device/releases';
 import { MusicHost } from '../features/music/music-host';
 import { FirstPinScreen } from '../features/sign-in/first-pin-screen';
 import { SignInScreen } from '../features/sign-in/sign-in-screen';
+import { TicketKeeper } from '../features/tickets/upcoming';
 import { Theme } from '../ui/theme';
 
 watchConnection();
+watchSession();
+keepAppInstalled();
+
+export const ErrorBoundary = CrashedApp;
+export const unstable_settings = { screenErrorBoundary: CrashedScreen };
 
 export default function RootLayout() {
   return (
@@ -29,10 +38,13 @@ function Gate() {
   if (!me) return <SignInScreen />;
   if (!me.hasPin) return <FirstPinScreen />;
   return (
-    <SignedIn me={me}>
-      <MusicHost>
-        <Stack screenOptions={{ headerShown: false }} />
-      </MusicHost>
-    </SignedIn>
+    <OfflineCache userId={me.id}>
+      <SignedIn me={me}>
+        <TicketKeeper />
+        <MusicHost>
+          <Stack screenOptions={{ headerShown: false }} />
+        </MusicHost>
+      </SignedIn>
+    </OfflineCache>
   );
 }

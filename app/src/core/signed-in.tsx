@@ -4,6 +4,8 @@ import { useApi } from '../api/client';
 import { ToastHost } from '../ui/toast';
 import { useInterruptedPayment } from './checkout/visits';
 import { useLiveNotices } from './notices/live';
+import { useReleaseOffer } from './offline/new-release';
+import { useKeepRecentActivity } from './offline/recent';
 import { SignedInAs, useSession } from './session';
 
 /** What runs behind every screen for as long as someone is signed in. */
@@ -14,6 +16,8 @@ export function SignedIn({ me, children }: PropsWithChildren<{ me: Me }>) {
   }, [fresh]);
   useLiveNotices();
   useInterruptedPayment();
+  useKeepRecentActivity();
+  useReleaseOffer();
 
   return (
     <SignedInAs value={me}>

@@ -19,6 +19,12 @@ export function useUpcomingTickets() {
   return { ...query, data: data && stillAhead(data, now) };
 }
 
+/** Stays behind every screen, so that a ticket is on the phone as soon as it is bought or received. */
+export function TicketKeeper(): null {
+  useUpcomingTickets();
+  return null;
+}
+
 /** An upcoming ticket comes from the cached list, so it opens without the network. */
 export function useTicket(id: string): Loadable<Ticket> {
   const cached = useUpcomingTickets().data?.find((ticket) => ticket.id === id);
