@@ -8,7 +8,7 @@ import { accountHolder, meterCredit } from './billers.ts';
 import { fakeDraws } from './lottery.ts';
 import { declinesCharges } from './test-cards.ts';
 
-export const behaviour = z.enum(['succeed', 'fail', 'delay', 'lose_reply', 'arrive_late']);
+const behaviour = z.enum(['succeed', 'fail', 'delay', 'lose_reply', 'arrive_late']);
 export const switchSettings = z.object({
   charge: behaviour,
   vend: behaviour,

@@ -9,7 +9,7 @@ export interface Tables {
 
 export type Database = Kysely<Tables>;
 
-const CONNECT_TIMEOUT_MS = 10_000;
+export const CONNECT_TIMEOUT_MS = 10_000;
 
 /** pg hands `bigint` and `numeric` over as text. Numbers are exact up to ₦90 trillion. */
 function parseInteger(text: string): number {

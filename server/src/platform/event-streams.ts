@@ -32,6 +32,7 @@ export interface EventStreams {
 
 export function openEventStreams(): EventStreams {
   const streams = new Set<EventStream>();
+  let closed = false;
   // Proxies and mobile networks drop a silent connection.
   const heartbeat = setInterval(() => streams.forEach((stream) => stream.write(':\n\n')), HEARTBEAT_MS);
 
@@ -40,9 +41,11 @@ export function openEventStreams(): EventStreams {
       const stream = new EventStream();
       streams.add(stream.once('close', () => streams.delete(stream)));
       stream.write(':\n\n');
+      if (closed) stream.finish();
       return stream;
     },
     close() {
+      closed = true;
       clearInterval(heartbeat);
       for (const stream of streams) stream.finish();
     },

@@ -2,6 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
+import { CONNECT_TIMEOUT_MS } from './database.ts';
 import { SetupError } from './errors.ts';
 
 const SOURCE = join(import.meta.dirname, '..');
@@ -9,7 +10,10 @@ const MIGRATIONS = join(SOURCE, '../migrations');
 
 /** Brings a database up to date. Servers that start together take turns. */
 export async function migrate(databaseUrl: string, mark: string): Promise<void> {
-  const client = new pg.Client(databaseUrl);
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
   // The query under way reports a lost connection.
   client.on('error', () => undefined);
   await client.connect();

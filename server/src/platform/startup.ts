@@ -22,13 +22,19 @@ function explain(error: unknown, databaseUrl: string): string | undefined {
   if (code === 'EACCES' && 'port' in error) {
     return `This user may not open port ${String(error.port)}. Set PORT to another, such as 3000.`;
   }
+  if (code === 'EADDRNOTAVAIL' && 'syscall' in error && error.syscall === 'listen') {
+    return 'HOST is not an address of this machine. Set it to one that is, or to 0.0.0.0 for all of them.';
+  }
 
   const url = URL.parse(databaseUrl);
   if (!url?.protocol.startsWith('postgres')) {
     return 'DATABASE_URL is not a PostgreSQL address. Write it as postgres://user:password@host:5432/database.';
   }
   const role = url.username;
-  if (/^(ECONN|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|E(HOST|NET)UNREACH|57P03)/.test(code)) {
+  if (
+    /^(ECONN|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|E(HOST|NET)UNREACH|57P03)/.test(code) ||
+    /^timeout expired|connection timeout/.test(error.message)
+  ) {
     return `PostgreSQL is not answering at ${url.host}. Start it, or set DATABASE_URL to where it runs.`;
   }
   if (code.startsWith('28') || error.message.startsWith('SASL')) {
@@ -39,6 +45,7 @@ function explain(error: unknown, databaseUrl: string): string | undefined {
   }
   if (code === '3D000')
     return `PostgreSQL has no database "${url.pathname.slice(1)}". Create it, or correct DATABASE_URL.`;
+  if (code === '42P01') return `The database is not set up (${error.message}). Run: npm run migrate`;
   if (code === '42501') {
     const grant = error.message.includes('create database')
       ? `alter role ${role} createdb`

@@ -1,10 +1,14 @@
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import send from '@fastify/send';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Files } from '../ports.ts';
 import { notFound } from './errors.ts';
+import { PAGE_HEADERS } from './page-headers.ts';
+
+/** The bundler puts a hash of a file's content in its name. */
+const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
 
 export async function serveMedia(http: FastifyInstance, files: Files): Promise<void> {
   // A stored file never changes: new content gets a new name.
@@ -13,6 +17,7 @@ export async function serveMedia(http: FastifyInstance, files: Files): Promise<v
     prefix: '/media/',
     immutable: true,
     maxAge: '1y',
+    decorateReply: false,
   });
 }
 
@@ -25,12 +30,29 @@ export async function streamFile(files: Files, key: string, reply: FastifyReply)
   return stream;
 }
 
+function cachingOf(path: string): string {
+  if (HASHED_NAME.test(basename(path))) return 'public, max-age=31536000, immutable';
+  return path.endsWith('.woff2') ? 'public, max-age=604800' : 'no-cache';
+}
+
 export async function serveWebApp(http: FastifyInstance, directory: string): Promise<void> {
-  await http.register(serveStatic, { root: directory, wildcard: false, decorateReply: false });
+  await http.register(serveStatic, {
+    root: directory,
+    wildcard: false,
+    preCompressed: true,
+    globIgnore: ['**/*.{br,gz}'],
+    cacheControl: false,
+    setHeaders(response, path) {
+      const headers = {
+        'cache-control': cachingOf(path),
+        vary: 'accept-encoding',
+        ...(basename(path).includes('.html') && PAGE_HEADERS),
+      };
+      for (const [name, value] of Object.entries(headers)) response.setHeader(name, value);
+    },
+  });
   // The app routes in the browser, so every page is the same document.
   http.get('/*', (request, reply) =>
-    request.headers.accept?.includes('text/html')
-      ? reply.sendFile('index.html', directory)
-      : reply.callNotFound(),
+    request.headers.accept?.includes('text/html') ? reply.sendFile('index.html') : reply.callNotFound(),
   );
 }

@@ -18,6 +18,8 @@ export interface Sweep<Context extends Scope> {
 export interface Sweeper {
   /** Runs the named sweep, or each in turn, and resolves once what is due now has been done. */
   runNow(name?: string): Promise<void>;
+  /** How long past its turn each sweep is. That grows while its runs are slow or fail. */
+  lags(): { name: string; lagMs: number }[];
   stop(): Promise<void>;
 }
 
@@ -27,18 +29,23 @@ const CLEARING_BATCH_ROWS = 5000;
 function startSweep<Context extends Scope>(context: Context, sweep: Sweep<Context>) {
   const { name, everyMs, runsAtOnce = 1 } = sweep;
   const running = new Set<Promise<void>>();
+  const nowMs = () => context.clock.now().getTime();
+  let doneUpToMs = nowMs();
   function run(): Promise<void> {
+    const startedMs = nowMs();
     const done = sweep
       .run(context)
+      .then(() => void (doneUpToMs = Math.max(doneUpToMs, startedMs)))
       .catch((error: unknown) => context.log.error(error, `Sweep failed: ${name}`))
       .finally(() => running.delete(done));
     running.add(done);
     return done;
   }
   const timer = setInterval(() => {
-    if (running.size < runsAtOnce) void run();
+    if (running.size < runsAtOnce && !context.stopping.aborted) void run();
   }, everyMs);
-  return { name, run, timer, finished: () => Promise.all(running) };
+  const lagMs = () => Math.max(0, nowMs() - doneUpToMs - everyMs);
+  return { name, run, timer, lagMs, finished: () => Promise.all(running) };
 }
 
 export function startSweeps<Context extends Scope>(context: Context, sweeps: Sweep<Context>[]): Sweeper {
@@ -52,6 +59,7 @@ export function startSweeps<Context extends Scope>(context: Context, sweeps: Swe
         await finished();
       }
     },
+    lags: () => runners.map(({ name, lagMs }) => ({ name, lagMs: lagMs() })),
     async stop() {
       for (const { timer } of runners) clearInterval(timer);
       await Promise.all(runners.map(({ finished }) => finished()));
@@ -62,6 +70,7 @@ export function startSweeps<Context extends Scope>(context: Context, sweeps: Swe
 /**
  * Gives each row that `due` selects from one table to `work`, locked, in a transaction of its own.
  * A row that another server holds is skipped, and one that fails stops none of the others.
+ * A server that is stopping finishes the rows in hand, and leaves the rest due.
  */
 export async function eachDue<Context extends Scope, From extends keyof Tables, Row extends { id: string }>(
   context: Context,
@@ -80,7 +89,10 @@ export async function eachDue<Context extends Scope, From extends keyof Tables, 
     const first = due(context.db).clearSelect().select(id.as('id')).orderBy(id).limit(BATCH_ROWS);
     for (let batch = first; ;) {
       const ids = (await batch.execute()).map((row) => row.id);
-      yield* ids;
+      for (const rowId of ids) {
+        if (context.stopping.aborted) return;
+        yield rowId;
+      }
       const last = ids[BATCH_ROWS - 1];
       if (!last) return;
       batch = first.where(id, '>', last);
@@ -99,13 +111,13 @@ export function clearing<Table extends keyof Tables>(
   return {
     name: `clear ${table}`,
     everyMs: 10 * MINUTE_MS,
-    async run({ db, clock }) {
+    async run({ db, clock, stopping }) {
       const batch = sql`
         delete from ${sql.table(table)} where ctid = any(array(
           select ctid from ${sql.table(table)}
           where ${sql.ref(column)} < ${addMs(clock.now(), -keepMs)} and ${only}
           limit ${CLEARING_BATCH_ROWS} for update skip locked))`;
-      while (Number((await batch.execute(db)).numAffectedRows) === CLEARING_BATCH_ROWS);
+      while (!stopping.aborted && Number((await batch.execute(db)).numAffectedRows) === CLEARING_BATCH_ROWS);
     },
   };
 }
