@@ -1,0 +1,103 @@
+import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import getPort from 'get-port';
+import { throwawayDatabase } from '../../dev/database.ts';
+import { startDev } from '../../dev/start-dev.ts';
+import { openDatabase } from '../../src/platform/database.ts';
+import { openLog } from '../../src/platform/log.ts';
+import { DATABASE_MARK } from '../../src/production/entry.ts';
+import { devControls } from './client.ts';
+import { startSmtp } from './smtp.ts';
+
+const SERVER = join(import.meta.dirname, '../..');
+const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+
+export const newSecret = () => randomBytes(32).toString('hex');
+
+export const freePort = () => getPort({ host: '127.0.0.1' });
+
+/** Runs one of the server's entries in a process of its own, with no settings but `env`. */
+function runScript(cwd, env, script, ...args) {
+  const child = spawn(process.execPath, ['--import', TSX, join(SERVER, script), ...args], { cwd, env });
+  const run = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
+  for (const stream of [child.stdout, child.stderr])
+    stream.setEncoding('utf8').on('data', (text) => (run.output += text));
+  return run;
+}
+
+const listening = (run) =>
+  new Promise((resolve, reject) => {
+    run.child.stdout.on('data', () => run.output.includes('Server listening') && resolve());
+    void run.exitCode.then(() => reject(new Error(run.output)));
+  });
+
+/** All that an operator brings: an empty database, an SMTP server, a gateway module, secrets and a directory. */
+export async function prepareProduction() {
+  const [database, smtp, home] = await Promise.all([
+    throwawayDatabase(),
+    startSmtp(),
+    mkdtemp(join(tmpdir(), 'faaji-')),
+  ]);
+  const db = openDatabase(database.url, 2, openLog('silent'));
+  const env = {
+    DATABASE_URL: database.url,
+    TOKEN_SECRET: newSecret(),
+    PIN_PEPPER: newSecret(),
+    GATEWAY_MODULE: join(import.meta.dirname, 'gateway-module.ts'),
+    SMTP_URL: smtp.url,
+    SMS_FROM: 'texts@faaji.example',
+    SMS_TO: '{digits}@sms.example',
+    DRAIN_SECONDS: '0',
+    NODE_EXTRA_CA_CERTS: join(home, 'smtp.pem'),
+  };
+  await writeFile(env.NODE_EXTRA_CA_CERTS, smtp.cert);
+
+  const runs = [];
+  function launch(changes, ...command) {
+    runs.push(runScript(home, { ...env, ...changes }, ...command));
+    return runs.at(-1);
+  }
+
+  return {
+    env,
+    home,
+    smtp,
+    db,
+
+    /** Runs an entry to its end, with `changes` to the settings. */
+    async run(changes, ...command) {
+      const run = launch(changes, ...command);
+      return { exitCode: await run.exitCode, output: run.output };
+    },
+
+    /** Starts the production entry, as `npm start` does. */
+    async start(changes = {}) {
+      const ports = { PORT: await freePort(), METRICS_PORT: await freePort(), ...changes };
+      const run = launch(ports, 'src/main.ts');
+      await listening(run);
+      const metrics = async () => (await fetch(`http://127.0.0.1:${ports.METRICS_PORT}/metrics`)).text();
+      return Object.assign(run, { url: `http://127.0.0.1:${ports.PORT}`, metrics });
+    },
+
+    /** Lends `work` a server on the production database, for the fixtures to write through. */
+    async seed(work) {
+      const secrets = { tokenSecret: env.TOKEN_SECRET, pinPepper: env.PIN_PEPPER };
+      const server = await startDev({ databaseUrl: database.url, databaseMark: DATABASE_MARK, ...secrets });
+      // Due work is left to the processes under test.
+      server.drain();
+      return work({ ...server, ...devControls(server.url), db: server.ctx.db }).finally(server.stop);
+    },
+
+    close: async () => {
+      for (const { child } of runs) child.kill('SIGKILL');
+      await Promise.all([...runs.map(({ exitCode }) => exitCode), smtp.close(), db.destroy()]);
+      await Promise.all([database.drop(), rm(home, { recursive: true })]);
+    },
+  };
+}
