@@ -5,6 +5,7 @@ import { defaultSwitches } from '../../server/dev/gateway/fake.ts';
 import { startDev } from '../../server/dev/start-dev.ts';
 import { openSession } from '../../server/src/core/identity/sessions.ts';
 import { devControls } from '../../server/test/support/client.ts';
+import { watchPolicy } from './policy.ts';
 
 export { expect };
 
@@ -37,6 +38,7 @@ export const test = base.extend({
         ...options,
       });
       devices.push(device.on('weberror', (crash) => crashes.push(crash.error())));
+      await watchPolicy(device, crashes);
       const page = await device.newPage();
       await page.goto(path);
       return page;

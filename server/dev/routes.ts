@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Context } from '../src/core/context.ts';
 import { sendTexts } from '../src/core/notices/texts.ts';
 import { Refusal } from '../src/platform/errors.ts';
+import { isLoopback } from '../src/platform/loopback.ts';
 import { validate } from '../src/platform/schemas.ts';
 import type { Sweeper } from '../src/platform/sweeps.ts';
 import type { MovableClock } from './clock.ts';
@@ -33,7 +34,7 @@ const clockMove = z.object({
 function isLocal({ socket, hostname, host, headers }: FastifyRequest): boolean {
   return (
     /^(::1|(::ffff:)?127\..*)$/.test(socket.remoteAddress ?? '') &&
-    /^(localhost|127(\.\d+){3}|\[::1\])$/.test(hostname) &&
+    isLoopback(hostname) &&
     (headers.origin === undefined || headers.origin === `http://${host}`) &&
     !Object.keys(headers).some((name) => /^(forwarded|via|x-forwarded-.*|x-real-ip)$/.test(name))
   );

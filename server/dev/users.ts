@@ -25,7 +25,8 @@ export const userOptions = z.object({
   admin: z.boolean().optional(),
 });
 
-let pinHash: Promise<string> | undefined;
+const hashesByPepper: Record<string, Promise<string>> = {};
+const devPinHash = (pepper: string) => (hashesByPepper[pepper] ??= hashPin(DEV_PIN, pepper));
 
 /** A signed-in user with a PIN, a card that pays, and a balance that came through the ledger. */
 export async function createUser(ctx: Context, options: z.output<typeof userOptions> = {}) {
@@ -33,7 +34,7 @@ export async function createUser(ctx: Context, options: z.output<typeof userOpti
   const profile = {
     displayName,
     isAdmin: options.admin,
-    pinHash: await (pinHash ??= hashPin(DEV_PIN, ctx.settings.pinPepper)),
+    pinHash: await devPinHash(ctx.settings.pinPepper),
   };
 
   const userId = await transact(ctx, async (tx) => {

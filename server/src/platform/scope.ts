@@ -11,6 +11,8 @@ export interface Scope {
   log: Logger;
   /** Wakes a topic's streams on every server; inside a transaction, once it commits. */
   wake: (topic: string) => void;
+  /** Aborted once the server begins to stop. Long work ends at its next safe point. */
+  stopping: AbortSignal;
 }
 
 /** A scope whose `db` is one transaction, so code inside it cannot reach for a second connection. */

@@ -1,9 +1,10 @@
 import type { identityEndpoints } from '@faaji/contract/api/identity';
 import { SECOND_MS } from '@faaji/contract/time';
 import type { FastifyReply } from 'fastify';
+import { isLoopback } from '../../platform/loopback.ts';
 import { clearRateCounts, countCall } from '../../platform/rates.ts';
 import { transact } from '../../platform/scope.ts';
-import type { Handlers, Module } from '../context.ts';
+import type { Context, Handlers, Module } from '../context.ts';
 import { clearCodes, sendCode, spendCode } from './codes.ts';
 import { personal } from './personal.ts';
 import { resetPin, setPin } from './pins.ts';
@@ -18,11 +19,22 @@ import {
 import { describeUser, ensureUser, findRecipient, updateOpenAccount } from './users.ts';
 
 const COOKIE = 'refreshToken';
-const COOKIE_OPTIONS = { path: '/v1/auth', httpOnly: true, sameSite: 'strict', secure: 'auto' } as const;
+
+function cookieOptions({ settings }: Context, { request }: FastifyReply) {
+  const secure = (settings.httpsOnly && !isLoopback(request.hostname)) || 'auto';
+  return { path: '/v1/auth', httpOnly: true, sameSite: 'strict', secure } as const;
+}
 
 /** Puts the refresh token where a page's scripts cannot read it. */
-function inCookie(reply: FastifyReply, { accessToken, refreshToken }: Tokens): { accessToken: string } {
-  reply.setCookie(COOKIE, refreshToken, { ...COOKIE_OPTIONS, maxAge: SESSION_IDLE_MS / SECOND_MS });
+function inCookie(
+  ctx: Context,
+  reply: FastifyReply,
+  { accessToken, refreshToken }: Tokens,
+): { accessToken: string } {
+  reply.setCookie(COOKIE, refreshToken, {
+    ...cookieOptions(ctx, reply),
+    maxAge: SESSION_IDLE_MS / SECOND_MS,
+  });
   return { accessToken };
 }
 
@@ -36,17 +48,17 @@ const handlers: Handlers<typeof identityEndpoints> = {
       const id = await ensureUser(tx, body.phone);
       return { userId: id, tokens: await openSession(tx, id, body.device) };
     });
-    return { ...(body.cookie ? inCookie(reply, tokens) : tokens), me: await describeUser(ctx, userId) };
+    return { ...(body.cookie ? inCookie(ctx, reply, tokens) : tokens), me: await describeUser(ctx, userId) };
   },
 
   'POST /auth/refresh': async (ctx, { body, request, reply }) =>
     body.refreshToken
       ? refreshSession(ctx, body.refreshToken)
-      : inCookie(reply, await refreshSession(ctx, request.cookies[COOKIE] ?? '')),
+      : inCookie(ctx, reply, await refreshSession(ctx, request.cookies[COOKIE] ?? '')),
 
   'POST /auth/sign-out': async (ctx, { body, request, reply }) => {
     await endSession(ctx, body.refreshToken ?? request.cookies[COOKIE] ?? '');
-    reply.clearCookie(COOKIE, COOKIE_OPTIONS);
+    reply.clearCookie(COOKIE, cookieOptions(ctx, reply));
   },
 
   'GET /me': (ctx, { caller }) => describeUser(ctx, caller.id),

@@ -6,7 +6,8 @@ import { describeWait } from '../../platform/rates.ts';
 import { transact } from '../../platform/scope.ts';
 import type { Caller, Context } from '../context.ts';
 import { spendCode } from './codes.ts';
-import { hashPin, pinMatches } from './pin-hash.ts';
+import { isRightPin } from './peppers.ts';
+import { hashPin } from './pin-hash.ts';
 import { cappedUntil } from './restrictions.ts';
 import { endOtherSessions } from './sessions.ts';
 import { lockCustomer, updateOpenAccount } from './users.ts';
@@ -21,7 +22,7 @@ const LOCK_MS = 30 * MINUTE_MS;
 export async function checkPin(ctx: Context, userId: string, pin: string): Promise<string> {
   const { pinHash } = await readUnlocked(ctx, userId);
   if (!pinHash) throw new Refusal('pin_required', 'Set your PIN first.');
-  if (!(await pinMatches(pinHash, pin, ctx.settings.pinPepper))) return refuseWrongPin(ctx, userId);
+  if (!(await isRightPin(ctx, userId, pinHash, pin))) return refuseWrongPin(ctx, userId);
 
   // Guesses sent together may have brought the lock down while this one was being hashed.
   const { pinFailures } = await readUnlocked(ctx, userId);

@@ -102,7 +102,7 @@ export const settleEntries: Sweep<Context> = {
       .execute();
     for (const { id } of due) {
       try {
-        while (await transact(ctx, (tx) => settleBatch(tx, id)));
+        while (!ctx.stopping.aborted && (await transact(ctx, (tx) => settleBatch(tx, id))));
       } catch (error) {
         ctx.log.error(error, `Could not settle draw ${id}`);
       }
