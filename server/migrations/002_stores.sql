@@ -11,6 +11,7 @@ create table stores (
   suspended boolean not null default false
 );
 create index on stores (kind, name, id);
+create index on stores (name, id);
 
 create table store_members (
   user_id uuid not null references users,
@@ -19,3 +20,12 @@ create table store_members (
   primary key (user_id, store_id)
 );
 create index on store_members (store_id);
+
+-- A place on the staff that waits for its number to open an account.
+create table store_invitations (
+  phone text not null,
+  store_id uuid not null references stores,
+  role text not null check (role in ('owner', 'staff')),
+  primary key (phone, store_id)
+);
+create index on store_invitations (store_id);

@@ -1,6 +1,7 @@
 -- The days that `store_days` does not have yet, summed from the ledger up to `until`.
+-- A long ledger tempts the planner to start workers, which takes far longer than summing a day.
 create or replace function open_store_days(store uuid, until timestamptz)
-returns setof store_days language plpgsql stable rows 2 as $$
+returns setof store_days language plpgsql stable rows 2 set max_parallel_workers_per_gather = 0 as $$
 declare
   account text collate "C" := 'store:' || store;
   closed store_days;
