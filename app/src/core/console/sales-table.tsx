@@ -12,6 +12,7 @@ import { useSettled } from '../../ui/settled';
 import { Empty } from '../../ui/states';
 import { STATUSES } from '../checkout/statuses';
 import { useLiveStore } from './live-store';
+import { useOpenRow } from './open-row';
 import { useWorkplace } from './pages';
 import { Table, type TableColumn, TwoLines } from './table';
 
@@ -23,19 +24,25 @@ const COLUMNS: TableColumn<Sale>[] = [
   },
   { title: 'For', share: 2, cell: (sale) => <TwoLines title={sale.title} detail={sale.subtitle} /> },
   { title: 'Reference', share: 1.25, cell: (sale) => sale.reference },
-  { title: 'Status', cell: (sale) => <Badge {...STATUSES[sale.status]} /> },
-  { title: 'Amount', right: true, cell: (sale) => <Amount variant="subheading" kobo={sale.amountKobo} /> },
+  { title: 'Status', share: 1.25, cell: (sale) => <Badge {...STATUSES[sale.status]} /> },
+  {
+    title: 'Amount',
+    share: 1.25,
+    right: true,
+    cell: (sale) => <Amount variant="subheading" kobo={sale.amountKobo} />,
+  },
 ];
+
+const BESIDE_PANEL = COLUMNS.filter(({ title }) => title !== 'Reference');
 
 interface Props {
   /** Shown until the first payment. */
   empty: ReactNode;
-  onOpen?: (sale: Sale) => void;
-  openId?: string;
 }
 
-/** A store's payments as they land, with a search box. It keeps the rest of its page current too. */
-export function SalesTable({ empty, ...opening }: Props) {
+/** A store's payments as they land, with a search box. It keeps the rest of its page current, and a row opens `SalePanel`. */
+export function SalesTable({ empty }: Props) {
+  const { openId, onOpen } = useOpenRow();
   const [typed, setTyped] = useState('');
   const search = useSettled(typed.trim());
   const params = { storeId: useWorkplace().id };
@@ -59,7 +66,13 @@ export function SalesTable({ empty, ...opening }: Props) {
         value={typed}
         onChangeText={setTyped}
       />
-      <Table query={sales} columns={COLUMNS} empty={search ? noMatch : empty} {...opening} />
+      <Table
+        query={sales}
+        columns={openId ? BESIDE_PANEL : COLUMNS}
+        empty={search ? noMatch : empty}
+        openId={openId}
+        onOpen={onOpen}
+      />
     </>
   );
 }

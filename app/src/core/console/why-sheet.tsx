@@ -1,5 +1,6 @@
 import { LIMITS } from '@faaji/contract/limits';
 import { useForm } from '@tanstack/react-form';
+import type { PropsWithChildren } from 'react';
 import { useOfflineReason } from '../../api/connection';
 import { Button } from '../../ui/button';
 import { Failure } from '../../ui/callout';
@@ -22,12 +23,21 @@ interface Props {
 }
 
 /** Asks why, before something that others will want explained. */
-export function WhySheet({ detail, hint, confirmLabel, onConfirm, progress, ...sheet }: Props) {
+export function WhySheet({
+  detail,
+  hint,
+  confirmLabel,
+  onConfirm,
+  progress,
+  children,
+  ...sheet
+}: PropsWithChildren<Props>) {
   const offline = useOfflineReason();
   const form = useForm({ defaultValues: { reason: '' }, onSubmit: ({ value }) => onConfirm(value.reason) });
   return (
     <Sheet {...sheet}>
       <Text colour="muted">{detail}</Text>
+      {children}
       <form.Field name="reason" validators={required('Give a reason.')}>
         {(field) => <Field label="Reason" hint={hint} maxLength={LIMITS.noteLength} {...bind(field)} />}
       </form.Field>

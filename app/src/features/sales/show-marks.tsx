@@ -1,0 +1,32 @@
+import { doorsOpenAt } from '@faaji/contract/door';
+import { formatCount } from '@faaji/contract/money';
+import { useNow } from '../../api/clock';
+import { Badge } from '../../ui/badge';
+import { Column, Row } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Text } from '../../ui/text';
+
+export const Gauge = ({ label, count, of }: { label: string; count: number; of: number }) => (
+  <Row style={{ alignSelf: 'stretch' }}>
+    <Column grow>
+      <ProgressBar label={label} share={of > 0 ? Math.min(1, count / of) : 0} />
+    </Column>
+    <Text variant="small" align="right" style={{ minWidth: 60 }}>
+      {formatCount(count)}/{formatCount(of)}
+    </Text>
+  </Row>
+);
+
+interface Props {
+  show: { startsAt: string; endsAt: string; cancelled?: boolean };
+  full?: boolean;
+}
+
+export function Standing({ show, full }: Props) {
+  const now = new Date(useNow());
+  if (show.cancelled) return <Badge label="Cancelled" tone="bad" />;
+  if (now >= new Date(show.endsAt)) return <Badge label="Ended" tone="muted" />;
+  if (now >= new Date(show.startsAt)) return <Badge label="Showing" />;
+  if (now >= doorsOpenAt(show.startsAt)) return <Badge label="Admitting" tone="wait" />;
+  return <Badge label={full ? 'Sold out' : 'Upcoming'} tone="good" />;
+}
