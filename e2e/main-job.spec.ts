@@ -107,6 +107,7 @@ test('the main job: sign up, fund, buy two seats, pass one on, and get in at the
     const camera = await giveCamera(door);
     await tap(door, 'Account');
     await door.getByRole('button', { name: 'Atupa Cinema' }).click();
+    await tap(door, 'Open scanner');
     await tap(door, 'Turn on the camera');
     await camera.show(qrCode);
     await expect(door.getByRole('alert')).toContainText(/Admitted.*Harbour Lights/);

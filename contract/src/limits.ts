@@ -15,6 +15,7 @@ export const LIMITS = {
   aboutLength: 2000,
   addressLength: 200,
   addressesPerCustomer: 5,
+  staffPerStore: 500,
   itemsPerMenu: 500,
   itemsPerOrder: 50,
   quantityPerItem: 99,

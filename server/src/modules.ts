@@ -21,10 +21,12 @@ import { lottery, lotteryKind } from './features/lottery/index.ts';
 import { movieKind, movies } from './features/movies/index.ts';
 import { rewards } from './features/rewards/index.ts';
 import { music } from './features/music/index.ts';
+import { payouts } from './features/payouts/index.ts';
 import { sales } from './features/sales/index.ts';
 import { send, sendKind } from './features/send/index.ts';
 import { services } from './features/services/index.ts';
 import { support } from './features/support/index.ts';
+import { storeConsole } from './features/stores/index.ts';
 import { fundKind, wallet } from './features/wallet/index.ts';
 
 export const modules: Module[] = [
@@ -41,7 +43,9 @@ export const modules: Module[] = [
   send,
   activity,
   airtime,
+  storeConsole,
   sales,
+  payouts,
   door,
   movies,
   events,

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { datesError } from '../statement.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { kobo, pageOf, pageQuery, rule } from './fields.ts';
+import { dates, kobo, pageOf, pageQuery } from './fields.ts';
 import { activityType, payment } from './payments.ts';
 
 const activityEntry = payment
@@ -17,8 +16,6 @@ const activityEntry = payment
   })
   .extend({ type: activityType, held: z.boolean().describe('Sent, and not claimed yet.') });
 export type ActivityEntry = Wire<typeof activityEntry>;
-
-const date = z.iso.date().refine((value) => value.startsWith('20'), 'Choose a date in this century.');
 
 export const activityEndpoints = {
   'GET /activity': {
@@ -39,7 +36,7 @@ export const activityEndpoints = {
   'GET /statement': {
     summary: 'Every movement of the wallet from one Lagos date to another, with a running balance',
     access: 'customer',
-    query: z.object({ from: date, to: date }).superRefine(rule(datesError)),
+    query: dates,
     produces: 'text/csv; charset=utf-8',
   },
 } as const satisfies Endpoints;

@@ -4,6 +4,7 @@ import { type AmountRange, rangeError } from '../money.ts';
 import type { Parsed } from '../parsed.ts';
 import { parsePhone } from '../phone.ts';
 import { CODE_LENGTH, PIN_LENGTH, weakPinError } from '../pin.ts';
+import { datesError } from '../statement.ts';
 
 /** Makes a refinement from a rule that the app's forms apply too. */
 export const rule =
@@ -36,6 +37,11 @@ export const instant = z.codec(z.iso.datetime({ offset: true }), z.date().min(ne
   decode: (text) => new Date(text),
   encode: (date) => date.toISOString(),
 });
+
+/** A Lagos date, such as `2027-01-16`. */
+export const date = z.iso.date().refine((value) => value.startsWith('20'), 'Choose a date in this century.');
+
+export const dates = z.object({ from: date, to: date }).superRefine(rule(datesError));
 
 export const phone = typed(parsePhone).describe('A Nigerian mobile number, spelled in any usual way.');
 

@@ -18,12 +18,13 @@ import { movieEndpoints, movieRequest } from './movies.ts';
 import { musicEndpoints } from './music.ts';
 import { noticeEndpoints } from './notices.ts';
 import { paymentEndpoints } from './payments.ts';
+import { payoutEndpoints } from './payouts.ts';
 import { rewardEndpoints } from './rewards.ts';
 import { saleEndpoints } from './sales.ts';
 import { sendEndpoints, sendRequest } from './send.ts';
 import { serviceEndpoints } from './services.ts';
-import { storeEndpoints } from './stores.ts';
 import { supportEndpoints } from './support.ts';
+import { storeConsoleEndpoints, storeEndpoints } from './stores.ts';
 import { ticketEndpoints } from './tickets.ts';
 import { uploadEndpoints } from './uploads.ts';
 import { fundRequest, walletEndpoints } from './wallet.ts';
@@ -51,7 +52,9 @@ export const endpoints = {
   ...checkoutEndpoints,
   ...noticeEndpoints,
   ...storeEndpoints,
+  ...storeConsoleEndpoints,
   ...saleEndpoints,
+  ...payoutEndpoints,
   ...uploadEndpoints,
   ...walletEndpoints,
   ...rewardEndpoints,

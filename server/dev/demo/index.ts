@@ -8,6 +8,7 @@ import { loadFood } from './food.ts';
 import { loadMovies } from './movies.ts';
 import { loadRetail } from './retail.ts';
 import { loadMusic } from './music.ts';
+import { loadSales } from './sales.ts';
 import { loadShowtimes } from './showtimes.ts';
 
 const loaders = [
@@ -22,6 +23,7 @@ const loaders = [
   loadRetail,
   loadMusic,
   loadFood,
+  loadSales,
 ];
 
 /** Adds whatever demo data is missing for the days ahead. It runs at start, hourly, and when the clock moves. */

@@ -2,8 +2,8 @@ import { formatPhone } from '@faaji/contract/phone';
 import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Phone from 'lucide-react-native/icons/phone';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { Avatar } from '../../core/avatar';
 import { useMe } from '../../core/session';
@@ -54,9 +54,9 @@ export function AccountScreen() {
                 key={id}
                 title={name}
                 subtitle={`${area} · ${role === 'owner' ? 'Owner' : 'Staff'}`}
-                before={<IconDisc glyph={ScanLine} size={size.touch} />}
+                before={<IconDisc glyph={Store} size={size.touch} />}
                 after={CHEVRON}
-                onPress={() => router.push(`/merchant/${id}/door`)}
+                onPress={() => router.push(`/console/${id}/home`)}
               />
             ))}
           </ItemCard>

@@ -4,6 +4,7 @@ import { useApi } from '../../api/client';
 import { ConsoleScreen } from '../../core/console/console-screen';
 import { Figures } from '../../core/console/figures';
 import { type ConsolePage, useWorkplace } from '../../core/console/pages';
+import { SalePanel } from '../../core/console/sale-panel';
 import { SalesTable } from '../../core/console/sales-table';
 import { Empty, Loaded } from '../../ui/states';
 
@@ -18,7 +19,11 @@ export const donationsPage: ConsolePage = {
 function Donations() {
   const totals = useApi('GET /stores/:storeId/donation-totals', { params: { storeId: useWorkplace().id } });
   return (
-    <ConsoleScreen title="Donations" subtitle="Each gift as it lands, before the cost of the donor’s points">
+    <ConsoleScreen
+      title="Donations"
+      panel={<SalePanel />}
+      subtitle="Each gift as it lands, before the cost of the donor’s points"
+    >
       <Loaded query={totals} skeleton={[102]}>
         {({ todayKobo, monthKobo, allTimeKobo, count }) => (
           <Figures

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { ConsoleScreen } from '../../core/console/console-screen';
 import { type ConsolePage, useWorkplace } from '../../core/console/pages';
+import { SalePanel } from '../../core/console/sale-panel';
 import { SalesTable } from '../../core/console/sales-table';
 import { Empty } from '../../ui/states';
 import { posterPage } from './poster-page';
@@ -11,6 +12,7 @@ function TillPage() {
   return (
     <ConsoleScreen
       title="Till"
+      panel={<SalePanel />}
       subtitle="Payments show here as they land. Trust this list, not a customer’s screen."
     >
       <SalesTable

@@ -17,6 +17,9 @@ import { booksPage } from '../../../features/operations/books-page';
 import { flagsPage } from '../../../features/operations/flags-page';
 import { servicesPage } from '../../../features/operations/services-page';
 import { transactionsPage } from '../../../features/operations/transactions-page';
+import { payoutsPage, statementPage } from '../../../features/payouts/pages';
+import { LANDING_PAGES, ordersPage } from '../../../features/sales/pages';
+import { STORE_PAGES } from '../../../features/stores/pages';
 
 // One route holds every page of both consoles, so on the web they are one file that customers never fetch.
 const PAGES: ConsolePage[] = [
@@ -24,6 +27,7 @@ const PAGES: ConsolePage[] = [
   flagsPage,
   transactionsPage,
   booksPage,
+  ...LANDING_PAGES,
   ...FOOD_PAGES,
   tillPage,
   posterPage,
@@ -34,6 +38,10 @@ const PAGES: ConsolePage[] = [
   doorReportPage,
   donationsPage,
   customersPage,
+  ordersPage,
+  statementPage,
+  ...STORE_PAGES,
+  payoutsPage,
   billersPage,
   adminFilmsPage,
   songsPage,

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useApi, useChange } from '../../../api/client';
+import { CancelShow } from '../../../core/console/cancel-show';
 import { useWorkplace } from '../../../core/console/pages';
 import { Panel } from '../../../core/console/panel';
 import { Badge } from '../../../ui/badge';
@@ -60,6 +61,7 @@ function Overview({ event, onEdit }: Props) {
         </ItemCard>
       )}
       {editable && <Actions event={event} onEdit={onEdit} />}
+      {!event.cancelled && <CancelShow show={event} noun="event" />}
     </>
   );
 }
