@@ -1,10 +1,11 @@
 import type { Flag } from '@faaji/contract/api/flags';
 import { formatNaira, naira } from '@faaji/contract/money';
-import { addMs, DAY_MS, formatDateTime, MINUTE_MS } from '@faaji/contract/time';
+import { addMs, formatDateTime, MINUTE_MS } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import { isConfirmed } from '../../core/checkout/payments.ts';
 import type { PaymentRow, Step } from '../../core/checkout/tables.ts';
 import type { Transaction } from '../../core/context.ts';
+import { cappedUntil } from '../../core/identity/restrictions.ts';
 import { walletAccount } from '../../core/ledger/accounts.ts';
 import { raiseFlag } from './flags.ts';
 
@@ -12,7 +13,6 @@ const LARGE_DEBIT_KOBO = naira(150_000);
 const PASSED_ON_WITHIN_MS = 10 * MINUTE_MS;
 const SHARED_CARD_ACCOUNTS = 3;
 const AFTER_RESET_KOBO = naira(10_000);
-const AFTER_RESET_MS = DAY_MS;
 
 interface Suspicion {
   reason: Flag['reason'];
@@ -65,19 +65,14 @@ async function sharedCard({ userId, cardToken, paidWith }: PaymentRow, tx: Trans
   return accounts >= SHARED_CARD_ACCOUNTS && `${paidWith} is on ${accounts} accounts`;
 }
 
-async function afterPinReset(
-  { userId, totalKobo, createdAt }: PaymentRow,
-  tx: Transaction,
-): Promise<Finding> {
+async function afterPinReset({ userId, totalKobo }: PaymentRow, tx: Transaction): Promise<Finding> {
   if (totalKobo < AFTER_RESET_KOBO) return false;
   const { pinResetAt } = await tx.db
     .selectFrom('users')
     .select('pinResetAt')
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  return pinResetAt && createdAt < addMs(pinResetAt, AFTER_RESET_MS)
-    ? `Reset on ${formatDateTime(pinResetAt)}`
-    : false;
+  return pinResetAt && cappedUntil(tx, { pinResetAt }) ? `Reset on ${formatDateTime(pinResetAt)}` : false;
 }
 
 const SUSPICIONS: Suspicion[] = [
