@@ -30,12 +30,9 @@ export function CasePanel({ id, flagId, onClose }: { id: string; flagId?: string
             ))}
             <Divider />
             <Section title="Money timeline">
-              <Column>
-                <Steps timeline={payment.timeline} />
-                <Divider />
-              </Column>
+              <Steps timeline={payment.timeline} />
+              <Decision payment={payment} flagId={flagId} />
             </Section>
-            <Decision payment={payment} flagId={flagId} />
             <Details payment={payment} />
           </>
         )}

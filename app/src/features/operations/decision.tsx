@@ -1,5 +1,4 @@
 import type { PaymentCase } from '@faaji/contract/api/support';
-import { LIMITS } from '@faaji/contract/limits';
 import { useForm } from '@tanstack/react-form';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -7,9 +6,9 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useChange } from '../../api/client';
 import { useOfflineReason } from '../../api/connection';
+import { ReasonField } from '../../core/console/reason-field';
 import { Button } from '../../ui/button';
 import { Callout, Failure } from '../../ui/callout';
-import { Field } from '../../ui/field';
 import { bind, required } from '../../ui/form';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -69,14 +68,7 @@ export function Decision({ payment, flagId }: { payment: PaymentCase; flagId?: s
   return (
     <Column gap={8}>
       <form.Field name="reason" validators={required('Give a reason.')}>
-        {(field) => (
-          <Field
-            label="Reason"
-            placeholder="Kept in the audit log"
-            maxLength={LIMITS.noteLength}
-            {...bind(field)}
-          />
-        )}
+        {(field) => <ReasonField {...bind(field)} />}
       </form.Field>
       {reversal && (
         <Text variant="caption" colour="muted">

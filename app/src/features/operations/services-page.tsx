@@ -1,5 +1,4 @@
 import type { Service } from '@faaji/contract/api/services';
-import { LIMITS } from '@faaji/contract/limits';
 import { formatNaira, parseNaira, typedNaira } from '@faaji/contract/money';
 import { valueOf } from '@faaji/contract/parsed';
 import { canSwitchOff, FEE_RANGE } from '@faaji/contract/services';
@@ -10,13 +9,13 @@ import { useOfflineReason } from '../../api/connection';
 import { ConsoleScreen } from '../../core/console/console-screen';
 import type { ConsolePage } from '../../core/console/pages';
 import { Panel } from '../../core/console/panel';
+import { ReasonField } from '../../core/console/reason-field';
 import { Table, type TableColumn } from '../../core/console/table';
 import { SERVICES } from '../../core/services';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Failure } from '../../ui/callout';
 import { Checkbox } from '../../ui/choice';
-import { Field } from '../../ui/field';
 import { AmountField } from '../../ui/fields';
 import { bind, checkedBy, required } from '../../ui/form';
 import { IconDisc } from '../../ui/icon';
@@ -79,14 +78,7 @@ function ServicePanel({ id, feeKobo, switchedOff }: Service) {
         </Column>
       )}
       <form.Field name="reason" validators={required('Give a reason.')}>
-        {(field) => (
-          <Field
-            label="Reason"
-            hint="Kept in the audit log."
-            maxLength={LIMITS.noteLength}
-            {...bind(field)}
-          />
-        )}
+        {(field) => <ReasonField {...bind(field)} />}
       </form.Field>
       <Failure error={saving.error} />
       <Button
