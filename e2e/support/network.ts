@@ -9,6 +9,11 @@ export const held = () => undefined;
 export const outOfData = (response) =>
   response.writeHead(200, { 'content-type': 'text/html' }).end('<h1>You have run out of data</h1>');
 
+export const answerAs = (server, status, body) => (response) =>
+  response
+    .writeHead(status, { 'content-type': 'application/json', 'server-time': server.clock.now().getTime() })
+    .end(JSON.stringify(body));
+
 /** A proxy in front of the test's server. Unlike Playwright's own switches, it binds a service worker too. */
 async function startNetwork(serverUrl) {
   const rules = new Map();
