@@ -12,7 +12,10 @@ const place = remembered<{ started: boolean; lastId?: string }>('notices', { sta
 export function openInbox(announce: (notices: Notice[], more: boolean) => void) {
   let open = true;
   let queued = false;
-  let checks = Promise.resolve(place.persist.rehydrate());
+  // A new device takes its place at once. Any other waits for the stream, whose greeting prompts a check.
+  let checks = Promise.resolve(place.persist.rehydrate())
+    .then(() => (place.getState().started ? undefined : fetchNew()))
+    .catch(() => undefined);
 
   async function fetchNew(): Promise<void> {
     queued = false;

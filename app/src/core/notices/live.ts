@@ -51,7 +51,6 @@ export function useLiveNotices(): void {
   useEffect(() => onNotificationTap(open), []);
   useEffect(() => {
     const opened = (inbox.current = openInbox(announce));
-    opened.check();
     return () => opened.close();
   }, []);
   useEffect(() => {

@@ -25,7 +25,7 @@ export function BalanceCard() {
   const { brand } = useColours();
   const outOfDate = !useOnline() || wallet.isError || isFromEarlierVisit(wallet.dataUpdatedAt);
   return (
-    <Loaded query={wallet} skeleton={[168]}>
+    <Loaded query={wallet} skeleton={[180]}>
       {({ balanceKobo, points }) => (
         <Column
           role="group"
@@ -41,7 +41,7 @@ export function BalanceCard() {
           <Column style={{ minHeight: 16 }}>
             {outOfDate && <LastUpdated at={wallet.dataUpdatedAt} colour="onBrandMuted" />}
           </Column>
-          <Row wrap style={{ marginTop: 4 }}>
+          <Row wrap style={{ marginTop: 8 }}>
             <Button compact variant="main" icon={Plus} label="Fund" onPress={() => router.push('/fund')} />
             <Button
               compact
