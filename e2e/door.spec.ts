@@ -171,11 +171,11 @@ test('a door admits with no network, survives a restart, and reports what syncin
   await expect(text(door, 'Seat F9')).toBeVisible();
 });
 
-test('when the network hangs the list answers, and the scan that did arrive counts once', async ({
+test('when the network hangs the list answers, and its scans sync once, even with the door closed', async ({
   server,
   open,
 }) => {
-  const { guest, tickets, door } = await venue(server, open);
+  const { show, guest, tickets, door } = await venue(server, open);
   await expect(text(door, 'Ready for offline · 2 tickets')).toBeVisible();
 
   // The request arrives, and its reply never does.
@@ -184,8 +184,15 @@ test('when the network hangs the list answers, and the scan that did arrive coun
   await expect.poll(() => guest.get(`/tickets/${tickets[0].id}`)).toMatchObject({ status: 'used' });
   await expect(door.getByRole('alert')).toContainText(/Admitted.*F7/);
 
+  await door.route('**/{v1/**,health}', (route) => route.abort());
+  await typeCode(door, tickets[1].shortCode);
+  await expect(door.getByRole('alert')).toContainText(/Admitted.*F8/);
+  await tap(door, 'Close');
+  await expect(text(door, 'still to sync')).toBeVisible();
+
+  await door.unrouteAll();
   await door.reload();
-  await expect(text(door, 'Ready for offline')).toBeVisible();
-  await expect(text(door, '1 of 2 admitted')).toBeVisible();
-  await expect(text(door, /to sync|Syncing found/)).toBeHidden();
+  await expect.poll(() => guest.get(`/tickets/${tickets[1].id}`)).toMatchObject({ status: 'used' });
+  await door.goto(`/console/${show.storeId}/door-report`);
+  await expect(text(door, 'No problems at the door')).toBeVisible();
 });

@@ -1,6 +1,8 @@
 import type { DoorShow } from '@faaji/contract/api/door';
+import { plural } from '@faaji/contract/words';
 import { StatusBar } from 'expo-status-bar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import { useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
@@ -10,9 +12,9 @@ import { useMe } from '../../core/session';
 import { IconButton } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { goBack, Screen } from '../../ui/screen';
-import { ConfirmSheet } from '../../ui/sheet';
 import { Empty } from '../../ui/states';
 import { Theme } from '../../ui/theme';
+import { showToast } from '../../ui/toast';
 import { Actions } from './actions';
 import { useChosenShow } from './chosen-show';
 import { CodeSheet } from './code-sheet';
@@ -46,20 +48,21 @@ const StaffOnly = () => (
   </Screen>
 );
 
-const LeaveSheet = ({ onClose }: { onClose: () => void }) => (
-  <ConfirmSheet
-    title="Leave before syncing?"
-    detail="Some scans are only on this device. Open the door again when you have a network, and before you sign out."
-    confirmLabel="Leave the door"
-    onConfirm={goBack}
-    onClose={onClose}
-  />
-);
+function leave(unsynced: number): void {
+  if (unsynced > 0) {
+    showToast({
+      icon: CloudUpload,
+      title: `${plural(unsynced, 'scan')} still to sync`,
+      detail: 'Stay signed in until you have a network again.',
+    });
+  }
+  goBack();
+}
 
 function Door({ storeId, venue }: { storeId: string; venue: string }) {
   const now = useNow();
   const [show, setShow] = useChosenShow(storeId);
-  const [sheet, setSheet] = useState<'code' | 'show' | 'conflicts' | 'leave'>();
+  const [sheet, setSheet] = useState<'code' | 'show' | 'conflicts'>();
   const viewfinder = useRef<ViewfinderHandle>(null);
   const readiness = useOfflineDoor(storeId, show?.id);
   const { door, status } = readiness;
@@ -80,7 +83,7 @@ function Door({ storeId, venue }: { storeId: string; venue: string }) {
     <Screen
       title="Door"
       subtitle={show ? describeShow(show, now) : `${venue} · Any show`}
-      onClose={status.unsynced > 0 ? () => setSheet('leave') : goBack}
+      onClose={() => leave(status.unsynced)}
       action={<IconButton icon={CalendarClock} label="Choose a show" onPress={() => setSheet('show')} />}
       offlineNote={false}
       scroll={false}
@@ -94,7 +97,7 @@ function Door({ storeId, venue }: { storeId: string; venue: string }) {
           frameColour={scans.verdict && rulingOn(scans.verdict).tone}
           onCode={scans.check}
         />
-        <Column aria-live="assertive" justify="center" style={{ minHeight: 200 }}>
+        <Column aria-live="assertive" justify="center" style={{ minHeight: 188 }}>
           <Outcome scans={scans} />
         </Column>
         <LiveHeadcount storeId={storeId} show={show ?? scans.lastShow} listed={status.shows} />
@@ -116,7 +119,6 @@ function Door({ storeId, venue }: { storeId: string; venue: string }) {
           onClose={closeSheet}
         />
       )}
-      {sheet === 'leave' && <LeaveSheet onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { type Listing, Lists } from './lists';
 import { Outbox } from './outbox';
 import type { DoorPorts } from './ports';
-import { type OpenShelf, Shelf } from './shelf';
+import { type Shelf, shelvesOf } from './shelf';
 
 interface Progress {
   version: string;
@@ -48,8 +48,7 @@ export class OfflineDoor {
   #progress?: Progress;
 
   constructor(storeId: string, ports: DoorPorts) {
-    const openShelf: OpenShelf = (name) =>
-      new Shelf(ports.storage, `door/${storeId}/${name}`, () => this.status.setState({ unsaved: true }));
+    const openShelf = shelvesOf(storeId, ports.storage, () => this.status.setState({ unsaved: true }));
     this.storeId = storeId;
     this.#ports = ports;
     this.#lists = new Lists(ports, openShelf);
@@ -100,7 +99,7 @@ export class OfflineDoor {
   sync(showId?: string): Promise<void> {
     const turn = this.#lastSync.then(async () => {
       try {
-        await this.#sendScans();
+        await this.#outbox.sendAll(() => this.#publish());
       } finally {
         await this.#freshen(showId);
       }
@@ -121,13 +120,6 @@ export class OfflineDoor {
       this.#outbox.restore(),
     ]);
     this.#publish();
-  }
-
-  async #sendScans(): Promise<void> {
-    while (this.#outbox.waiting.size > 0) {
-      await this.#outbox.sendBatch();
-      this.#publish();
-    }
   }
 
   async #freshen(showId: string | undefined): Promise<void> {

@@ -28,8 +28,15 @@ export class Outbox {
     await this.#savedScans.save([[key, { key, scan }]]);
   }
 
+  async sendAll(onProgress?: () => void): Promise<void> {
+    while (this.waiting.size > 0) {
+      await this.#sendBatch();
+      onProgress?.();
+    }
+  }
+
   /** A scan is forgotten only once its answer is kept, so a crash at any point repeats it at worst. */
-  async sendBatch(): Promise<void> {
+  async #sendBatch(): Promise<void> {
     const batch = [...this.waiting].slice(0, DOOR_LIST.scansPerSync);
     const { conflicts } = await this.#send(batch.map(([, scan]) => scan));
     for (const conflict of conflicts) this.conflicts.set(conflict.id, conflict);

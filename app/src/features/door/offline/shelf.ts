@@ -44,3 +44,8 @@ export class Shelf<Value> {
 }
 
 export type OpenShelf = <Value>(name: string) => Shelf<Value>;
+
+export const shelvesOf =
+  (storeId: string, storage: Storage, onFailure: () => void): OpenShelf =>
+  (name) =>
+    new Shelf(storage, `door/${storeId}/${name}`, onFailure);
