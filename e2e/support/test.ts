@@ -10,14 +10,16 @@ import { watchPolicy } from './policy.ts';
 export { expect };
 
 export const test = base.extend({
-  /** The dev server with demo data and the built app. Each worker has its own, with its own clock. */
+  /** `test.use({ demo: false })` gives a file an empty database. */
+  demo: [true, { scope: 'worker', option: true }],
+
+  /** The dev server with the built app. Each worker has its own, with its own clock. */
   server: [
-    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, provide) => {
+    async ({ demo }, provide) => {
       const database = await throwawayDatabase();
       const server = await startDev({
         databaseUrl: database.url,
-        demo: true,
+        demo,
         webDirectory: join(import.meta.dirname, '../../app/dist'),
       });
       await provide({ ...server, ...devControls(server.url), db: server.ctx.db });

@@ -8,6 +8,7 @@ import { OfflineCache } from '../core/offline/cache';
 import { useSession, useSessionRestored, watchSession } from '../core/session';
 import { SignedIn } from '../core/signed-in';
 import { keepAppInstalled } from '../device/releases';
+import { LeftoverScans } from '../features/door/leftover-scans';
 import { MusicHost } from '../features/music/music-host';
 import { FirstPinScreen } from '../features/sign-in/first-pin-screen';
 import { SignInScreen } from '../features/sign-in/sign-in-screen';
@@ -41,6 +42,7 @@ function Gate() {
     <OfflineCache userId={me.id}>
       <SignedIn me={me}>
         <TicketKeeper />
+        <LeftoverScans />
         <MusicHost>
           <Stack screenOptions={{ headerShown: false }} />
         </MusicHost>

@@ -10,6 +10,10 @@ export const personalStorage = {
   getItem: (key: string) => AsyncStorage.getItem(key),
   setItem: (key: string, value: string) => (sealed ? Promise.resolve() : AsyncStorage.setItem(key, value)),
   removeItem: (key: string) => AsyncStorage.removeItem(key),
+  getAllKeys: () => AsyncStorage.getAllKeys(),
+  multiGet: (keys: string[]) => AsyncStorage.multiGet(keys),
+  multiSet: (rows: [string, string][]) => (sealed ? Promise.resolve() : AsyncStorage.multiSet(rows)),
+  multiRemove: (keys: string[]) => AsyncStorage.multiRemove(keys),
 };
 
 /** A zustand store that survives restarts, and is wiped when the person signs out. */
