@@ -1,11 +1,20 @@
 import type { DeviceToken, Notice } from '@faaji/contract/api/notices';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
+import { takeTurns } from './turns';
 
 export type NotificationAccess =
   'granted' | 'unasked' | 'refused' | 'offInSettings' | 'offInBrowser' | 'unsupported';
 
+/** `inMs` counts from now, so a phone whose clock is wrong still reminds on time. */
+export type Reminder = Pick<Notice, 'id' | 'title' | 'body' | 'link'> & { inMs: number };
+
 const CHANNEL = 'notices';
+const REMINDER = 'reminder:';
+/** iOS keeps no more than this. */
+const MOST_REMINDERS = 64;
+
+const inTurn = takeTurns();
 
 Notifications.setNotificationHandler({
   async handleNotification() {
@@ -15,10 +24,13 @@ Notifications.setNotificationHandler({
   },
 });
 
-function accessFrom(permission: Notifications.NotificationPermissionsStatus): NotificationAccess {
-  if (permission.granted) return 'granted';
-  if (permission.status === Notifications.PermissionStatus.UNDETERMINED) return 'unasked';
-  return permission.canAskAgain ? 'refused' : 'offInSettings';
+/** `status` is no guide: Android says `denied` before it has ever asked. */
+function accessFrom(
+  { granted, canAskAgain }: Notifications.NotificationPermissionsStatus,
+  ifAskable: 'unasked' | 'refused',
+): NotificationAccess {
+  if (granted) return 'granted';
+  return canAskAgain ? ifAskable : 'offInSettings';
 }
 
 /** Android shows neither a notification nor its question until there is a channel. */
@@ -29,23 +41,49 @@ async function openChannel(): Promise<void> {
 }
 
 export const notificationAccess = async (): Promise<NotificationAccess> =>
-  accessFrom(await Notifications.getPermissionsAsync());
+  accessFrom(await Notifications.getPermissionsAsync(), 'unasked');
 
 export async function askForNotifications(): Promise<NotificationAccess> {
   await openChannel();
-  return accessFrom(await Notifications.requestPermissionsAsync());
+  return accessFrom(await Notifications.requestPermissionsAsync(), 'refused');
 }
 
 export async function showNotification({ id, title, body, link }: Notice): Promise<void> {
   await openChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: { link } },
+    content: { title, body, data: { link }, sound: true },
     trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
   });
 }
 
-export const clearNotifications = (): Promise<void> => Notifications.dismissAllNotificationsAsync();
+export const canRemind: boolean = true;
+
+/** Replaces the reminders that the phone holds with these, soonest first. They need no network to show. */
+export const setReminders = (reminders: Reminder[]): void =>
+  inTurn(async () => {
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (identifier.startsWith(REMINDER)) await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+    await openChannel();
+    for (const { id, title, body, link, inMs } of reminders.slice(0, MOST_REMINDERS)) {
+      await Notifications.scheduleNotificationAsync({
+        identifier: REMINDER + id,
+        content: { title, body, data: { link }, sound: true },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: Date.now() + inMs,
+          channelId: CHANNEL,
+        },
+      });
+    }
+  });
+
+/** Those that are showing, and those still to come. */
+export async function clearNotifications(): Promise<void> {
+  setReminders([]);
+  await Notifications.dismissAllNotificationsAsync();
+}
 
 /** Hears each tap, and the one that started the app, until the returned function is called. */
 export function onNotificationTap(open: (link: string) => void): () => void {

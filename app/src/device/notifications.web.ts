@@ -1,5 +1,5 @@
 import type { DeviceToken, Notice } from '@faaji/contract/api/notices';
-import type { NotificationAccess } from './notifications';
+import type { NotificationAccess, Reminder } from './notifications';
 
 const ACCESS = { granted: 'granted', default: 'unasked', denied: 'offInBrowser' } as const;
 
@@ -28,6 +28,11 @@ export async function showNotification({ id, title, body, link }: Notice): Promi
     onTap?.(link);
   });
 }
+
+/** A browser cannot show anything once its page has closed. */
+export const canRemind = false;
+
+export function setReminders(_reminders: Reminder[]): void {}
 
 export async function clearNotifications(): Promise<void> {
   for (const notification of shown) notification.close();

@@ -5,5 +5,8 @@ export const loadQrDecoder = (): Promise<void> => Promise.resolve();
 
 export async function readQrCodes(imageUri: string): Promise<string[]> {
   const codes = await BarcodeScanning.scan(imageUri);
-  return codes.filter(({ format }) => format === BarcodeFormat.QR_CODE).map(({ value }) => value);
+  // On Android, a code that holds bytes and not text has a null value.
+  return codes
+    .filter(({ format, value }) => format === BarcodeFormat.QR_CODE && value)
+    .map(({ value }) => value);
 }

@@ -5,6 +5,7 @@ import { formatDate, formatTime } from '@faaji/contract/time';
 import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { useMe } from '../../core/session';
+import { BrightScreen } from '../../device/bright-screen';
 import { Adire } from '../../ui/adire';
 import { Badge } from '../../ui/badge';
 import { IconDisc } from '../../ui/icon';
@@ -126,6 +127,7 @@ function Codes({ ticket: { qrCode, shortCode } }: { ticket: Ticket }) {
   if (!qrCode || !shortCode) return null;
   return (
     <Column gap={4} align="center">
+      <BrightScreen />
       <QrCode value={qrCode} label="Ticket QR code" size={Math.max(MIN_QR_SIZE, fitting)} />
       <Text strong selectable align="center" style={{ letterSpacing: 2 }}>
         {inFours(shortCode)}

@@ -5,6 +5,8 @@ import TicketGlyph from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { usePages } from '../../api/client';
 import { useNow } from '../../api/clock';
+import { NotifyOffer } from '../../core/notices/notify-offer';
+import { canRemind } from '../../device/notifications';
 import { Badge } from '../../ui/badge';
 import { Chip } from '../../ui/chip';
 import { Divider, Row } from '../../ui/layout';
@@ -12,6 +14,7 @@ import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
 import { Text } from '../../ui/text';
+import { REMINDER_OFFER } from './reminders';
 import { TicketCard } from './ticket-card';
 import { useUpcomingTickets } from './upcoming';
 import { fateOf, placeOf, STATUS_BADGES } from './words';
@@ -27,16 +30,21 @@ export function TicketsScreen() {
   const upcoming = useUpcomingTickets();
   const past = usePages('GET /tickets', { query: { when: 'past' } }, { enabled: showPast });
   const now = useNow();
+  const offersReminder = canRemind && !showPast && upcoming.data?.some(({ status }) => status === 'active');
 
   return (
     <Screen tab title="My tickets" scroll={false} offlineNote="Your tickets still scan.">
       <PagedList
         query={showPast ? past : upcoming}
         header={
-          <Row>
-            <Chip label="Upcoming" selected={!showPast} onPress={() => setShowPast(false)} />
-            <Chip label="Past" selected={showPast} onPress={() => setShowPast(true)} />
-          </Row>
+          <>
+            {' '}
+            <Row>
+              <Chip label="Upcoming" selected={!showPast} onPress={() => setShowPast(false)} />
+              <Chip label="Past" selected={showPast} onPress={() => setShowPast(true)} />
+            </Row>
+            {offersReminder && <NotifyOffer reason={REMINDER_OFFER} />}
+          </>
         }
         renderItem={(ticket) => <TicketRow ticket={ticket} now={now} />}
         empty={
