@@ -1,0 +1,21 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+const NOT_IN_HERMES = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    // Expo replaces `fetch` with one that needs a phone.
+    this.global.nodeFetch = fetch;
+    // A library that relies on any of these fails here, as it would there.
+    for (const name of NOT_IN_HERMES) delete this.global.Intl[name];
+    delete this.global.Array.prototype.toSorted;
+  }
+};
