@@ -1,9 +1,9 @@
 import type { Api, Route } from '@faaji/contract/api';
-import { focusManager } from '@tanstack/react-query';
 import { createParser, type EventSourceMessage } from 'eventsource-parser';
 import { useIsFocused } from 'expo-router';
 import { fetch } from 'expo/fetch';
-import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useAppInFront } from '../device/in-front';
 import { checkConnection, useOnline } from './connection';
 import { ApiError } from './errors';
 import { withToken } from './tokens';
@@ -99,11 +99,7 @@ export function useStream<R extends StreamRoute>(
   onEvent: (event: EventSourceMessage) => unknown,
 ): void {
   const url = urlOf(route, params);
-  const appInFront = useSyncExternalStore(
-    (changed) => focusManager.subscribe(changed),
-    () => focusManager.isFocused(),
-  );
-  const wanted = [useIsFocused(), useOnline(), appInFront || inBackground].every(Boolean);
+  const wanted = [useIsFocused(), useOnline(), useAppInFront() || inBackground].every(Boolean);
   const place = useRef<{ lastEventId: string }>(undefined);
   const hear = useEffectEvent(onEvent);
 

@@ -12,6 +12,7 @@ import { LeftoverScans } from '../features/door/leftover-scans';
 import { MusicHost } from '../features/music/music-host';
 import { FirstPinScreen } from '../features/sign-in/first-pin-screen';
 import { SignInScreen } from '../features/sign-in/sign-in-screen';
+import { ShowReminders } from '../features/tickets/reminders';
 import { TicketKeeper } from '../features/tickets/upcoming';
 import { Theme } from '../ui/theme';
 
@@ -42,6 +43,7 @@ function Gate() {
     <OfflineCache userId={me.id}>
       <SignedIn me={me}>
         <TicketKeeper />
+        <ShowReminders />
         <LeftoverScans />
         <MusicHost>
           <Stack screenOptions={{ headerShown: false }} />

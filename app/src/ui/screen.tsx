@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../device/back-button';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './offline-banner';
@@ -24,7 +25,7 @@ interface Props {
   subtitle?: ReactNode;
   /** One of the bottom tabs: a large title, and no way back. */
   tab?: boolean;
-  /** Shows a close button in place of the back button. */
+  /** Shows a close button in place of the back button. Android's own back button does the same. */
   onClose?: () => void;
   action?: ReactNode;
   /** Stays in view under the content and above the keyboard. */
@@ -44,6 +45,7 @@ export function Screen({
 }: PropsWithChildren<Props>) {
   const { canvas } = useColours();
   const { top, bottom } = useSafeAreaInsets();
+  useBackButton(header.onClose);
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: canvas }}>
       <Column

@@ -1,13 +1,17 @@
 import { formatTime } from '@faaji/contract/time';
+import { APP_NAME } from '@faaji/contract/words';
 import { keepPreviousData } from '@tanstack/react-query';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Share from 'lucide-react-native/icons/share';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { publicUrl } from '../../api/address';
 import { useApi } from '../../api/client';
+import { share } from '../../core/share';
 import { Button, IconButton } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { OfflineBanner } from '../../ui/offline-banner';
@@ -52,8 +56,9 @@ export function MovieScreen() {
       onPress={() => router.push(`/showtimes/${chosen.id}`)}
     />
   );
+  const invitation = `${movie.data.title} on ${APP_NAME}: ${publicUrl(`/movies/${id}`)}`;
   return (
-    <HeroScreen hero={<Hero movie={movie.data} />} footer={footer}>
+    <HeroScreen hero={<Hero movie={movie.data} />} footer={footer} onShare={() => share('Link', invitation)}>
       {schedule.data?.date && (
         <Days
           dates={schedule.data.dates}
@@ -77,8 +82,16 @@ export function MovieScreen() {
   );
 }
 
-/** A screen whose picture runs to its edges, under a back button that stays in reach. */
-function HeroScreen({ hero, footer, children }: PropsWithChildren<{ hero: ReactNode; footer: ReactNode }>) {
+const OVER_PICTURE = { position: 'absolute', zIndex: 1, top: 12 } as const;
+
+interface HeroScreenProps {
+  hero: ReactNode;
+  footer: ReactNode;
+  onShare: () => unknown;
+}
+
+/** A screen whose picture runs to its edges, under buttons that stay in reach. */
+function HeroScreen({ hero, footer, onShare, children }: PropsWithChildren<HeroScreenProps>) {
   const { canvas } = useColours();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -86,11 +99,14 @@ function HeroScreen({ hero, footer, children }: PropsWithChildren<{ hero: ReactN
       {useIsFocused() && <StatusBar style="light" />}
       <Column style={{ height: top, backgroundColor: dark.canvas }} />
       <Column role="main" grow gap={8} style={CENTRED_COLUMN}>
-        <Column style={{ position: 'absolute', zIndex: 1, top: 12, left: 16 }}>
-          <Theme alwaysDark>
+        <Theme alwaysDark>
+          <Column style={[OVER_PICTURE, { left: 16 }]}>
             <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
-          </Theme>
-        </Column>
+          </Column>
+          <Column style={[OVER_PICTURE, { right: 16 }]}>
+            <IconButton icon={Share} label="Share this film" onPress={onShare} />
+          </Column>
+        </Theme>
         <ScrollView>
           {hero}
           <Column gap={16} padding={16}>

@@ -4,6 +4,7 @@ import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect } from 'react';
 import { refreshAll, useApi } from '../../../api/client';
+import { vibrate } from '../../../device/haptics';
 import { IconButton } from '../../../ui/button';
 import { goBack, Screen } from '../../../ui/screen';
 import { Loaded } from '../../../ui/states';
@@ -19,6 +20,13 @@ import { Tokens } from './tokens';
 import { isHeld, receiptText } from './words';
 
 const POLL_MS = 4000;
+const VIBRATIONS = {
+  quoted: undefined,
+  pending: 'wait',
+  success: 'good',
+  failed: 'bad',
+  reversed: 'bad',
+} as const;
 
 /** Until money has arrived, where it is matters more than what it was for. */
 const hasArrived = (payment: Payment) => payment.status === 'success' && !isHeld(payment);
@@ -49,6 +57,11 @@ export function ReceiptScreen() {
   const query = usePayment(id);
   const wallet = useApi('GET /wallet', {});
   const payment = query.data;
+
+  const vibration = from && payment && VIBRATIONS[payment.status];
+  useEffect(() => {
+    if (vibration) vibrate(vibration);
+  }, [vibration]);
 
   const toppedUpKobo = useIsFocused() && payment?.status === 'success' && payment.amountKobo;
   useEffect(() => {
