@@ -7,7 +7,6 @@ export const storeBalance = z.object({
   owedKobo: kobo.describe('Sales less refunds, points and payouts. Below zero, it is the store’s debt.'),
   payableKobo: kobo.describe('The part that can be paid out now.'),
 });
-export type StoreBalance = Wire<typeof storeBalance>;
 
 const payee = storeBalance.extend({ id, name: z.string(), area: z.string(), suspended: z.boolean() });
 export type Payee = Wire<typeof payee>;
