@@ -1,5 +1,4 @@
 import type { Customer } from '@faaji/contract/api/account';
-import { LIMITS } from '@faaji/contract/limits';
 import { formatCount, formatNaira } from '@faaji/contract/money';
 import { formatPhone } from '@faaji/contract/phone';
 import { formatWhen } from '@faaji/contract/time';
@@ -8,9 +7,9 @@ import { useChange } from '../../../api/client';
 import { useNow } from '../../../api/clock';
 import { useOfflineReason } from '../../../api/connection';
 import { Panel } from '../../../core/console/panel';
+import { ReasonField } from '../../../core/console/reason-field';
 import { Button } from '../../../ui/button';
 import { Callout, Failure } from '../../../ui/callout';
-import { Field } from '../../../ui/field';
 import { bind, required } from '../../../ui/form';
 import { Column } from '../../../ui/layout';
 import { Fact } from '../../../ui/rows';
@@ -70,14 +69,7 @@ function FreezeForm({ customer: { id, frozenByAdmin, frozenByCustomer } }: { cus
         {frozenByCustomer && ' Only they can lift their own.'}
       </Callout>
       <form.Field name="reason" validators={required('Give a reason.')}>
-        {(field) => (
-          <Field
-            {...bind(field)}
-            label="Reason"
-            hint="Kept in the audit log."
-            maxLength={LIMITS.noteLength}
-          />
-        )}
+        {(field) => <ReasonField {...bind(field)} />}
       </form.Field>
       <Failure error={saving.error} />
       <Button
