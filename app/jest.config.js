@@ -2,8 +2,8 @@ const SCRIPTS = '\\.[jt]sx?$';
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const [, { caller }] = preset.transform[SCRIPTS];
-  const babel = ['babel-jest', { caller: { ...caller, engine: 'hermes' }, presets: ['babel-preset-expo'] }];
+  const [babelJest, { caller }] = preset.transform[SCRIPTS];
+  const babel = [babelJest, { caller: { ...caller, engine: 'hermes' }, presets: ['babel-preset-expo'] }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
