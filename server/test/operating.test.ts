@@ -134,7 +134,9 @@ test('a stop in the middle of a long sweep finishes the rows in hand and leaves 
   onTestFinished(backlog.close);
   const busy = await startDev({ databaseUrl: backlog.env.DATABASE_URL });
   const finishers = [];
-  vi.spyOn(busy.sms, 'send').mockImplementation(() => new Promise((finish) => finishers.push(finish)));
+  const send = vi
+    .spyOn(busy.sms, 'send')
+    .mockImplementation(() => new Promise((finish) => finishers.push(finish)));
   const now = busy.clock.now();
   const text = { phone: '+2348031234567', body: 'Hello', nextAttemptAt: now, expiresAt: addMs(now, DAY_MS) };
   await backlog.db
@@ -144,6 +146,7 @@ test('a stop in the middle of a long sweep finishes the rows in hand and leaves 
   await expect.poll(() => finishers).toHaveLength(4);
 
   const stopped = busy.stop();
+  send.mockResolvedValue();
   for (const finish of finishers) finish();
   await stopped;
   const left = await backlog.db.selectFrom('texts').select('nextAttemptAt').execute();

@@ -19,7 +19,7 @@ afterAll(production.close);
 
 const WEB_DIR = join(production.home, 'web');
 await mkdir(WEB_DIR);
-for (const name of ['index.html', 'sw.js', SCRIPT]) await writeFile(join(WEB_DIR, name), CONTENT);
+for (const name of ['index.html', 'service-worker.js', SCRIPT]) await writeFile(join(WEB_DIR, name), CONTENT);
 await production.run({}, 'src/precompress.ts', WEB_DIR);
 
 const server = await production.start({ WEB_DIR, GATEWAY_SWITCHES: '{"vend":"fail"}' });
@@ -58,7 +58,7 @@ test('hashed files and media are kept for good, and the service worker is not', 
   for (const path of [`/${SCRIPT}`, '/media/poster.webp']) {
     expect((await headersOf(path))['cache-control']).toMatch(/max-age=315\d{5}, immutable/);
   }
-  expect((await headersOf('/sw.js'))['cache-control']).toBe('no-cache');
+  expect((await headersOf('/service-worker.js'))['cache-control']).toBe('no-cache');
 });
 
 test.each([

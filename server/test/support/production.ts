@@ -59,6 +59,7 @@ export async function prepareProduction() {
   await writeFile(env.NODE_EXTRA_CA_CERTS, smtp.cert);
 
   const runs = [];
+  const killAll = () => runs.forEach(({ child }) => child.kill('SIGKILL'));
   function launch(changes, ...command) {
     runs.push(runScript(home, { ...env, ...changes }, ...command));
     return runs.at(-1);
@@ -80,7 +81,11 @@ export async function prepareProduction() {
     async start(changes = {}) {
       const ports = { PORT: await freePort(), METRICS_PORT: await freePort(), ...changes };
       const run = launch(ports, 'src/main.ts');
-      await listening(run);
+      await listening(run).catch((error) => {
+        // A file that fails while it loads runs no `afterAll`, and its other servers would live on.
+        killAll();
+        throw error;
+      });
       const metrics = async () => (await fetch(`http://127.0.0.1:${ports.METRICS_PORT}/metrics`)).text();
       return Object.assign(run, { url: `http://127.0.0.1:${ports.PORT}`, metrics });
     },
@@ -95,7 +100,7 @@ export async function prepareProduction() {
     },
 
     close: async () => {
-      for (const { child } of runs) child.kill('SIGKILL');
+      killAll();
       await Promise.all([...runs.map(({ exitCode }) => exitCode), smtp.close(), db.destroy()]);
       await Promise.all([database.drop(), rm(home, { recursive: true })]);
     },
