@@ -23,7 +23,7 @@ export function parseOtherPhone(typed: string, ownPhone: string): Parsed<string>
 /** `+2348031234567` as `0803 123 4567`. */
 export const formatPhone = (phone: string): string => phone.replace(/^\+234(\d{3})(\d{3})/, '0$1 $2 ');
 
-const maskPhone = (phone: string): string => phone.replace(/^\+234(\d{3})\d{3}/, '0$1 *** ');
+export const maskPhone = (phone: string): string => phone.replace(/^\+234(\d{3})\d{3}/, '0$1 *** ');
 
 /** What other people see of someone: their name, or a masked number until they set one. */
 export const publicName = (person: { displayName: string | null; phone: string }): string =>

@@ -9,7 +9,7 @@ const STORES = [
     about: 'Groceries, fresh bread and everything for the house.',
     discountPct: 10,
     code: 'MART24',
-    picture: 'ebeano-mart',
+    picture: 'supermarket',
   },
   {
     name: 'Loom and Indigo',

@@ -1,5 +1,5 @@
 import type { storeConsoleEndpoints } from '@faaji/contract/api/stores';
-import { formatPhone } from '@faaji/contract/phone';
+import { maskPhone } from '@faaji/contract/phone';
 import { audit } from '../../core/audit/audit.ts';
 import type { Handlers, Module } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
@@ -42,7 +42,7 @@ const handlers: Handlers<typeof storeConsoleEndpoints> = {
       const { ownerPhone: phone, reason: _reason, ...store } = call.body;
       if (await addStore(tx, store)) {
         await handOver(tx, { storeId: store.id, phone, byId: call.caller.id });
-        await audit(tx, call, 'Added a store', `${fullName(store)}, owned by ${formatPhone(phone)}`);
+        await audit(tx, call, 'Added a store', `${fullName(store)}, owned by ${maskPhone(phone)}`);
       }
       return findStore(tx, store.id);
     }),
@@ -52,7 +52,7 @@ const handlers: Handlers<typeof storeConsoleEndpoints> = {
       const { phone } = call.body;
       const store = await findStore(tx, call.params.storeId);
       await handOver(tx, { storeId: store.id, phone, byId: call.caller.id });
-      await audit(tx, call, 'Changed a store’s owner', `${fullName(store)}, to ${formatPhone(phone)}`);
+      await audit(tx, call, 'Changed a store’s owner', `${fullName(store)}, to ${maskPhone(phone)}`);
     }),
 
   'PUT /admin/stores/:storeId/suspension': (ctx, call) =>
