@@ -15,8 +15,9 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     // Expo replaces `fetch` with one that needs a phone.
     this.global.nodeFetch = fetch;
     // The app's timers, such as its cache's, run for as long as it does. They must not keep Jest alive.
-    this.global.setTimeout = (...timer) => setTimeout(...timer).unref();
-    this.global.setInterval = (...timer) => setInterval(...timer).unref();
+    for (const start of [setTimeout, setInterval]) {
+      this.global[start.name] = (...timer) => start(...timer).unref();
+    }
     // A library that relies on any of these fails here, as it would there.
     for (const name of NOT_IN_HERMES) delete this.global.Intl[name];
     delete this.global.Array.prototype.toSorted;
