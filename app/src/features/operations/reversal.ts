@@ -5,11 +5,10 @@ import { plural } from '@faaji/contract/words';
 const TICKETS = 'The tickets stop admitting, whoever holds them.';
 const VENDED = 'What the provider delivered cannot be recalled, so agree this with them first.';
 
+/** What else a reversal undoes, for the kinds where it can. */
 const UNDONE: Partial<Record<PaymentCase['kind'], string>> = {
   movie: TICKETS,
   event: TICKETS,
-  airtime: VENDED,
-  bill: VENDED,
   food: 'The order is cancelled.',
   send: 'It is taken from the recipient, unless they have spent it.',
   donate: 'It comes off what the charity is owed.',
@@ -36,6 +35,6 @@ export function reversalOf(payment: PaymentCase): { label: string; effect: strin
   if (status === 'pending') return { label, effect: `${refund}, even if the provider delivers later.` };
   return {
     label,
-    effect: `${refund}${points > 0 ? ` and takes back ${plural(points, 'point')}` : ''}. ${UNDONE[kind]}`,
+    effect: `${refund}${points > 0 ? ` and takes back ${plural(points, 'point')}` : ''}. ${UNDONE[kind] ?? VENDED}`,
   };
 }

@@ -1,7 +1,8 @@
 import { Console } from '../../../core/console/console';
 import type { ConsolePage } from '../../../core/console/pages';
 import { customersPage } from '../../../features/account/admin/customers-page';
-import { billersPage } from '../../../features/bills/admin/billers-page';
+import { billersPage } from '../../../features/bills/console/billers-page';
+import { dataPlansPage } from '../../../features/data/console/data-plans-page';
 import { donationsPage } from '../../../features/donate/donations-page';
 import { doorReportPage } from '../../../features/door/report-page';
 import { eventsPage } from '../../../features/events/console/events-page';
@@ -43,6 +44,7 @@ const PAGES: ConsolePage[] = [
   ...STORE_PAGES,
   payoutsPage,
   billersPage,
+  dataPlansPage,
   adminFilmsPage,
   songsPage,
   servicesPage,
