@@ -4,7 +4,7 @@ import type { Parsed } from './parsed.ts';
 export const BILL_SERVICES = ['prepaid', 'postpaid', 'internet'] as const;
 export type BillService = (typeof BILL_SERVICES)[number];
 
-/** Each biller's own range, and each plan's price, lies within this. */
+/** Each biller's own range lies within this. */
 export const BILL_RANGE: AmountRange = { minKobo: naira(50), maxKobo: naira(1_000_000) };
 
 /** The label of a receipt's fact that says how much a token holds. */
@@ -20,14 +20,6 @@ export function parseAccountNumber(typed: string): Parsed<string> {
   if (/\D/.test(digits)) return { error: 'Use digits only, as on your meter or bill.' };
   if (digits.length < min || digits.length > max) return { error: `The number has ${min} to ${max} digits.` };
   return { value: digits };
-}
-
-/** The provider's name for a biller or a plan. */
-export function parseProviderCode(typed: string): Parsed<string> {
-  const code = typed.trim();
-  return /^[\w-]{1,40}$/.test(code)
-    ? { value: code }
-    : { error: 'A code has up to 40 letters, digits and dashes, with no spaces.' };
 }
 
 /** `Imole Power, prepaid` */

@@ -12,6 +12,7 @@ import { activity } from './features/activity/index.ts';
 import { airtime, airtimeKind } from './features/airtime/index.ts';
 import { billKind, bills } from './features/bills/index.ts';
 import { books } from './features/books/index.ts';
+import { data, dataKind } from './features/data/index.ts';
 import { donate, donateKind } from './features/donate/index.ts';
 import { door } from './features/door/index.ts';
 import { eventKind, events } from './features/events/index.ts';
@@ -43,6 +44,7 @@ export const modules: Module[] = [
   send,
   activity,
   airtime,
+  data,
   storeConsole,
   sales,
   payouts,
@@ -62,6 +64,7 @@ export const modules: Module[] = [
 
 export const kinds: Kinds = {
   airtime: airtimeKind,
+  data: dataKind,
   fund: fundKind,
   bill: billKind,
   send: sendKind,

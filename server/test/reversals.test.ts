@@ -49,6 +49,7 @@ const REQUESTS = {
   event: async () => ({ tierId: (await makeEvent(server)).tierId, quantity: 1 }),
   food: async () => foodRequest(await makeRestaurant(server)),
   airtime: () => airtime(2000),
+  data: () => ({ phone: '08031234567', planCode: 'mtn-2gb-30d' }),
   bill: () => ({ billerCode: 'imole-postpaid', accountNumber: '0100200300', amountKobo }),
   send: async () => ({ phone: (await server.user()).phone, amountKobo }),
   donate: async () => ({ storeId: (await makeCharity(server)).storeId, amountKobo }),

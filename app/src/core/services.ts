@@ -12,6 +12,7 @@ import Soup from 'lucide-react-native/icons/soup';
 import Sparkle from 'lucide-react-native/icons/sparkle';
 import Store from 'lucide-react-native/icons/store';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wifi from 'lucide-react-native/icons/wifi';
 import Zap from 'lucide-react-native/icons/zap';
 import type { Glyph } from '../ui/icon';
 
@@ -22,13 +23,15 @@ interface Service {
   href?: string;
   /** The main action on the receipt of a payment that succeeded. */
   next?: (payment: Payment) => { label: string; href: string };
+  /** The receipt's offer of the same again. Seats, a draw and a store's bill are each for one occasion. */
+  again?: string;
 }
 
 const viewTickets = () => ({ label: 'View tickets', href: '/tickets' });
 
 /** Every service and every kind of entry, in the order of Home's tiles and Activity's filters. */
 export const SERVICES: Record<ActivityType | 'music', Service> = {
-  fund: { label: 'Funding', icon: Plus },
+  fund: { label: 'Funding', icon: Plus, again: 'Fund again' },
   movie: { label: 'Movies', icon: Film, href: '/movies', next: viewTickets },
   event: { label: 'Events', icon: CalendarDays, href: '/events', next: viewTickets },
   food: {
@@ -36,11 +39,13 @@ export const SERVICES: Record<ActivityType | 'music', Service> = {
     icon: Soup,
     href: '/food',
     next: ({ id }) => ({ label: 'Track order', href: `/orders/${id}` }),
+    again: 'Order again',
   },
-  airtime: { label: 'Airtime', icon: SmartphoneNfc, href: '/airtime' },
-  bill: { label: 'Bills', icon: Zap, href: '/bills' },
-  send: { label: 'Send', icon: Send, href: '/send' },
-  donate: { label: 'Donate', icon: Heart, href: '/donate' },
+  airtime: { label: 'Airtime', icon: SmartphoneNfc, href: '/airtime', again: 'Buy again' },
+  data: { label: 'Data', icon: Wifi, again: 'Buy again' },
+  bill: { label: 'Bills', icon: Zap, href: '/bills', again: 'Buy again' },
+  send: { label: 'Send', icon: Send, href: '/send', again: 'Send again' },
+  donate: { label: 'Donate', icon: Heart, href: '/donate', again: 'Give again' },
   instore: { label: 'Pay in store', icon: Store, href: '/instore' },
   music: { label: 'Music', icon: Music, href: '/music' },
   lottery: {

@@ -1,20 +1,15 @@
 import { z } from 'zod';
-import { AIRTIME_RANGE, NETWORKS } from '../networks.ts';
+import { AIRTIME_RANGE } from '../networks.ts';
 import { FREQUENCIES } from '../schedules.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { id, instant, kobo, koboWithin, pageOf, pageQuery, phone, pin } from './fields.ts';
+import { id, instant, kobo, koboWithin, line, network, pageOf, pageQuery, phone, pin } from './fields.ts';
 import { payment } from './payments.ts';
 
 const LATEST_START = new Date('3000-01-01');
 
-const network = z.enum(NETWORKS);
 const frequency = z.enum(FREQUENCIES);
 
-const recharge = z.object({
-  phone,
-  network: network.optional().describe('By default, the one last used for this number, or its prefix’s.'),
-  amountKobo: koboWithin(AIRTIME_RANGE),
-});
+const recharge = line.extend({ amountKobo: koboWithin(AIRTIME_RANGE) });
 
 export const airtimeRequest = recharge.extend({ kind: z.literal('airtime') });
 

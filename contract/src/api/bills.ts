@@ -1,14 +1,12 @@
 import { z } from 'zod';
-import { BILL_RANGE, BILL_SERVICES, parseAccountNumber, parseProviderCode } from '../bills.ts';
+import { BILL_RANGE, BILL_SERVICES, parseAccountNumber } from '../bills.ts';
 import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
 import { id, kobo, koboWithin, pageOf, pageQuery, reason, text, typed } from './fields.ts';
 import { payment } from './payments.ts';
+import { name, onSale, plan, planChange, providerCode } from './plans.ts';
 
-const providerCode = typed(parseProviderCode);
 const service = z.enum(BILL_SERVICES);
-const name = text(LIMITS.nameLength).refine((value) => value !== '', 'Enter a name.');
-const onSale = z.boolean().describe('False withdraws it. Receipts and payments under way are untouched.');
 
 const accountAtBiller = z.object({ billerCode: providerCode, accountNumber: typed(parseAccountNumber) });
 
@@ -17,9 +15,6 @@ export const billRequest = accountAtBiller.extend({
   amountKobo: kobo.optional().describe('For electricity, within the biller’s range.'),
   planCode: providerCode.optional().describe('For internet.'),
 });
-
-const plan = z.object({ id, code: z.string(), name: z.string(), priceKobo: kobo, onSale });
-export type Plan = Wire<typeof plan>;
 
 const biller = z.object({
   id,
@@ -67,8 +62,6 @@ const billerChange = z
     ({ minKobo, maxKobo }) => minKobo <= maxKobo,
     'The smallest amount cannot be more than the largest.',
   );
-
-const planChange = z.object({ code: providerCode, name, priceKobo: koboWithin(BILL_RANGE), onSale, reason });
 
 export const billEndpoints = {
   'GET /billers': {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import { type AmountRange, rangeError } from '../money.ts';
+import { NETWORKS } from '../networks.ts';
 import type { Parsed } from '../parsed.ts';
 import { parsePhone } from '../phone.ts';
 import { CODE_LENGTH, PIN_LENGTH, weakPinError } from '../pin.ts';
@@ -44,6 +45,14 @@ export const date = z.iso.date().refine((value) => value.startsWith('20'), 'Choo
 export const dates = z.object({ from: date, to: date }).superRefine(rule(datesError));
 
 export const phone = typed(parsePhone).describe('A Nigerian mobile number, spelled in any usual way.');
+
+export const network = z.enum(NETWORKS);
+
+/** A number to buy something for. */
+export const line = z.object({
+  phone,
+  network: network.optional().describe('By default, the one last used for this number, or its prefix’s.'),
+});
 
 const digits = (length: number, name: string) =>
   z

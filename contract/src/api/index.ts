@@ -6,6 +6,7 @@ import { auditEndpoints } from './audit.ts';
 import { billEndpoints, billerAdminEndpoints, billRequest } from './bills.ts';
 import { bookEndpoints } from './books.ts';
 import { cinemaEndpoints } from './cinema.ts';
+import { dataEndpoints, dataRequest } from './data.ts';
 import { donateEndpoints, donateRequest } from './donate.ts';
 import { doorEndpoints } from './door.ts';
 import { eventEndpoints, eventRequest } from './events.ts';
@@ -32,6 +33,7 @@ import { fundRequest, walletEndpoints } from './wallet.ts';
 const paymentRequest = z.discriminatedUnion('kind', [
   // Everything that can be paid for.
   airtimeRequest,
+  dataRequest,
   fundRequest,
   billRequest,
   sendRequest,
@@ -63,6 +65,7 @@ export const endpoints = {
   ...sendEndpoints,
   ...activityEndpoints,
   ...airtimeEndpoints,
+  ...dataEndpoints,
   ...ticketEndpoints,
   ...doorEndpoints,
   ...movieEndpoints,

@@ -9,6 +9,7 @@ export const activityType = z.enum([
   'event',
   'food',
   'airtime',
+  'data',
   'bill',
   'send',
   'donate',

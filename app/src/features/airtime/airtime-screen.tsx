@@ -1,17 +1,27 @@
 import { valueOf } from '@faaji/contract/parsed';
 import { useForm } from '@tanstack/react-form';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useOfflineReason } from '../../api/connection';
 import { checkOut } from '../../core/checkout/check-out';
 import { Button } from '../../ui/button';
+import { Choice } from '../../ui/choice';
 import { bind, checkedBy } from '../../ui/form';
 import { Screen } from '../../ui/screen';
 import { AirtimeAmount, parseAirtime } from './amount';
 import { LineFields } from './line-fields';
 import type { LineInput } from './use-line';
 
-/** The route owns `line`, so that what it puts under the amount can serve the same number. */
-export function AirtimeScreen({ line, children }: PropsWithChildren<{ line: LineInput }>) {
+const PRODUCTS = ['Airtime', 'Data'] as const;
+
+interface Props {
+  line: LineInput;
+  /** Takes the amount's place when data is chosen. */
+  plans: ReactNode;
+}
+
+/** The route owns `line`, so that the plans it hands in can serve the same number. */
+export function AirtimeScreen({ line, plans, children }: PropsWithChildren<Props>) {
+  const [product, setProduct] = useState<(typeof PRODUCTS)[number]>('Airtime');
   const offlineReason = useOfflineReason();
   const form = useForm({
     defaultValues: { amount: '' },
@@ -27,19 +37,28 @@ export function AirtimeScreen({ line, children }: PropsWithChildren<{ line: Line
     <Screen
       title="Airtime"
       footer={
-        <Button
-          variant="main"
-          label="Continue"
-          disabledBecause={offlineReason}
-          onPress={() => form.handleSubmit()}
-        />
+        product === 'Airtime' && (
+          <Button
+            variant="main"
+            label="Continue"
+            disabledBecause={offlineReason}
+            onPress={() => form.handleSubmit()}
+          />
+        )
       }
     >
       <LineFields line={line} />
-      <form.Field name="amount" validators={checkedBy(parseAirtime)}>
-        {(field) => <AirtimeAmount {...bind(field)} />}
-      </form.Field>
-      {children}
+      <Choice label="Buy" options={PRODUCTS} value={product} onChange={setProduct} />
+      {product === 'Data' ? (
+        plans
+      ) : (
+        <>
+          <form.Field name="amount" validators={checkedBy(parseAirtime)}>
+            {(field) => <AirtimeAmount {...bind(field)} />}
+          </form.Field>
+          {children}
+        </>
+      )}
     </Screen>
   );
 }

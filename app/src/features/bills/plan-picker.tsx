@@ -1,4 +1,4 @@
-import type { Plan } from '@faaji/contract/api/bills';
+import type { Plan } from '@faaji/contract/api/plans';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Amount } from '../../ui/amount';

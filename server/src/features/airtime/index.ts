@@ -1,9 +1,9 @@
 import type { airtimeEndpoints } from '@faaji/contract/api/airtime';
 import type { Handlers, Module } from '../../core/context.ts';
 import { checkPin } from '../../core/identity/pins.ts';
+import { numbersOf } from '../../core/lines/numbers.ts';
 import { page } from '../../platform/pages.ts';
 import { transact } from '../../platform/scope.ts';
-import { numbersOf } from './numbers.ts';
 import { personal } from './personal.ts';
 import {
   createRule,

@@ -1,7 +1,7 @@
 import type { Line, Network } from '@faaji/contract/networks';
 import { formatPhone } from '@faaji/contract/phone';
 import type { Kind } from '../../core/checkout/kind.ts';
-import { networkFor, rememberNumber } from './numbers.ts';
+import { networkFor, rememberNumber } from '../../core/lines/numbers.ts';
 
 export const airtimeKind: Kind<'airtime', { asked: Line; network: Network }> = {
   sources: ['wallet', 'card'],

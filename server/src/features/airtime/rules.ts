@@ -4,9 +4,9 @@ import { nextAfter } from '@faaji/contract/schedules';
 import type { Context, Transaction } from '../../core/context.ts';
 import { lockCustomer } from '../../core/identity/users.ts';
 import { walletAccount } from '../../core/ledger/accounts.ts';
+import { rememberNumber } from '../../core/lines/numbers.ts';
 import { onViolation } from '../../platform/database.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
-import { rememberNumber } from './numbers.ts';
 import type { RuleRow } from './tables.ts';
 
 const missing = notFound('auto-recharge');

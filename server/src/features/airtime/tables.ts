@@ -1,5 +1,4 @@
 import type { AirtimeRule } from '@faaji/contract/api/airtime';
-import type { Network } from '@faaji/contract/networks';
 import type { Frequency } from '@faaji/contract/schedules';
 import type { Generated, Selectable } from 'kysely';
 
@@ -20,7 +19,6 @@ export type RuleRow = Selectable<RulesTable>;
 
 declare module '../../platform/database.ts' {
   interface Tables {
-    airtimeNumbers: { id: Generated<string>; userId: string; phone: string; network: Network; usedAt: Date };
     airtimeRules: RulesTable;
     airtimeRuns: {
       id: Generated<string>;

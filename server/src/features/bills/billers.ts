@@ -1,4 +1,5 @@
-import type { Biller, Plan } from '@faaji/contract/api/bills';
+import type { Biller } from '@faaji/contract/api/bills';
+import type { Plan } from '@faaji/contract/api/plans';
 import { billerName } from '@faaji/contract/bills';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';

@@ -8,16 +8,6 @@ import { newCheckout } from '../check-out';
 import { TakeBack } from './take-back';
 import { fellThrough, isHeld } from './words';
 
-/** What can be had again just as it was. Seats, a draw and a store's bill are each for one occasion. */
-const AGAIN: Partial<Record<Payment['kind'], string>> = {
-  fund: 'Fund again',
-  food: 'Order again',
-  airtime: 'Buy again',
-  bill: 'Buy again',
-  send: 'Send again',
-  donate: 'Give again',
-};
-
 interface Props {
   payment: Payment;
   topUpFor?: string;
@@ -45,7 +35,7 @@ function mainAction({ payment, topUpFor }: Props) {
 function sideAction({ payment, topUpFor }: Props) {
   const { kind, status } = payment;
   const request = requestToRepeat(payment);
-  const label = AGAIN[kind];
+  const label = SERVICES[kind].again;
   if (isHeld(payment)) return <TakeBack payment={payment} />;
   if (!label || !request || status !== 'success' || topUpFor) return null;
   return <Button grow label={label} onPress={() => router.push(newCheckout(request))} />;
