@@ -3,6 +3,9 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
+// These servers are killed too soon to repay the optimising compiler's work.
+const NODE_OPTIONS = ['--import', 'tsx', '--no-opt', '--single-threaded-gc'];
+
 const LOST_CONNECTION = /terminating connection|Connection terminated|not queryable|ECONNRESET|EPIPE/;
 
 /** Server processes on one database and one clock. `complain` hears of each error they log, and of any crash. */
@@ -21,7 +24,7 @@ export function openFleet({ seed, ...options }, complain) {
   async function start() {
     const settings = JSON.stringify({ ...options, seed: `${seed} server ${started++}` });
     const child = fork(join(import.meta.dirname, 'server-process.ts'), [settings], {
-      execArgv: ['--import', 'tsx'],
+      execArgv: NODE_OPTIONS,
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     });
     children.set(child, once(child, 'close'));

@@ -64,7 +64,7 @@ export const customerActions = [
   },
   {
     name: 'sign up to claim what is waiting',
-    weight: 2,
+    weight: 3,
     on: ['held', 'waiting'],
     run(world, dice, { phone }) {
       if (!world.strangers.includes(phone)) return null;

@@ -79,7 +79,7 @@ export const ORDERS = {
     const { next } = await customer.get('/lottery');
     if (!next) return undefined;
     const guess = [dice.between(1, 45), dice.between(46, 90)];
-    const entries = dice.chance(0.2) ? [guess, fakeResult(next.closesAt).slice(0, 2)] : [guess];
+    const entries = dice.chance(0.4) ? [guess, fakeResult(next.closesAt).slice(0, 2)] : [guess];
     return { request: { drawId: next.id, entries } };
   },
 };
