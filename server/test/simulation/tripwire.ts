@@ -1,5 +1,17 @@
 import pg from 'pg';
-import { vi } from 'vitest';
+import { dropped } from './unreliable-gateway.ts';
+
+/** Puts what `wrapper` makes of a method in its place, and returns the way to undo that. */
+function wrap(owner, name, wrapper) {
+  const method = owner[name];
+  owner[name] = wrapper(method);
+  return () => (owner[name] = method);
+}
+
+function loseConnection(client, query) {
+  const ended = new Promise((resolve) => client.once('end', resolve));
+  return query.call(client, 'select pg_terminate_backend(pg_backend_pid())').finally(() => ended);
+}
 
 /**
  * Runs `work` and fails one of its steps, `before` or `after` that takes effect. A step is an SQL statement,
@@ -15,24 +27,22 @@ export async function failStep(gateway, { position, when }, work) {
     return fail();
   }
 
-  // oxlint-disable-next-line typescript/unbound-method -- it is applied to each client in turn
-  const { query } = pg.Client.prototype;
-  function loseConnection(client) {
-    const ended = new Promise((resolve) => client.once('end', resolve));
-    return query.call(client, 'select pg_terminate_backend(pg_backend_pid())').finally(() => ended);
-  }
-  const statements = vi.spyOn(pg.Client.prototype, 'query').mockImplementation(function (text, ...values) {
-    const run = () => query.call(this, text, ...values);
-    // The fake gateway keeps its records in the `dev` schema.
-    return text.includes('"dev".') ? run() : step(text, run, () => loseConnection(this));
-  });
+  const asStatement = (query) =>
+    function (text, ...values) {
+      const run = () => query.call(this, text, ...values);
+      // The fake gateway keeps its records in the `dev` schema.
+      return text.includes('"dev".') ? run() : step(text, run, () => loseConnection(this, query));
+    };
+  const asCall =
+    (name) =>
+    (call) =>
+    (...values) =>
+      step(name, () => call(...values), dropped);
 
-  const calls = ['charge', 'vend', 'status'].map((name) => {
-    const call = gateway[name];
-    const drop = () => Promise.reject(new Error('The connection to the provider dropped'));
-    return vi.spyOn(gateway, name).mockImplementation((...values) => step(name, () => call(...values), drop));
-  });
-
-  await work().finally(() => [statements, ...calls].forEach((spy) => spy.mockRestore()));
+  const undoings = [
+    wrap(pg.Client.prototype, 'query', asStatement),
+    ...['charge', 'vend', 'status'].map((name) => wrap(gateway, name, asCall(name))),
+  ];
+  await work().finally(() => undoings.forEach((undo) => undo()));
   return failed;
 }

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@faaji/contract/time';
 
-const dropped = () => Promise.reject(new Error('The connection to the provider dropped'));
+export const dropped = () => Promise.reject(new Error('The connection to the provider dropped'));
 
 /** What can become of a call: the fake's `behaviour`, and what the network does around it. */
 const fatesOf = (longestStallMs) => [

@@ -21,6 +21,8 @@ export const ORDERS = {
     request: { phone: '08031234567', amountKobo: naira(dice.between(50, 3000)) },
   }),
 
+  data: () => ({ request: { phone: '08031234567', planCode: 'mtn-1gb-1d' } }),
+
   bill: (_world, dice) => ({
     request: {
       accountNumber: '45012345678',

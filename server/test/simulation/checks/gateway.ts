@@ -21,6 +21,10 @@ export const GATEWAY_CHECKS = {
       then vend.amount_kobo is distinct from purchases.amount_kobo
       else vend.reference is not null and not undo_asked end`,
 
+  'each vend went to the number that was asked for': `
+    select id, target, request from purchases join calls on payment_id = id and type <> 'charge'
+    where strpos(target, coalesce(request ->> 'phone', request ->> 'accountNumber')) = 0`,
+
   'a vend that succeeds after its refund is flagged': `
     select id from purchases join calls on payment_id = id and type <> 'charge' and calls.status = 'success'
     where not 'delivered' = any(steps)
