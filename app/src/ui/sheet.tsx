@@ -8,6 +8,7 @@ import { Column, Row } from './layout';
 import { CENTRED_COLUMN } from './screen';
 import { Heading, Text } from './text';
 import { useColours } from './theme';
+import { SheetToasts } from './toast';
 import { radius } from './tokens';
 
 interface Props {
@@ -69,6 +70,7 @@ export function Sheet({ title, onClose, scroll = true, children }: PropsWithChil
             children
           )}
         </Column>
+        <SheetToasts />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { type Glyph, Icon } from './icon';
@@ -20,20 +20,35 @@ interface Toast {
   onPress?: () => void;
 }
 
-const useToast = create<{ toast?: Toast }>(() => ({}));
+/** `sheets` are those that are open, the front one last. */
+const useToast = create<{ toast?: Toast; sheets: string[] }>(() => ({ sheets: [] }));
 const hide = () => useToast.setState({ toast: undefined });
 
 export const showToast = (toast: Toast): void => useToast.setState({ toast });
 
 export function ToastHost() {
-  const { toast } = useToast();
-  const { top } = useSafeAreaInsets();
+  const { toast, sheets } = useToast();
   useEffect(() => {
     const timer = toast && setTimeout(hide, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   useEffect(() => hide, []);
+  return <Slot toast={sheets.length === 0 ? toast : undefined} />;
+}
 
+/** Nothing outside a sheet can draw over it, so the one in front shows the toast itself. */
+export function SheetToasts() {
+  const id = useId();
+  const { toast, sheets } = useToast();
+  useEffect(() => {
+    useToast.setState((state) => ({ sheets: [...state.sheets, id] }));
+    return () => useToast.setState((state) => ({ sheets: state.sheets.filter((other) => other !== id) }));
+  }, [id]);
+  return <Slot toast={sheets.at(-1) === id ? toast : undefined} />;
+}
+
+function Slot({ toast }: { toast?: Toast }) {
+  const { top } = useSafeAreaInsets();
   return (
     // One that leads nowhere lets taps through to the header under it.
     <Column

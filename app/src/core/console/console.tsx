@@ -4,6 +4,7 @@ import { Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
 import { useMe } from '../session';
 import { type ConsolePage, OpenConsole, type Workplace } from './pages';
+import { useLeaveGuard } from './unsaved';
 
 const isFor = (store: Workplace, { place, ownerOnly }: ConsolePage) =>
   place !== 'admin' &&
@@ -14,6 +15,7 @@ const isFor = (store: Workplace, { place, ownerOnly }: ConsolePage) =>
 export function Console({ all }: { all: ConsolePage[] }) {
   const { place, slug } = useLocalSearchParams<{ place: string; slug: string }>();
   const me = useMe();
+  const { guarded } = useLeaveGuard();
   const store = me.stores.find(({ id }) => id === place);
   const pages = all.filter((page) =>
     store ? isFor(store, page) : me.role === 'admin' && place === 'admin' && page.place === place,
@@ -33,8 +35,6 @@ export function Console({ all }: { all: ConsolePage[] }) {
     );
   }
   return (
-    <OpenConsole value={{ store, pages, slug: open.slug }}>
-      <open.Page key={place} />
-    </OpenConsole>
+    <OpenConsole value={{ store, pages, slug: open.slug }}>{guarded(<open.Page key={place} />)}</OpenConsole>
   );
 }

@@ -16,10 +16,11 @@ import { Touchable } from '../../ui/touchable';
 import { Avatar } from '../avatar';
 import { useMe } from '../session';
 import { OpenConsole } from './pages';
+import { useLeave } from './unsaved';
 
 const SIDEBAR_WIDTH = 220;
 
-const leave = () => router.dismissTo('/account');
+const exit = () => router.dismissTo('/account');
 
 function PlaceName() {
   const { store } = use(OpenConsole);
@@ -36,6 +37,7 @@ function PlaceName() {
 }
 
 function Links() {
+  const leave = useLeave();
   const { store, pages, slug: openSlug } = use(OpenConsole);
   const { onBrand } = useColours();
   return pages.map(({ slug, label, icon, Count }) => {
@@ -45,7 +47,7 @@ function Links() {
       <Touchable
         key={slug}
         aria-current={isOpen ? 'page' : undefined}
-        onPress={() => router.replace(`/console/${store?.id ?? 'admin'}/${slug}`)}
+        onPress={() => leave(() => router.replace(`/console/${store?.id ?? 'admin'}/${slug}`))}
         style={[
           { paddingHorizontal: 12, borderRadius: radius.control },
           isOpen && { backgroundColor: onBrand },
@@ -64,6 +66,7 @@ function Links() {
 }
 
 export function Sidebar() {
+  const leave = useLeave();
   const me = useMe();
   return (
     <Column role="navigation" style={{ width: SIDEBAR_WIDTH, backgroundColor: useColours().brand }}>
@@ -71,7 +74,7 @@ export function Sidebar() {
         <PlaceName />
         <Links />
       </ScrollView>
-      <Touchable onPress={leave}>
+      <Touchable onPress={() => leave(exit)}>
         <Row padding={16}>
           <Avatar name={me.displayName} />
           <Column grow>
@@ -90,6 +93,7 @@ export function Sidebar() {
 }
 
 export function TopBar() {
+  const leave = useLeave();
   const [menuOpen, setMenuOpen] = useState(false);
   const { top } = useSafeAreaInsets();
   return (
@@ -98,7 +102,11 @@ export function TopBar() {
       style={{ maxHeight: '100%', paddingTop: top, backgroundColor: useColours().brand }}
     >
       <Row gap={0} style={{ paddingHorizontal: 8 }}>
-        <Touchable aria-label="Leave the console" onPress={leave} style={{ alignItems: 'center' }}>
+        <Touchable
+          aria-label="Leave the console"
+          onPress={() => leave(exit)}
+          style={{ alignItems: 'center' }}
+        >
           <Icon glyph={ChevronLeft} colour="onBrand" />
         </Touchable>
         <Column grow>

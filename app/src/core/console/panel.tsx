@@ -5,6 +5,7 @@ import { IconButton } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Heading } from '../../ui/text';
+import { useLeaveGuard } from './unsaved';
 
 const WIDTH = 400;
 const NARROWEST_WINDOW = 1200;
@@ -14,18 +15,26 @@ interface Props {
   onClose: () => void;
   /** Stays in view on a desktop while the rest scrolls. */
   footer?: ReactNode;
+  /** For one that opens from another panel, which has the place beside the page. */
+  over?: boolean;
 }
 
 /** Stands beside the page on a desktop, and rises over it where there is no room. */
-export function Panel({ title, onClose, footer, children }: PropsWithChildren<Props>) {
-  if (useWindowDimensions().width < NARROWEST_WINDOW)
+export function Panel({ title, onClose, footer, over, children }: PropsWithChildren<Props>) {
+  const { leave, guarded } = useLeaveGuard();
+  const close = () => leave(onClose);
+  if (useWindowDimensions().width < NARROWEST_WINDOW || over)
     return (
-      <Sheet title={title} onClose={onClose}>
-        {children}
-        {footer}
+      <Sheet title={title} onClose={close}>
+        {guarded(
+          <>
+            {children}
+            {footer}
+          </>,
+        )}
       </Sheet>
     );
-  return (
+  return guarded(
     <Card
       role="dialog"
       aria-label={title}
@@ -35,7 +44,7 @@ export function Panel({ title, onClose, footer, children }: PropsWithChildren<Pr
     >
       <Row padding={16} style={{ paddingBottom: 4 }}>
         <Heading grow>{title}</Heading>
-        <IconButton icon={X} label="Close" onPress={onClose} />
+        <IconButton icon={X} label="Close" onPress={close} />
       </Row>
       <ScrollView
         tabIndex={0}
@@ -49,6 +58,6 @@ export function Panel({ title, onClose, footer, children }: PropsWithChildren<Pr
           {footer}
         </Column>
       ) : null}
-    </Card>
+    </Card>,
   );
 }

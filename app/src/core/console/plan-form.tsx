@@ -9,7 +9,7 @@ import { Checkbox } from '../../ui/choice';
 import { Field, type FieldProps } from '../../ui/field';
 import { AmountField } from '../../ui/fields';
 import { bind, checkedBy, required } from '../../ui/form';
-import { ReasonField } from './reason-field';
+import { ReasonField, reasonGiven } from './reason-field';
 import { type Progress, SaveButton } from './save-button';
 
 const parsePrice = (typed: string) => parseNaira(typed, PLAN_RANGE);
@@ -56,7 +56,7 @@ export function PlanForm({ plan, onSave, saving }: Props) {
           <Checkbox label="On sale to customers" value={field.state.value} onChange={field.handleChange} />
         )}
       </form.Field>
-      <form.Field name="reason" validators={required('Give a reason.')}>
+      <form.Field name="reason" validators={reasonGiven}>
         {(field) => <ReasonField {...bind(field)} />}
       </form.Field>
       <SaveButton label="Save plan" form={form} saving={saving} />

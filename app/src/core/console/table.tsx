@@ -6,6 +6,7 @@ import { Text } from '../../ui/text';
 import { useColours } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useIsWide } from './pages';
+import { useLeave } from './unsaved';
 
 export interface TableColumn<Item> {
   title: string;
@@ -34,6 +35,7 @@ interface Props<Item> {
 export function Table<Item extends { id: string }>({ query, columns, empty, onOpen, openId }: Props<Item>) {
   const { canvas, line, linkSoft } = useColours();
   const wide = useIsWide();
+  const leave = useLeave();
 
   function row(item: Item, index: number) {
     const style = [
@@ -48,7 +50,7 @@ export function Table<Item extends { id: string }>({ query, columns, empty, onOp
         </Column>
       );
     return (
-      <Touchable key={item.id} style={style} onPress={() => onOpen(item)}>
+      <Touchable key={item.id} style={style} onPress={() => item.id !== openId && leave(() => onOpen(item))}>
         {cells}
       </Touchable>
     );

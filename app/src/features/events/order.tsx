@@ -1,11 +1,10 @@
 import type { Tier } from '@faaji/contract/api/events';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useOfflineReason } from '../../api/connection';
 import { checkOut } from '../../core/checkout/check-out';
 import { Amount } from '../../ui/amount';
-import { Button, IconButton } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { Column, Divider, Row } from '../../ui/layout';
+import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
 
 interface Props {
@@ -22,18 +21,10 @@ export function Order({ tier, quantity, most, onQuantity }: Props) {
     <>
       <Divider />
       <Row>
-        <IconButton
-          icon={Minus}
-          label="One ticket fewer"
-          onPress={() => onQuantity(Math.max(quantity - 1, 1))}
-        />
-        <Text variant="heading" align="center" style={{ minWidth: 28 }}>
-          {quantity}
-        </Text>
-        <IconButton
-          icon={Plus}
-          label="One ticket more"
-          onPress={() => onQuantity(Math.min(quantity + 1, most))}
+        <Stepper
+          count={quantity}
+          fewer={{ label: 'One ticket fewer', onPress: () => onQuantity(Math.max(quantity - 1, 1)) }}
+          more={{ label: 'One ticket more', onPress: () => onQuantity(Math.min(quantity + 1, most)) }}
         />
         <Column grow align="flex-end" aria-live="polite">
           <Text variant="caption" colour="muted" align="right">

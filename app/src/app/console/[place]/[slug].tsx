@@ -1,48 +1,62 @@
 import { Console } from '../../../core/console/console';
 import type { ConsolePage } from '../../../core/console/pages';
-import { customersPage } from '../../../features/account/admin/customers-page';
+import { customersPage } from '../../../features/account/console/customers-page';
 import { billersPage } from '../../../features/bills/console/billers-page';
 import { dataPlansPage } from '../../../features/data/console/data-plans-page';
-import { donationsPage } from '../../../features/donate/donations-page';
+import { donationsPage } from '../../../features/donate/console/donations-page';
 import { doorReportPage } from '../../../features/door/report-page';
 import { eventsPage } from '../../../features/events/console/events-page';
-import { FOOD_PAGES } from '../../../features/food/console/pages';
-import { posterPage } from '../../../features/instore/poster-page';
-import { tillPage } from '../../../features/instore/till-page';
+import { deliveryPage } from '../../../features/food/console/delivery-page';
+import { kitchenPage } from '../../../features/food/console/kitchen-page';
+import { menuPage } from '../../../features/food/console/menu-page';
+import { posterPage } from '../../../features/instore/console/poster-page';
+import { tillPage } from '../../../features/instore/console/till-page';
 import { adminFilmsPage, filmsPage } from '../../../features/movies/console/films/films-page';
 import { screensPage } from '../../../features/movies/console/screens/screens-page';
 import { showtimesPage } from '../../../features/movies/console/showtimes/showtimes-page';
 import { songsPage } from '../../../features/music/console/songs-page';
-import { auditPage } from '../../../features/operations/audit-page';
-import { booksPage } from '../../../features/operations/books-page';
-import { flagsPage } from '../../../features/operations/flags-page';
-import { servicesPage } from '../../../features/operations/services-page';
-import { transactionsPage } from '../../../features/operations/transactions-page';
-import { payoutsPage, statementPage } from '../../../features/payouts/pages';
-import { LANDING_PAGES, ordersPage } from '../../../features/sales/pages';
-import { STORE_PAGES } from '../../../features/stores/pages';
+import { auditPage } from '../../../features/operations/console/audit-page';
+import { booksPage } from '../../../features/operations/console/books-page';
+import { flagsPage } from '../../../features/operations/console/flags-page';
+import { servicesPage } from '../../../features/operations/console/services-page';
+import { transactionsPage } from '../../../features/operations/console/transactions-page';
+import { payoutsPage } from '../../../features/payouts/console/payouts-page';
+import { statementPage } from '../../../features/payouts/console/statement-page';
+import { doorPage } from '../../../features/sales/console/door-page';
+import { ordersPage } from '../../../features/sales/console/orders-page';
+import { overviewPage } from '../../../features/sales/console/overview-page';
+import { profilePage } from '../../../features/stores/console/profile-page';
+import { staffPage } from '../../../features/stores/console/staff-page';
+import { storesPage } from '../../../features/stores/console/stores-page';
 
 // One route holds every page of both consoles, so on the web they are one file that customers never fetch.
 const PAGES: ConsolePage[] = [
-  // In the order of the sidebar.
-  flagsPage,
-  transactionsPage,
-  booksPage,
-  ...LANDING_PAGES,
-  ...FOOD_PAGES,
+  // A store's sidebar: the day's work, what it sells, then the business. Everyone lands on their first page.
+  overviewPage,
+  doorPage,
+  doorReportPage,
+  kitchenPage,
   tillPage,
-  posterPage,
+  donationsPage,
+  ordersPage,
   showtimesPage,
   filmsPage,
   screensPage,
   eventsPage,
-  doorReportPage,
-  donationsPage,
-  customersPage,
-  ordersPage,
+  menuPage,
+  deliveryPage,
+  posterPage,
   statementPage,
-  ...STORE_PAGES,
+  staffPage,
+  profilePage,
+
+  // The admin's: people and their money, what is on sale, then the record.
+  flagsPage,
+  transactionsPage,
+  customersPage,
+  storesPage,
   payoutsPage,
+  booksPage,
   billersPage,
   dataPlansPage,
   adminFilmsPage,

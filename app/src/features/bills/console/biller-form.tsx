@@ -7,7 +7,7 @@ import { parseProviderCode } from '@faaji/contract/plans';
 import { useForm, useStore } from '@tanstack/react-form';
 import { useChange } from '../../../api/client';
 import { ProviderCodeField } from '../../../core/console/plan-form';
-import { ReasonField } from '../../../core/console/reason-field';
+import { ReasonField, reasonGiven } from '../../../core/console/reason-field';
 import { SaveButton } from '../../../core/console/save-button';
 import { Checkbox, Choice } from '../../../ui/choice';
 import { Field } from '../../../ui/field';
@@ -82,7 +82,7 @@ export function BillerForm({ biller, onSaved }: { biller?: Biller; onSaved: () =
         value={onSale}
         onChange={(value) => form.setFieldValue('onSale', value)}
       />
-      <form.Field name="reason" validators={required('Give a reason.')}>
+      <form.Field name="reason" validators={reasonGiven}>
         {(field) => <ReasonField {...bind(field)} />}
       </form.Field>
       <SaveButton label="Save biller" form={form} saving={biller ? editing : adding} />

@@ -2,16 +2,14 @@ import type { Biller } from '@faaji/contract/api/bills';
 import { billerName } from '@faaji/contract/bills';
 import { formatNaira } from '@faaji/contract/money';
 import { plural } from '@faaji/contract/words';
-import { router, useLocalSearchParams } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import Zap from 'lucide-react-native/icons/zap';
 import { usePages } from '../../../api/client';
 import { ConsoleScreen } from '../../../core/console/console-screen';
+import { AddButton, useOpenRow } from '../../../core/console/open-row';
 import type { ConsolePage } from '../../../core/console/pages';
 import { Panel } from '../../../core/console/panel';
+import { OnSaleBadge } from '../../../core/console/plan-form';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
-import { Badge } from '../../../ui/badge';
-import { Button } from '../../../ui/button';
 import { Empty } from '../../../ui/states';
 import { showToast } from '../../../ui/toast';
 import { BillerForm } from './biller-form';
@@ -33,37 +31,25 @@ const COLUMNS: TableColumn<Biller>[] = [
   },
   {
     title: 'Status',
-    cell: ({ onSale }) => <Badge tone={onSale ? 'good' : 'muted'} label={onSale ? 'On sale' : 'Withdrawn'} />,
+    cell: ({ onSale }) => <OnSaleBadge onSale={onSale} />,
   },
 ];
 
-const show = (open?: string) => router.setParams({ open });
-
-function onSaved() {
-  showToast({ title: 'Biller saved' });
-  show();
-}
-
 function Billers() {
-  const { open } = useLocalSearchParams<{ open?: string }>();
   const billers = usePages('GET /admin/billers', {});
-  const biller = billers.data?.find(({ id }) => id === open);
+  const { openId, row: biller, isNew, onOpen, close } = useOpenRow(billers.data);
+  function onSaved() {
+    showToast({ title: 'Biller saved' });
+    close();
+  }
   return (
     <ConsoleScreen
       title="Billers"
       subtitle="Who customers can pay for electricity and internet"
-      actions={
-        <Button
-          compact
-          variant={open ? 'plain' : 'main'}
-          icon={Plus}
-          label="Add biller"
-          onPress={() => show('new')}
-        />
-      }
+      actions={<AddButton label="Add biller" />}
       panel={
-        (biller || open === 'new') && (
-          <Panel key={open} title={biller ? billerName(biller) : 'New biller'} onClose={() => show()}>
+        (biller || isNew) && (
+          <Panel key={openId} title={biller ? billerName(biller) : 'New biller'} onClose={close}>
             {biller?.service === 'internet' && <Plans biller={biller} />}
             <BillerForm biller={biller} onSaved={onSaved} />
           </Panel>
@@ -73,8 +59,8 @@ function Billers() {
       <Table
         query={billers}
         columns={COLUMNS}
-        openId={open}
-        onOpen={({ id }) => show(id)}
+        openId={openId}
+        onOpen={onOpen}
         empty={<Empty icon={Zap} title="No billers yet" detail="Add each one that your provider can pay." />}
       />
     </ConsoleScreen>

@@ -5,12 +5,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useChange } from '../../../api/client';
+import { Panel } from '../../../core/console/panel';
 import { PlanForm } from '../../../core/console/plan-form';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
 import { Item, ItemCard, Section } from '../../../ui/rows';
-import { Sheet } from '../../../ui/sheet';
 
 export function Plans({ biller }: { biller: Biller }) {
   const [open, setOpen] = useState<{ plan?: Plan }>();
@@ -39,22 +39,22 @@ export function Plans({ biller }: { biller: Biller }) {
           />
         ))}
       </ItemCard>
-      {open && <PlanSheet billerId={biller.id} plan={open.plan} onClose={() => setOpen(undefined)} />}
+      {open && <PlanPanel billerId={biller.id} plan={open.plan} onClose={() => setOpen(undefined)} />}
     </Section>
   );
 }
 
-function PlanSheet({ billerId, plan, onClose }: { billerId: string; plan?: Plan; onClose: () => void }) {
+function PlanPanel({ billerId, plan, onClose }: { billerId: string; plan?: Plan; onClose: () => void }) {
   const adding = useChange('POST /admin/billers/:id/plans', onClose);
   const editing = useChange('PUT /admin/plans/:id', onClose);
   const saving = plan ? editing : adding;
   return (
-    <Sheet title={plan ? 'Edit plan' : 'New plan'} onClose={onClose}>
+    <Panel over title={plan ? 'Edit plan' : 'New plan'} onClose={onClose}>
       <PlanForm
         plan={plan}
         saving={saving}
         onSave={(body) => saving.mutate({ params: { id: plan?.id ?? billerId }, body })}
       />
-    </Sheet>
+    </Panel>
   );
 }

@@ -1,17 +1,15 @@
 import type { DataPlan } from '@faaji/contract/api/data';
 import { formatNaira } from '@faaji/contract/money';
 import { type Network, NETWORKS } from '@faaji/contract/networks';
-import Plus from 'lucide-react-native/icons/plus';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useState } from 'react';
 import { useChange, usePages } from '../../../api/client';
 import { ConsoleScreen } from '../../../core/console/console-screen';
-import { useOpenRow } from '../../../core/console/open-row';
+import { AddButton, useOpenRow } from '../../../core/console/open-row';
 import type { ConsolePage } from '../../../core/console/pages';
 import { Panel } from '../../../core/console/panel';
 import { OnSaleBadge, PlanForm } from '../../../core/console/plan-form';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
-import { Button } from '../../../ui/button';
 import { Choice } from '../../../ui/choice';
 import { Empty } from '../../../ui/states';
 import { showToast } from '../../../ui/toast';
@@ -45,26 +43,15 @@ function PlanPanel({ network, plan, onClose }: { network: Network; plan?: DataPl
 }
 
 function DataPlans() {
-  const { openId, onOpen, close } = useOpenRow();
   const [network, setNetwork] = useState<Network>('MTN');
   const plans = usePages('GET /admin/data-plans', { query: { network } });
-  const plan = plans.data?.find(({ id }) => id === openId);
+  const { openId, row: plan, isNew, onOpen, close } = useOpenRow(plans.data);
   return (
     <ConsoleScreen
       title="Data plans"
       subtitle="The bundles on the Airtime screen"
-      actions={
-        <Button
-          compact
-          variant={openId ? 'plain' : 'main'}
-          icon={Plus}
-          label="Add plan"
-          onPress={() => onOpen({ id: 'new' })}
-        />
-      }
-      panel={
-        (plan || openId === 'new') && <PlanPanel key={openId} network={network} plan={plan} onClose={close} />
-      }
+      actions={<AddButton label="Add plan" />}
+      panel={(plan || isNew) && <PlanPanel key={openId} network={network} plan={plan} onClose={close} />}
     >
       <Choice label="Network" options={NETWORKS} value={network} onChange={setNetwork} />
       <Table

@@ -8,9 +8,8 @@ import { useChange } from '../../../api/client';
 import { serverNow } from '../../../api/clock';
 import { useWorkplace } from '../../../core/console/pages';
 import { Panel } from '../../../core/console/panel';
+import { SaveButton } from '../../../core/console/save-button';
 import { UploadField } from '../../../core/console/upload-field';
-import { Button } from '../../../ui/button';
-import { Failure } from '../../../ui/callout';
 import { Field } from '../../../ui/field';
 import { bind, required } from '../../../ui/form';
 import { Row } from '../../../ui/layout';
@@ -98,22 +97,13 @@ export function EventForm({ event, onSaved, onClose }: Props) {
           />
         )}
       </form.Field>
-      <Failure error={save.error} />
-      <form.Subscribe selector={({ isFieldsValid }) => isFieldsValid}>
-        {(valid) => (
-          <Button
-            variant="main"
-            label="Save event"
-            busy={save.isPending}
-            disabledBecause={
-              uploading
-                ? 'Wait for the picture to upload.'
-                : !valid && 'Fill in the title, venue and city above.'
-            }
-            onPress={() => form.handleSubmit()}
-          />
-        )}
-      </form.Subscribe>
+      <SaveButton
+        label="Save event"
+        form={form}
+        saving={save}
+        uploading={uploading}
+        whenInvalid="Fill in the title, venue and city above."
+      />
     </Panel>
   );
 }

@@ -1,32 +1,21 @@
 import type { OwnEvent } from '@faaji/contract/api/events';
 import { formatWhen } from '@faaji/contract/time';
-import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { usePages } from '../../../api/client';
 import { serverNow } from '../../../api/clock';
 import { ConsoleScreen } from '../../../core/console/console-screen';
 import { useLiveStore } from '../../../core/console/live-store';
+import { AddButton, useOpenRow } from '../../../core/console/open-row';
 import { type ConsolePage, useWorkplace } from '../../../core/console/pages';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
 import { Badge } from '../../../ui/badge';
-import { Button } from '../../../ui/button';
 import { Chip } from '../../../ui/chip';
 import { Row } from '../../../ui/layout';
 import { Empty } from '../../../ui/states';
 import { EventForm } from './event-form';
 import { EventPanel } from './event-panel';
 import { soldOf, standingOf } from './words';
-
-export const eventsPage: ConsolePage = {
-  slug: 'events',
-  label: 'Events',
-  icon: CalendarDays,
-  place: ['organiser'],
-  ownerOnly: true,
-  Page: Events,
-};
 
 const COLUMNS: TableColumn<OwnEvent>[] = [
   {
@@ -38,12 +27,8 @@ const COLUMNS: TableColumn<OwnEvent>[] = [
   { title: 'Sold', right: true, cell: (event) => soldOf(event.tiers) },
 ];
 
-const NEW = 'new';
-
-const show = (open?: string) => router.setParams({ open });
-
 function Events() {
-  const { open } = useLocalSearchParams<{ open?: string }>();
+  const { openId, isNew, onOpen, close } = useOpenRow();
   const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
   const events = usePages('GET /stores/:storeId/events', {
     params: { storeId: useWorkplace().id },
@@ -51,26 +36,13 @@ function Events() {
   });
   useLiveStore();
 
-  const panel =
-    open === NEW ? (
-      <EventForm onSaved={({ id }) => show(id)} onClose={() => show()} />
-    ) : open ? (
-      <EventPanel key={open} eventId={open} onClose={() => show()} />
-    ) : null;
+  const panel = isNew ? (
+    <EventForm onSaved={onOpen} onClose={close} />
+  ) : openId ? (
+    <EventPanel key={openId} eventId={openId} onClose={close} />
+  ) : null;
   return (
-    <ConsoleScreen
-      title="Events"
-      actions={
-        <Button
-          compact
-          variant={open ? 'plain' : 'main'}
-          icon={Plus}
-          label="New event"
-          onPress={() => show(NEW)}
-        />
-      }
-      panel={panel}
-    >
+    <ConsoleScreen title="Events" actions={<AddButton label="New event" />} panel={panel}>
       <Row>
         <Chip label="Upcoming" selected={when === 'upcoming'} onPress={() => setWhen('upcoming')} />
         <Chip label="Past" selected={when === 'past'} onPress={() => setWhen('past')} />
@@ -78,8 +50,8 @@ function Events() {
       <Table
         query={events}
         columns={COLUMNS}
-        openId={open}
-        onOpen={({ id }) => show(id)}
+        openId={openId}
+        onOpen={onOpen}
         empty={
           <Empty
             icon={CalendarDays}
@@ -91,3 +63,12 @@ function Events() {
     </ConsoleScreen>
   );
 }
+
+export const eventsPage: ConsolePage = {
+  slug: 'events',
+  label: 'Events',
+  icon: CalendarDays,
+  place: ['organiser'],
+  ownerOnly: true,
+  Page: Events,
+};

@@ -8,8 +8,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useChange } from '../../../api/client';
 import { Panel } from '../../../core/console/panel';
-import { Button } from '../../../ui/button';
-import { Failure } from '../../../ui/callout';
+import { SaveButton } from '../../../core/console/save-button';
 import { Checkbox } from '../../../ui/choice';
 import { Field } from '../../../ui/field';
 import { AmountField } from '../../../ui/fields';
@@ -81,8 +80,7 @@ export function TierForm({ event, tier, onSaved, onClose }: Props) {
           <Checkbox label="On sale" value={!field.state.value} onChange={(on) => field.handleChange(!on)} />
         )}
       </form.Field>
-      <Failure error={save.error} />
-      <Button variant="main" label="Save tier" busy={save.isPending} onPress={() => form.handleSubmit()} />
+      <SaveButton label="Save tier" form={form} saving={save} />
     </Panel>
   );
 }

@@ -1,10 +1,6 @@
 import { LIMITS } from '@faaji/contract/limits';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import { IconButton } from '../../../ui/button';
-import { Row } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
+import { Stepper } from '../../../ui/stepper';
 import { showToast } from '../../../ui/toast';
 
 export function Quantity({
@@ -21,16 +17,10 @@ export function Quantity({
     else showToast({ icon: ShoppingBag, title: `One order holds ${qty} of an item at most` });
   }
   return (
-    <Row gap={0}>
-      {qty > 0 && (
-        <>
-          <IconButton icon={Minus} label={`Remove one ${name}`} onPress={() => onChange(qty - 1)} />
-          <Text strong align="center" aria-live="polite" style={{ minWidth: 28 }}>
-            {qty}
-          </Text>
-        </>
-      )}
-      <IconButton icon={Plus} label={`Add ${name}`} onPress={add} />
-    </Row>
+    <Stepper
+      count={qty}
+      fewer={{ label: `Remove one ${name}`, onPress: () => onChange(qty - 1) }}
+      more={{ label: `Add ${name}`, onPress: add }}
+    />
   );
 }

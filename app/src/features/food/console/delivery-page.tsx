@@ -4,12 +4,14 @@ import { type DayHours, everyDay, type Hours, openingAt, WEEKDAYS } from '@faaji
 import { parseNaira, typedNaira } from '@faaji/contract/money';
 import { valueOf } from '@faaji/contract/parsed';
 import { useForm } from '@tanstack/react-form';
+import Clock from 'lucide-react-native/icons/clock';
 import { useApi, useChange } from '../../../api/client';
 import { useNow } from '../../../api/clock';
 import { ConsoleScreen } from '../../../core/console/console-screen';
-import { useWorkplace } from '../../../core/console/pages';
+import { type ConsolePage, useWorkplace } from '../../../core/console/pages';
+import { SaveButton } from '../../../core/console/save-button';
+import { markSaved } from '../../../core/console/unsaved';
 import { Button } from '../../../ui/button';
-import { Failure } from '../../../ui/callout';
 import { Checkbox } from '../../../ui/choice';
 import { AmountField } from '../../../ui/fields';
 import { bind, checkedBy } from '../../../ui/form';
@@ -24,7 +26,7 @@ const USUAL_DAY: DayHours = { opens: '09:00', closes: '21:00' };
 
 const parseFee = (typed: string) => parseNaira(typed, DELIVERY_FEE_RANGE);
 
-export function DeliveryPage() {
+function HoursAndDelivery() {
   const { id: storeId } = useWorkplace();
   const query = useApi('GET /stores/:storeId/delivery', { params: { storeId } });
   const now = useNow();
@@ -44,8 +46,11 @@ function DeliveryForm({ storeId, saved }: { storeId: string; saved: Delivery }) 
   );
   const form = useForm({
     defaultValues: { hours: saved.hours, fee: typedNaira(saved.deliveryFeeKobo) },
-    onSubmit: ({ value: { hours, fee } }) =>
-      saving.mutate({ params: { storeId }, body: { hours, deliveryFeeKobo: valueOf(parseFee(fee)) } }),
+    onSubmit: ({ value: { hours, fee }, formApi }) =>
+      saving.mutate(
+        { params: { storeId }, body: { hours, deliveryFeeKobo: valueOf(parseFee(fee)) } },
+        { onSuccess: () => markSaved(formApi) },
+      ),
   });
   return (
     <Column gap={16} style={{ maxWidth: 640 }}>
@@ -61,8 +66,7 @@ function DeliveryForm({ storeId, saved }: { storeId: string; saved: Delivery }) 
           />
         )}
       </form.Field>
-      <Failure error={saving.error} />
-      <Button variant="main" label="Save" busy={saving.isPending} onPress={() => form.handleSubmit()} />
+      <SaveButton label="Save" form={form} saving={saving} />
     </Column>
   );
 }
@@ -130,3 +134,12 @@ const Day = ({
     </Text>
   </Row>
 );
+
+export const deliveryPage: ConsolePage = {
+  slug: 'hours',
+  label: 'Hours and delivery',
+  icon: Clock,
+  place: ['restaurant'],
+  ownerOnly: true,
+  Page: HoursAndDelivery,
+};

@@ -7,9 +7,8 @@ import { useForm } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useChange } from '../../../api/client';
 import { Panel } from '../../../core/console/panel';
+import { SaveButton } from '../../../core/console/save-button';
 import { UploadField } from '../../../core/console/upload-field';
-import { Button } from '../../../ui/button';
-import { Failure } from '../../../ui/callout';
 import { Chip, Rail } from '../../../ui/chip';
 import { Checkbox } from '../../../ui/choice';
 import { Field } from '../../../ui/field';
@@ -97,14 +96,7 @@ export function ItemPanel({ storeId, sections, item, onClose }: MenuPanelProps &
           <Checkbox label="Withdraw from the menu" value={field.state.value} onChange={field.handleChange} />
         )}
       </form.Field>
-      <Failure error={saving.error} />
-      <Button
-        variant="main"
-        label="Save item"
-        disabledBecause={uploading && 'Wait for the photo to upload.'}
-        busy={saving.isPending}
-        onPress={() => form.handleSubmit()}
-      />
+      <SaveButton label="Save item" form={form} saving={saving} uploading={uploading} />
     </Panel>
   );
 }

@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { usePages } from '../../../api/client';
 import { ConsoleScreen } from '../../../core/console/console-screen';
 import { useLiveStore } from '../../../core/console/live-store';
-import { useIsWide, useWorkplace } from '../../../core/console/pages';
+import { type ConsolePage, useIsWide, useWorkplace } from '../../../core/console/pages';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
@@ -22,7 +22,7 @@ import { ORDER_STATUSES, orderNumber } from '../orders/statuses';
 import { OrderCard } from './order-card';
 import { RefuseSheet } from './refuse-sheet';
 
-export function KitchenPage() {
+function Kitchen() {
   const { id: storeId } = useWorkplace();
   useLiveStore();
   const [live, setLive] = useState(true);
@@ -130,3 +130,11 @@ const Finished = ({ storeId }: { storeId: string }) => (
     }
   />
 );
+
+export const kitchenPage: ConsolePage = {
+  slug: 'kitchen',
+  label: 'Kitchen',
+  icon: ChefHat,
+  place: ['restaurant'],
+  Page: Kitchen,
+};

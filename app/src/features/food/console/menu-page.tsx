@@ -1,14 +1,15 @@
 import type { MenuItem } from '@faaji/contract/api/food';
 import { formatNaira } from '@faaji/contract/money';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import Soup from 'lucide-react-native/icons/soup';
-import { useState } from 'react';
 import { useApi, useChange } from '../../../api/client';
 import { ConsoleScreen } from '../../../core/console/console-screen';
-import { useIsWide, useWorkplace } from '../../../core/console/pages';
+import { AddButton, OpenButton, useOpenRow } from '../../../core/console/open-row';
+import { type ConsolePage, useIsWide, useWorkplace } from '../../../core/console/pages';
+import { useLeave } from '../../../core/console/unsaved';
 import { Badge } from '../../../ui/badge';
-import { Button, IconButton } from '../../../ui/button';
+import { IconButton } from '../../../ui/button';
 import { Checkbox } from '../../../ui/choice';
 import { Row } from '../../../ui/layout';
 import { Picture } from '../../../ui/picture';
@@ -18,30 +19,27 @@ import { toastFailure } from '../marks';
 import { ItemPanel } from './item-panel';
 import { SectionsPanel } from './sections-panel';
 
-export function MenuPage() {
+const SECTIONS = 'sections';
+
+function Menu() {
   const { id: storeId, role } = useWorkplace();
   const menu = useApi('GET /stores/:storeId/menu', { params: { storeId } });
-  const [open, setOpen] = useState<'sections' | { item?: MenuItem }>();
   const sections = menu.data?.sections ?? [];
+  const { openId, row, isNew, onOpen, close } = useOpenRow(sections.flatMap(({ items }) => items));
+  const leave = useLeave();
   const isOwner = role === 'owner';
 
-  const shared = { storeId, sections, onClose: () => setOpen(undefined) };
+  const shared = { storeId, sections, onClose: close };
   const panel =
-    open === 'sections' ? (
+    openId === SECTIONS ? (
       <SectionsPanel {...shared} />
     ) : (
-      open && <ItemPanel key={open.item?.id} {...shared} {...open} />
+      (row || isNew) && <ItemPanel key={openId} {...shared} item={row} />
     );
   const actions = isOwner && (
     <>
-      {sections.length > 0 && <Button compact label="Edit sections" onPress={() => setOpen('sections')} />}
-      <Button
-        compact
-        variant={open ? 'plain' : 'main'}
-        icon={Plus}
-        label="Add item"
-        onPress={() => setOpen({})}
-      />
+      {sections.length > 0 && <OpenButton id={SECTIONS} label="Edit sections" />}
+      <AddButton label="Add item" />
     </>
   );
   const list = sections.map(({ id, name, items }) => (
@@ -52,7 +50,7 @@ export function MenuPage() {
             key={item.id}
             storeId={storeId}
             item={item}
-            onEdit={isOwner ? () => setOpen({ item }) : undefined}
+            onEdit={isOwner ? () => item.id !== openId && leave(() => onOpen(item)) : undefined}
           />
         ))}
       </ItemCard>
@@ -73,7 +71,7 @@ export function MenuPage() {
       title="Menu"
       subtitle="Customers see a sold-out item, but cannot order it."
       actions={actions}
-      panel={panel}
+      panel={isOwner && menu.data && panel}
     >
       <Loaded query={menu}>{() => (list.length > 0 ? list : empty)}</Loaded>
     </ConsoleScreen>
@@ -106,3 +104,11 @@ function ItemRow({ storeId, item, onEdit }: { storeId: string; item: MenuItem; o
     />
   );
 }
+
+export const menuPage: ConsolePage = {
+  slug: 'menu',
+  label: 'Menu',
+  icon: BookOpen,
+  place: ['restaurant'],
+  Page: Menu,
+};

@@ -4,8 +4,8 @@ import { useForm } from '@tanstack/react-form';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useChange } from '../../../api/client';
 import { Panel } from '../../../core/console/panel';
-import { Button, IconButton } from '../../../ui/button';
-import { Failure } from '../../../ui/callout';
+import { SaveButton } from '../../../core/console/save-button';
+import { IconButton } from '../../../ui/button';
 import { Field } from '../../../ui/field';
 import { bind, checkedBy } from '../../../ui/form';
 import { Text } from '../../../ui/text';
@@ -46,13 +46,7 @@ export function SectionsPanel({ storeId, sections, onClose }: MenuPanelProps) {
       <form.Field name="sections" mode="array">
         {({ state }) => state.value.map((_, index) => row(index))}
       </form.Field>
-      <Failure error={saving.error} />
-      <Button
-        variant="main"
-        label="Save sections"
-        busy={saving.isPending}
-        onPress={() => form.handleSubmit()}
-      />
+      <SaveButton label="Save sections" form={form} saving={saving} />
     </Panel>
   );
 }

@@ -5,8 +5,9 @@ import { useForm } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useChange } from '../../../api/client';
 import { serverNow } from '../../../api/clock';
-import { useOfflineReason } from '../../../api/connection';
 import { Panel } from '../../../core/console/panel';
+import { ReasonField, reasonGiven } from '../../../core/console/reason-field';
+import { SaveButton } from '../../../core/console/save-button';
 import { UploadField } from '../../../core/console/upload-field';
 import { Button } from '../../../ui/button';
 import { Failure } from '../../../ui/callout';
@@ -70,10 +71,8 @@ function useSongForm(song: ManagedSong | undefined, onDone: () => void) {
 
 export function SongPanel({ song, onClose }: { song?: ManagedSong; onClose: () => void }) {
   const { form, saving, withdrawing, toggleWithdrawn } = useSongForm(song, onClose);
-  const offline = useOfflineReason();
   const [sendingAudio, setSendingAudio] = useState(false);
   const [sendingCover, setSendingCover] = useState(false);
-  const uploading = (sendingAudio || sendingCover) && 'Wait for the upload to finish.';
   return (
     <Panel title={song ? 'Edit song' : 'New song'} onClose={onClose}>
       <form.Field name="audioUrl" validators={required('Upload the recording.')}>
@@ -122,28 +121,17 @@ export function SongPanel({ song, onClose }: { song?: ManagedSong; onClose: () =
           )}
         </form.Field>
       </Row>
-      <form.Field name="reason" validators={required('Give a reason.')}>
-        {(field) => (
-          <Field
-            {...bind(field)}
-            label="Reason"
-            hint="Kept in the audit log."
-            maxLength={LIMITS.noteLength}
-          />
-        )}
+      <form.Field name="reason" validators={reasonGiven}>
+        {(field) => <ReasonField {...bind(field)} />}
       </form.Field>
-      <Failure error={saving.error ?? withdrawing.error} />
-      <form.Subscribe selector={({ isValid }) => !isValid && 'Put right what is marked above.'}>
-        {(invalid) => (
-          <Button
-            variant="main"
-            label="Save song"
-            busy={saving.isPending}
-            disabledBecause={offline || uploading || invalid}
-            onPress={() => form.handleSubmit()}
-          />
-        )}
-      </form.Subscribe>
+      <SaveButton
+        label="Save song"
+        form={form}
+        saving={saving}
+        uploading={sendingAudio || sendingCover}
+        whenInvalid="Fix the fields marked above."
+      />
+      <Failure error={withdrawing.error} />
       {song && (
         <Button
           {...(song.status === 'withdrawn'

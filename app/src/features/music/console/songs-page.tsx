@@ -1,18 +1,16 @@
 import type { ManagedSong } from '@faaji/contract/api/music';
 import { formatDay, formatTime } from '@faaji/contract/time';
-import { router, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Music from 'lucide-react-native/icons/music';
-import Plus from 'lucide-react-native/icons/plus';
 import { usePages } from '../../../api/client';
 import { serverNow } from '../../../api/clock';
 import { ConsoleScreen } from '../../../core/console/console-screen';
+import { AddButton, useOpenRow } from '../../../core/console/open-row';
 import type { ConsolePage } from '../../../core/console/pages';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
 import { Badge } from '../../../ui/badge';
-import { Button } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
 import { Picture } from '../../../ui/picture';
 import { Empty } from '../../../ui/states';
@@ -47,33 +45,21 @@ const COLUMNS: TableColumn<ManagedSong>[] = [
   { title: 'Status', cell: (song) => <Badge {...STATUSES[song.status]} /> },
 ];
 
-const show = (open?: string) => router.setParams({ open });
-
-function SongsPage() {
+function Songs() {
   const songs = usePages('GET /admin/songs', {});
-  const { open } = useLocalSearchParams<{ open?: string }>();
-  const song = songs.data?.find(({ id }) => id === open);
-  const editing = open === 'new' || song !== undefined;
+  const { openId, row: song, isNew, onOpen, close } = useOpenRow(songs.data);
   return (
     <ConsoleScreen
       title="Songs"
       subtitle="Until its release, only admins can see or hear a song."
-      actions={
-        <Button
-          compact
-          variant={editing ? 'plain' : 'main'}
-          icon={Plus}
-          label="Add a song"
-          onPress={() => show('new')}
-        />
-      }
-      panel={editing && <SongPanel key={open} song={song} onClose={() => show()} />}
+      actions={<AddButton label="Add a song" />}
+      panel={(song || isNew) && <SongPanel key={openId} song={song} onClose={close} />}
     >
       <Table
         query={songs}
         columns={COLUMNS}
-        openId={open}
-        onOpen={({ id }) => show(id)}
+        openId={openId}
+        onOpen={onOpen}
         empty={<Empty icon={Music} title="No songs yet" detail="Add a song, and choose when it comes out." />}
       />
     </ConsoleScreen>
@@ -85,5 +71,5 @@ export const songsPage: ConsolePage = {
   label: 'Songs',
   icon: Music,
   place: 'admin',
-  Page: SongsPage,
+  Page: Songs,
 };

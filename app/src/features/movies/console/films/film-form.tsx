@@ -8,11 +8,12 @@ import { use, useState } from 'react';
 import { useChange } from '../../../../api/client';
 import { OpenConsole } from '../../../../core/console/pages';
 import { Panel } from '../../../../core/console/panel';
+import { ReasonField, reasonGiven } from '../../../../core/console/reason-field';
+import { SaveButton } from '../../../../core/console/save-button';
 import { UploadField } from '../../../../core/console/upload-field';
 import { Checkbox, Choice } from '../../../../ui/choice';
 import { Field } from '../../../../ui/field';
 import { bind, checkedBy, required } from '../../../../ui/form';
-import { SaveButton } from '../save-button';
 
 const NEEDED_TEXTS = [
   ['title', required('Enter a title.'), { label: 'Title', maxLength: LIMITS.filmTitleLength }],
@@ -94,20 +95,13 @@ export function FilmForm({ film, onClose }: { film?: Film; onClose: () => void }
     </form.Field>
   );
   const footer = (
-    <form.Subscribe selector={({ isFieldsValid }) => isFieldsValid}>
-      {(valid) => (
-        <SaveButton
-          label="Save film"
-          saving={saving}
-          disabledBecause={
-            sendingPoster || sendingTrailer
-              ? 'Wait for the upload to finish.'
-              : !valid && 'Fix the fields marked above.'
-          }
-          onPress={() => form.handleSubmit()}
-        />
-      )}
-    </form.Subscribe>
+    <SaveButton
+      label="Save film"
+      form={form}
+      saving={saving}
+      uploading={sendingPoster || sendingTrailer}
+      whenInvalid="Fix the fields marked above."
+    />
   );
   return (
     <Panel title={film ? 'Edit film' : 'New film'} onClose={onClose} footer={footer}>
@@ -146,15 +140,8 @@ export function FilmForm({ film, onClose }: { film?: Film; onClose: () => void }
         </form.Field>
       )}
       {isAdmin && (
-        <form.Field name="reason" validators={required('Give a reason.')}>
-          {(field) => (
-            <Field
-              label="Reason"
-              hint="Kept in the audit log."
-              maxLength={LIMITS.noteLength}
-              {...bind(field)}
-            />
-          )}
+        <form.Field name="reason" validators={reasonGiven}>
+          {(field) => <ReasonField {...bind(field)} />}
         </form.Field>
       )}
     </Panel>

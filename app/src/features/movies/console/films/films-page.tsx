@@ -1,14 +1,13 @@
 import type { Film } from '@faaji/contract/api/cinema-shapes';
 import { LIMITS } from '@faaji/contract/limits';
 import FilmIcon from 'lucide-react-native/icons/film';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { ConsoleScreen } from '../../../../core/console/console-screen';
+import { AddButton, useOpenRow } from '../../../../core/console/open-row';
 import type { ConsolePage } from '../../../../core/console/pages';
 import { Panel } from '../../../../core/console/panel';
 import { Table, type TableColumn } from '../../../../core/console/table';
 import { Badge } from '../../../../ui/badge';
-import { Button } from '../../../../ui/button';
 import { Callout } from '../../../../ui/callout';
 import { SearchField } from '../../../../ui/fields';
 import { Empty } from '../../../../ui/states';
@@ -16,10 +15,6 @@ import { Text } from '../../../../ui/text';
 import { FilmForm } from './film-form';
 import { FilmLine } from './film-line';
 import { useFilms } from './use-films';
-
-const page = { slug: 'films', label: 'Films', icon: FilmIcon, Page: Films };
-export const filmsPage: ConsolePage = { ...page, place: ['cinema'], ownerOnly: true };
-export const adminFilmsPage: ConsolePage = { ...page, place: 'admin' };
 
 function statusOf({ withdrawn, editable }: Film) {
   if (withdrawn) return <Badge label="Withdrawn" tone="muted" />;
@@ -34,9 +29,8 @@ const COLUMNS: TableColumn<Film>[] = [
 
 function Films() {
   const [typed, setTyped] = useState('');
-  const [open, setOpen] = useState<{ film?: Film }>();
-  const close = () => setOpen(undefined);
-  const { film } = open ?? {};
+  const films = useFilms(typed);
+  const { openId, row: film, isNew, onOpen, close } = useOpenRow(films.data);
 
   const panel =
     film && !film.editable ? (
@@ -48,22 +42,14 @@ function Films() {
         </Callout>
       </Panel>
     ) : (
-      <FilmForm key={film?.id} film={film} onClose={close} />
+      <FilmForm key={openId} film={film} onClose={close} />
     );
   return (
     <ConsoleScreen
       title="Films"
       subtitle="One list for every cinema. Search before you add."
-      actions={
-        <Button
-          compact
-          variant={open ? 'plain' : 'main'}
-          icon={Plus}
-          label="New film"
-          onPress={() => setOpen({})}
-        />
-      }
-      panel={open && panel}
+      actions={<AddButton label="New film" />}
+      panel={(film || isNew) && panel}
     >
       <SearchField
         label="Search films"
@@ -72,10 +58,10 @@ function Films() {
         onChangeText={setTyped}
       />
       <Table
-        query={useFilms(typed)}
+        query={films}
         columns={COLUMNS}
-        openId={film?.id}
-        onOpen={(chosen) => setOpen({ film: chosen })}
+        openId={openId}
+        onOpen={onOpen}
         empty={
           <Empty
             icon={FilmIcon}
@@ -87,3 +73,7 @@ function Films() {
     </ConsoleScreen>
   );
 }
+
+const page = { slug: 'films', label: 'Films', icon: FilmIcon, Page: Films };
+export const filmsPage: ConsolePage = { ...page, place: ['cinema'], ownerOnly: true };
+export const adminFilmsPage: ConsolePage = { ...page, place: 'admin' };

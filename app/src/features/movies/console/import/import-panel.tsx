@@ -2,10 +2,11 @@ import { lagosTime } from '@faaji/contract/time';
 import { plural } from '@faaji/contract/words';
 import { useState } from 'react';
 import { Panel } from '../../../../core/console/panel';
+import { ChangeButton } from '../../../../core/console/save-button';
+import { useUnsaved } from '../../../../core/console/unsaved';
 import { Failure } from '../../../../ui/callout';
 import { Text } from '../../../../ui/text';
 import { showToast } from '../../../../ui/toast';
-import { SaveButton } from '../save-button';
 import { Preview } from './preview';
 import { Sources } from './sources';
 import { useImport } from './use-import';
@@ -21,6 +22,7 @@ export function ImportPanel({
 }) {
   const { preview, check, commit, startOver } = useImport();
   const [pasted, setPasted] = useState('');
+  useUnsaved(pasted.trim() !== '' || preview?.moves !== undefined);
 
   if (!preview) {
     const checkPasted = () => {
@@ -28,7 +30,7 @@ export function ImportPanel({
       check.mutate({ file: { name: 'Pasted rows', bytes: content.size, content } });
     };
     const footer = (
-      <SaveButton
+      <ChangeButton
         label="Preview"
         saving={check}
         disabledBecause={!pasted.trim() && !check.isPending && 'Choose a file, or paste some rows.'}
@@ -60,7 +62,7 @@ export function ImportPanel({
           {plural(skipped, 'row is', 'rows are')} skipped unless fixed.
         </Text>
       )}
-      <SaveButton
+      <ChangeButton
         label={`Import ${plural(starts.length, 'showtime')}`}
         saving={{ isPending: commit.isPending || check.isPending, error: commit.error }}
         disabledBecause={starts.length === 0 && 'No row is both new and ready.'}

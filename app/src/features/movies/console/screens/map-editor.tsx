@@ -1,11 +1,10 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useCallback, useState } from 'react';
 import { IconButton } from '../../../../ui/button';
 import { Callout } from '../../../../ui/callout';
 import { Choice } from '../../../../ui/choice';
 import { Card, Column, Row } from '../../../../ui/layout';
+import { Stepper } from '../../../../ui/stepper';
 import { Text } from '../../../../ui/text';
 import * as draw from './drawing';
 import { MapGrid } from './map-grid';
@@ -46,13 +45,11 @@ export function MapEditor({ map, refusal, change, undo }: Drawing) {
             <Text variant="small" strong aria-hidden>
               {label}
             </Text>
-            <Row gap={4}>
-              <IconButton icon={Minus} label={`Remove ${thing}`} onPress={() => change(remove)} />
-              <Text variant="subheading" align="center" aria-live="polite" style={{ minWidth: 28 }}>
-                {count}
-              </Text>
-              <IconButton icon={Plus} label={`Add ${thing}`} onPress={() => change(add)} />
-            </Row>
+            <Stepper
+              count={count}
+              fewer={{ label: `Remove ${thing}`, onPress: () => change(remove) }}
+              more={{ label: `Add ${thing}`, onPress: () => change(add) }}
+            />
           </Column>
         ))}
         <Row align="flex-end" style={{ flexGrow: 1, flexBasis: 260 }}>

@@ -1,20 +1,21 @@
 import type { OwnScreen } from '@faaji/contract/api/cinema-shapes';
 import { LIMITS } from '@faaji/contract/limits';
-import { type SeatMap, seatsOf } from '@faaji/contract/seats';
+import { PLACE, type SeatMap, seatsOf } from '@faaji/contract/seats';
 import { plural } from '@faaji/contract/words';
 import { useForm } from '@tanstack/react-form';
+import { randomUUID } from 'expo-crypto';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState } from 'react';
 import { useChange } from '../../../../api/client';
 import { ConsoleScreen } from '../../../../core/console/console-screen';
 import { useWorkplace } from '../../../../core/console/pages';
+import { useLeave, useUnsaved, useUnsavedForm } from '../../../../core/console/unsaved';
 import { Button } from '../../../../ui/button';
 import { Failure } from '../../../../ui/callout';
 import { Checkbox } from '../../../../ui/choice';
 import { Field } from '../../../../ui/field';
 import { bind, required } from '../../../../ui/form';
 import { Column, Row } from '../../../../ui/layout';
-import { ConfirmSheet } from '../../../../ui/sheet';
 import { MapEditor } from './map-editor';
 import { useDrawing } from './use-drawing';
 
@@ -24,26 +25,36 @@ export function describeMap(map: SeatMap): string {
   return `${plural(seats.length, 'seat')}, with ${plural(wheelchairs, 'wheelchair place')}`;
 }
 
+const newScreen = (number: number) => ({
+  id: randomUUID(),
+  name: `Screen ${number}`,
+  seatMap: Array.from({ length: 8 }, () => PLACE.seat.repeat(12)),
+  withdrawn: false,
+});
+
 interface Props {
-  title: string;
-  screen: OwnScreen;
+  /** Left out for a new one, which is named by `number`. */
+  screen?: OwnScreen;
+  number: number;
   onClose: () => void;
 }
 
-export function ScreenForm({ title, screen: { id, name, withdrawn, seatMap }, onClose }: Props) {
+export function ScreenForm({ screen, number, onClose }: Props) {
+  const [{ id, name, withdrawn, seatMap }] = useState(() => screen ?? newScreen(number));
   const params = { storeId: useWorkplace().id, screenId: id };
   const drawing = useDrawing(seatMap);
-  const [leaving, setLeaving] = useState(false);
+  const leave = useLeave();
   const save = useChange('PUT /stores/:storeId/screens/:screenId', onClose);
   const form = useForm({
     defaultValues: { name, withdrawn },
     onSubmit: ({ value }) => save.mutate({ params, body: { ...value, seatMap: drawing.map } }),
   });
-  const leave = () => (drawing.map === seatMap && form.state.isDefaultValue ? onClose() : setLeaving(true));
+  useUnsavedForm(form);
+  useUnsaved(drawing.map !== seatMap);
 
   const actions = (
     <>
-      <Button compact icon={ChevronLeft} label="All screens" onPress={leave} />
+      <Button compact icon={ChevronLeft} label="All screens" onPress={() => leave(onClose)} />
       <Button
         compact
         variant="main"
@@ -54,7 +65,11 @@ export function ScreenForm({ title, screen: { id, name, withdrawn, seatMap }, on
     </>
   );
   return (
-    <ConsoleScreen title={title} subtitle={describeMap(drawing.map)} actions={actions}>
+    <ConsoleScreen
+      title={screen ? 'Edit screen' : 'New screen'}
+      subtitle={describeMap(drawing.map)}
+      actions={actions}
+    >
       <Failure error={save.error} />
       <Row gap={16} align="flex-end">
         <Column grow>
@@ -73,15 +88,6 @@ export function ScreenForm({ title, screen: { id, name, withdrawn, seatMap }, on
         </form.Field>
       </Row>
       <MapEditor {...drawing} />
-      {leaving && (
-        <ConfirmSheet
-          title="Leave without saving?"
-          detail="Your changes to this screen will be lost."
-          confirmLabel="Discard changes"
-          onConfirm={onClose}
-          onClose={() => setLeaving(false)}
-        />
-      )}
     </ConsoleScreen>
   );
 }

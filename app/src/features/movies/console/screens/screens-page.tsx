@@ -1,27 +1,14 @@
 import type { OwnScreen } from '@faaji/contract/api/cinema-shapes';
 import { formatCount } from '@faaji/contract/money';
-import { PLACE } from '@faaji/contract/seats';
-import { randomUUID } from 'expo-crypto';
 import Armchair from 'lucide-react-native/icons/armchair';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { usePages } from '../../../../api/client';
 import { ConsoleScreen } from '../../../../core/console/console-screen';
+import { AddButton, useOpenRow } from '../../../../core/console/open-row';
 import { type ConsolePage, useWorkplace } from '../../../../core/console/pages';
 import { Table, type TableColumn, TwoLines } from '../../../../core/console/table';
 import { Badge } from '../../../../ui/badge';
-import { Button } from '../../../../ui/button';
 import { Empty } from '../../../../ui/states';
 import { describeMap, ScreenForm } from './screen-form';
-
-export const screensPage: ConsolePage = {
-  slug: 'screens',
-  label: 'Screens',
-  icon: Armchair,
-  place: ['cinema'],
-  ownerOnly: true,
-  Page: Screens,
-};
 
 const COLUMNS: TableColumn<OwnScreen>[] = [
   {
@@ -37,29 +24,18 @@ const COLUMNS: TableColumn<OwnScreen>[] = [
   { title: 'Coming shows', right: true, cell: ({ comingShows }) => formatCount(comingShows) },
 ];
 
-const newScreen = (number: number): OwnScreen => ({
-  id: randomUUID(),
-  name: `Screen ${number}`,
-  seatMap: Array.from({ length: 8 }, () => PLACE.seat.repeat(12)),
-  withdrawn: false,
-  comingShows: 0,
-});
-
 function Screens() {
   const screens = usePages('GET /stores/:storeId/screens', { params: { storeId: useWorkplace().id } });
-  const [open, setOpen] = useState<{ title: string; screen: OwnScreen }>();
-  if (open) return <ScreenForm {...open} onClose={() => setOpen(undefined)} />;
+  const { row, isNew, onOpen, close } = useOpenRow(screens.data);
+  if (screens.data && (row || isNew))
+    return <ScreenForm screen={row} number={screens.data.length + 1} onClose={close} />;
 
-  const add = () => setOpen({ title: 'New screen', screen: newScreen((screens.data?.length ?? 0) + 1) });
   return (
-    <ConsoleScreen
-      title="Screens"
-      actions={<Button compact variant="main" icon={Plus} label="New screen" onPress={add} />}
-    >
+    <ConsoleScreen title="Screens" actions={<AddButton label="New screen" />}>
       <Table
         query={screens}
         columns={COLUMNS}
-        onOpen={(screen) => setOpen({ title: 'Edit screen', screen })}
+        onOpen={onOpen}
         empty={
           <Empty
             icon={Armchair}
@@ -71,3 +47,12 @@ function Screens() {
     </ConsoleScreen>
   );
 }
+
+export const screensPage: ConsolePage = {
+  slug: 'screens',
+  label: 'Screens',
+  icon: Armchair,
+  place: ['cinema'],
+  ownerOnly: true,
+  Page: Screens,
+};

@@ -19,7 +19,7 @@ import { floorPlan } from '../../seats/floor-plan';
 import { Legend } from '../../seats/seat';
 import { useFollowSeats } from '../../seats/use-seating';
 import { MapFrame } from '../map-frame';
-import { Fullness } from './standing';
+import { Fullness } from './marks';
 
 export function BoxOffice({ showtimeId, onClose }: { showtimeId: string; onClose: () => void }) {
   const params = { storeId: useWorkplace().id, showtimeId };

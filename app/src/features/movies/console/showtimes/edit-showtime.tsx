@@ -7,10 +7,10 @@ import { useForm } from '@tanstack/react-form';
 import { useChange } from '../../../../api/client';
 import { useWorkplace } from '../../../../core/console/pages';
 import { Panel } from '../../../../core/console/panel';
+import { SaveButton } from '../../../../core/console/save-button';
 import { Callout } from '../../../../ui/callout';
 import { AmountField } from '../../../../ui/fields';
 import { bind, checkedBy } from '../../../../ui/form';
-import { SaveButton } from '../save-button';
 import { SlotFields } from './slot-fields';
 
 interface Props {
@@ -37,7 +37,7 @@ export function EditShowtime({ show, onSaved, onClose }: Props) {
     },
   });
 
-  const footer = <SaveButton label="Save showtime" saving={save} onPress={() => form.handleSubmit()} />;
+  const footer = <SaveButton label="Save showtime" form={form} saving={save} />;
   return (
     <Panel title={show.title} onClose={onClose} footer={footer}>
       {fixed ? (

@@ -1,14 +1,14 @@
 import { parseSeatPrice } from '@faaji/contract/cinema';
 import { valueOf } from '@faaji/contract/parsed';
 import { plural } from '@faaji/contract/words';
-import { useForm } from '@tanstack/react-form';
+import { useForm, useStore } from '@tanstack/react-form';
 import { useChange } from '../../../../api/client';
 import { useWorkplace } from '../../../../core/console/pages';
 import { Panel } from '../../../../core/console/panel';
+import { SaveButton } from '../../../../core/console/save-button';
 import { AmountField } from '../../../../ui/fields';
 import { bind, checkedBy, required } from '../../../../ui/form';
 import { showToast } from '../../../../ui/toast';
-import { SaveButton } from '../save-button';
 import { FilmPicker, ScreenPicker } from './pickers';
 import { ONCE, RepeatFields, startsOf } from './repeat-fields';
 import { type Slot, SlotFields } from './slot-fields';
@@ -40,21 +40,15 @@ export function NewShowtime({ date, onSaved, onClose }: Props) {
     },
   });
 
+  const count = useStore(form.store, ({ values }) => startsOf(values).length);
   const footer = (
-    <form.Subscribe
-      selector={(state) => ({ count: startsOf(state.values).length, valid: state.isFieldsValid })}
-    >
-      {({ count, valid }) => (
-        <SaveButton
-          label={`Put ${plural(count, 'showtime')} on sale`}
-          saving={save}
-          disabledBecause={
-            count === 0 ? 'Choose at least one day.' : !valid && 'It needs a film, a screen and a price.'
-          }
-          onPress={() => form.handleSubmit()}
-        />
-      )}
-    </form.Subscribe>
+    <SaveButton
+      label={`Put ${plural(count, 'showtime')} on sale`}
+      form={form}
+      saving={save}
+      disabledBecause={count === 0 && 'Choose at least one day.'}
+      whenInvalid="It needs a film, a screen and a price."
+    />
   );
   return (
     <Panel title="New showtime" onClose={onClose} footer={footer}>

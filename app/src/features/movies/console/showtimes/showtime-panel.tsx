@@ -15,7 +15,7 @@ import { Fact } from '../../../../ui/rows';
 import { ConfirmSheet } from '../../../../ui/sheet';
 import { Loaded } from '../../../../ui/states';
 import { EditShowtime } from './edit-showtime';
-import { Fullness, Standing } from './standing';
+import { Fullness, SaleStanding } from './marks';
 
 interface Props {
   showtimeId: string;
@@ -38,7 +38,7 @@ export function ShowtimePanel({ showtimeId, onSeats, onSaved, onClose }: Props) 
         {(show) => (
           <>
             <Row>
-              <Standing show={show} />
+              <SaleStanding show={show} />
             </Row>
             <Column gap={8}>
               <Fact label="When" value={`${formatDateTime(show.startsAt)} to ${formatTime(show.endsAt)}`} />

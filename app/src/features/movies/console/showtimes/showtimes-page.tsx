@@ -4,32 +4,23 @@ import { addMs, DAY_MS, formatTime, inLagos, lagosDate } from '@faaji/contract/t
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { usePages } from '../../../../api/client';
 import { useNow } from '../../../../api/clock';
 import { ConsoleScreen } from '../../../../core/console/console-screen';
 import { useLiveStore } from '../../../../core/console/live-store';
+import { AddButton, OpenButton, useOpenRow } from '../../../../core/console/open-row';
 import { type ConsolePage, useWorkplace } from '../../../../core/console/pages';
 import { Table, type TableColumn, TwoLines } from '../../../../core/console/table';
-import { Button } from '../../../../ui/button';
 import { Column, Row } from '../../../../ui/layout';
 import { Empty } from '../../../../ui/states';
 import { WhenInput } from '../../../../ui/when-input';
 import { Days } from '../../schedule';
 import { ImportPanel } from '../import/import-panel';
 import { BoxOffice } from './box-office';
+import { Fullness, SaleStanding } from './marks';
 import { NewShowtime } from './new-showtime';
 import { ShowtimePanel } from './showtime-panel';
-import { Fullness, Standing } from './standing';
-
-export const showtimesPage: ConsolePage = {
-  slug: 'showtimes',
-  label: 'Showtimes',
-  icon: CalendarDays,
-  place: ['cinema'],
-  Page: Showtimes,
-};
 
 const COLUMNS: TableColumn<OwnShowtime>[] = [
   { title: 'Time', share: 0.8, cell: (show) => formatTime(show.startsAt) },
@@ -44,50 +35,41 @@ const COLUMNS: TableColumn<OwnShowtime>[] = [
     ),
   },
   { title: 'Seats', share: 1.8, cell: (show) => <Fullness show={show} /> },
-  { title: 'Status', cell: (show) => <Standing show={show} /> },
+  { title: 'Status', cell: (show) => <SaleStanding show={show} /> },
 ];
 
-/** `open` is `new`, `import` or a showtime's id; with `view=seats`, that showtime's box office. */
-const go = (open?: string, view?: 'seats') => router.setParams({ open, view });
+const IMPORT = 'import';
+
+/** With `view=seats`, the open showtime's box office takes the page. */
+const setView = (view?: 'seats') => router.setParams({ view });
 
 function Showtimes() {
-  const { open, view } = useLocalSearchParams<{ open?: string; view?: string }>();
+  const { openId, isNew, onOpen, close } = useOpenRow();
+  const { view } = useLocalSearchParams<{ view?: string }>();
   const { id: storeId, role } = useWorkplace();
   const now = useNow();
   const [chosen, choose] = useState<string>();
   const date = chosen ?? lagosDate(now);
   const showtimes = usePages('GET /stores/:storeId/showtimes', { params: { storeId }, query: { date } });
   useLiveStore();
-  if (open && view) return <BoxOffice showtimeId={open} onClose={() => go(open)} />;
+  if (openId && view) return <BoxOffice showtimeId={openId} onClose={() => setView()} />;
 
   function panel() {
     const onSaved = (firstStart: string) => {
       choose(lagosDate(firstStart));
-      go();
+      close();
     };
-    const props = { onSaved, onClose: () => go() };
-    if (open === 'new') return <NewShowtime date={date} {...props} />;
-    if (open === 'import') return <ImportPanel {...props} />;
-    return open ? (
-      <ShowtimePanel key={open} showtimeId={open} onSeats={() => go(open, 'seats')} {...props} />
+    const props = { onSaved, onClose: close };
+    if (isNew) return <NewShowtime date={date} {...props} />;
+    if (openId === IMPORT) return <ImportPanel {...props} />;
+    return openId ? (
+      <ShowtimePanel key={openId} showtimeId={openId} onSeats={() => setView('seats')} {...props} />
     ) : null;
   }
   const actions = role === 'owner' && (
     <>
-      <Button
-        compact
-        icon={FileUp}
-        label="Import"
-        aria-label="Import schedule"
-        onPress={() => go('import')}
-      />
-      <Button
-        compact
-        variant={open ? 'plain' : 'main'}
-        icon={Plus}
-        label="Add showtime"
-        onPress={() => go('new')}
-      />
+      <OpenButton id={IMPORT} icon={FileUp} label="Import" aria-label="Import schedule" />
+      <AddButton label="Add showtime" />
     </>
   );
   const week = Array.from({ length: 7 }, (_, day) => lagosDate(addMs(now, day * DAY_MS)));
@@ -109,8 +91,8 @@ function Showtimes() {
       <Table
         query={showtimes}
         columns={COLUMNS}
-        openId={open}
-        onOpen={({ id }) => go(id)}
+        openId={openId}
+        onOpen={onOpen}
         empty={
           <Empty
             icon={CalendarDays}
@@ -122,3 +104,11 @@ function Showtimes() {
     </ConsoleScreen>
   );
 }
+
+export const showtimesPage: ConsolePage = {
+  slug: 'showtimes',
+  label: 'Showtimes',
+  icon: CalendarDays,
+  place: ['cinema'],
+  Page: Showtimes,
+};
