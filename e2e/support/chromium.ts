@@ -1,6 +1,8 @@
 import which from 'which';
 
 const NAMES = [
+  // The same engine without the browser's own windows, so each new device opens much faster.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
