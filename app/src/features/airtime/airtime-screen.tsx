@@ -3,7 +3,7 @@ import { useForm } from '@tanstack/react-form';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useOfflineReason } from '../../api/connection';
 import { checkOut } from '../../core/checkout/check-out';
-import { Button } from '../../ui/button';
+import { ContinueButton } from '../../core/checkout/continue-button';
 import { Choice } from '../../ui/choice';
 import { bind, checkedBy } from '../../ui/form';
 import { Screen } from '../../ui/screen';
@@ -34,19 +34,7 @@ export function AirtimeScreen({ line, plans, children }: PropsWithChildren<Props
   });
 
   return (
-    <Screen
-      title="Airtime"
-      footer={
-        product === 'Airtime' && (
-          <Button
-            variant="main"
-            label="Continue"
-            disabledBecause={offlineReason}
-            onPress={() => form.handleSubmit()}
-          />
-        )
-      }
-    >
+    <Screen title="Airtime" footer={product === 'Airtime' && <ContinueButton form={form} />}>
       <LineFields line={line} />
       <Choice label="Buy" options={PRODUCTS} value={product} onChange={setProduct} />
       {product === 'Data' ? (

@@ -6,11 +6,10 @@ import { useForm } from '@tanstack/react-form';
 import { router, useLocalSearchParams } from 'expo-router';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { useApi } from '../../api/client';
-import { useOfflineReason } from '../../api/connection';
 import { hasCode } from '../../api/errors';
 import { checkOut } from '../../core/checkout/check-out';
+import { ContinueButton } from '../../core/checkout/continue-button';
 import { Amount } from '../../ui/amount';
-import { Button } from '../../ui/button';
 import { AmountField } from '../../ui/fields';
 import { bind, checkedBy } from '../../ui/form';
 import { Card, Column, Divider, Row } from '../../ui/layout';
@@ -47,7 +46,6 @@ export function BillScreen() {
 }
 
 function BillForm({ store, storeCode }: { store: Store; storeCode: string }) {
-  const offline = useOfflineReason();
   const parseBill = (typed: string) => parseStoreBill(typed, store.discountPct);
   const form = useForm({
     defaultValues: { bill: '' },
@@ -55,17 +53,7 @@ function BillForm({ store, storeCode }: { store: Store; storeCode: string }) {
       checkOut({ kind: 'instore', storeCode, amountKobo: valueOf(parseBill(value.bill)) }),
   });
   return (
-    <Screen
-      title={TITLE}
-      footer={
-        <Button
-          variant="main"
-          label="Continue"
-          disabledBecause={offline}
-          onPress={() => form.handleSubmit()}
-        />
-      }
-    >
+    <Screen title={TITLE} footer={<ContinueButton form={form} />}>
       <StoreCard store={store} />
       <form.Field name="bill" validators={checkedBy(parseBill)}>
         {(field) => (

@@ -8,9 +8,9 @@ import { useApi } from '../../api/client';
 import { useOfflineReason } from '../../api/connection';
 import { useBalanceHidden } from '../../core/balance';
 import { checkOut } from '../../core/checkout/check-out';
+import { ContinueButton } from '../../core/checkout/continue-button';
 import { ContactField } from '../../core/contacts/contact-field';
 import { useMe } from '../../core/session';
-import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { AmountField } from '../../ui/fields';
 import { bind, checkedBy } from '../../ui/form';
@@ -48,14 +48,7 @@ export function SendScreen() {
     <Screen
       title="Send money"
       subtitle={wallet && !balanceHidden && `${formatNaira(wallet.balanceKobo)} in your wallet`}
-      footer={
-        <Button
-          variant="main"
-          label="Continue"
-          disabledBecause={offline}
-          onPress={() => form.handleSubmit()}
-        />
-      }
+      footer={<ContinueButton form={form} />}
     >
       <form.Field name="phone" validators={checkedBy(parseRecipient)}>
         {(field) => {

@@ -3,10 +3,9 @@ import { valueOf } from '@faaji/contract/parsed';
 import { useForm } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
 import { useApi } from '../../api/client';
-import { useOfflineReason } from '../../api/connection';
 import { Balance } from '../../core/balance';
 import { checkOut } from '../../core/checkout/check-out';
-import { Button } from '../../ui/button';
+import { ContinueButton } from '../../core/checkout/continue-button';
 import { Callout } from '../../ui/callout';
 import { AmountField } from '../../ui/fields';
 import { bind, checkedBy } from '../../ui/form';
@@ -25,7 +24,6 @@ export function FundScreen() {
   const params = useLocalSearchParams<{ shortKobo?: string; topUpFor?: string }>();
   const shortKobo = Math.trunc(Number(params.shortKobo));
   const wallet = useApi('GET /wallet', {}).data;
-  const offline = useOfflineReason();
   const form = useForm({
     defaultValues: { amount: shortKobo > 0 ? amountToCover(shortKobo) : '' },
     onSubmit: ({ value }) =>
@@ -33,17 +31,7 @@ export function FundScreen() {
   });
 
   return (
-    <Screen
-      title="Fund wallet"
-      footer={
-        <Button
-          variant="main"
-          label="Continue"
-          disabledBecause={offline}
-          onPress={() => form.handleSubmit()}
-        />
-      }
-    >
+    <Screen title="Fund wallet" footer={<ContinueButton form={form} />}>
       {shortKobo > 0 && (
         <Callout>
           You need {formatNaira(shortKobo)} more. We will bring you back to your checkout afterwards.
