@@ -2,6 +2,7 @@ import { naira } from '@faaji/contract/money';
 import { inFours } from '@faaji/contract/short-codes';
 import { MINUTE_MS } from '@faaji/contract/time';
 import { accountHolder, UNKNOWN_ACCOUNT } from '../server/dev/gateway/billers.ts';
+import { setOffline } from './support/network.ts';
 import { balanceCard, outcome, pay } from './support/pay.ts';
 import { button, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
@@ -50,13 +51,13 @@ test('a token whose reply was lost arrives, shows offline later, and its meter i
   await tap(page, 'Done');
   await expect(balanceCard(page)).toContainText('₦2,000.00');
 
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await text(page, /^Bills$/).click();
   await tap(page, new RegExp(tokens[0]));
   await expect(text(page, '44.4 kWh')).toBeVisible();
   await tap(page, 'Back');
 
-  await page.context().setOffline(false);
+  await setOffline(page, false);
   await page.reload();
   await tap(page, new RegExp(holder));
   await expect(page.getByLabel('Meter number')).toHaveValue('0451 2278 903');

@@ -1,5 +1,6 @@
 import { naira } from '@faaji/contract/money';
 import { MINUTE_MS } from '@faaji/contract/time';
+import { setOffline } from './support/network.ts';
 import { openTab, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
@@ -44,13 +45,13 @@ test('notices arrive once each: live, after the stream drops for a minute, by po
   await banner(page, 'Ada sent you ₦1.00').click();
   await expect(text(page, '₦1.00 to your wallet')).toBeVisible();
 
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await expect(text(page, 'You’re offline')).toBeVisible();
   await send(2);
   await server.advance(MINUTE_MS);
   await send(3);
   await page.route('**/v1/stream', (route) => route.abort());
-  await page.context().setOffline(false);
+  await setOffline(page, false);
   await expect(banner(page, '2 new notices')).toBeVisible();
 
   await send(4);

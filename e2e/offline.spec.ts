@@ -2,7 +2,17 @@ import { naira } from '@faaji/contract/money';
 import { DAY_MS, HOUR_MS } from '@faaji/contract/time';
 import { buySeats, makeCinema } from '../server/test/support/cinema.ts';
 import { addShow, giveTickets } from '../server/test/support/tickets.ts';
-import { answerAs, coldStart, held, keptFiles, lost, outOfData, saved, test } from './support/network.ts';
+import {
+  answerAs,
+  coldStart,
+  held,
+  keptFiles,
+  lost,
+  outOfData,
+  saved,
+  test,
+  setOffline,
+} from './support/network.ts';
 import { balanceCard, checkoutPath, outcome, pay } from './support/pay.ts';
 import { button, enterPin, openTab, signIn, tap, text } from './support/screen.ts';
 import { expect } from './support/test.ts';
@@ -29,7 +39,7 @@ test('acceptance 11: in airplane mode, tickets show after a reload and Send is d
   });
 
   network.cut();
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await server.advance(HOUR_MS);
 
   await test.step('with the access token expired, both tickets show, though never opened', async () => {
@@ -58,7 +68,7 @@ test('acceptance 11: in airplane mode, tickets show after a reload and Send is d
     await expect(text(page, 'You’re offline. Reconnect to continue.')).toBeVisible();
 
     network.restore();
-    await page.context().setOffline(false);
+    await setOffline(page, false);
     await expect(button(page, 'Continue')).toBeEnabled();
     await expect(text(page, 'left of today’s limit')).toBeVisible();
     await expect(page.getByLabel('Amount')).toHaveValue('500');

@@ -83,3 +83,9 @@ export const keptFiles = (page) =>
       .map(({ url }) => decodeURI(new URL(url).pathname))
       .join('\n');
   });
+
+/** Airplane mode. A browser that has only loopback thinks it was offline all along, so it must be told of the change. */
+export async function setOffline(page, offline) {
+  await page.context().setOffline(offline);
+  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+}
