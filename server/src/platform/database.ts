@@ -1,6 +1,9 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { MINUTE_MS } from '@faaji/contract/time';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { camelCaseRows, SnakeCaseDialect } from './casing.ts';
+import { withPreparedStatements } from './prepared.ts';
 
 /** Each module adds its own tables to this, in its `tables.ts`. */
 export interface Tables {
@@ -27,6 +30,10 @@ export function openDatabase<Schema = Tables>(url: string, poolSize: number, log
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A connection's prepared statements go with it.
+    idleTimeoutMillis: MINUTE_MS,
+    // Compiling a query takes far longer than running any of ours.
+    onConnect: (client) => client.query('set jit = off'),
     types,
   });
   // Unheard, a dropped connection's error would end the process. The pool hears only idle clients.
@@ -36,8 +43,8 @@ export function openDatabase<Schema = Tables>(url: string, poolSize: number, log
   pool.on('error', () => undefined);
 
   return new Kysely<Schema>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool: withPreparedStatements(pool) }),
+    plugins: [camelCaseRows],
   });
 }
 

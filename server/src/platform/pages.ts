@@ -3,6 +3,11 @@ import type { Tables } from './database.ts';
 
 const BATCH_ROWS = 500;
 
+export interface PageQuery {
+  cursor?: string;
+  limit: number;
+}
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
@@ -16,7 +21,7 @@ type Column = { [Table in keyof Tables]: `${Table}.${keyof Tables[Table] & strin
  */
 export async function page<Schema, From extends keyof Schema, Row extends { id: string }>(
   query: SelectQueryBuilder<Schema, From, Row>,
-  { cursor, limit }: { cursor?: string; limit: number },
+  { cursor, limit }: PageQuery,
   orderBy: Column,
   direction: 'asc' | 'desc',
 ): Promise<Page<Row>> {

@@ -1,9 +1,10 @@
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from '../ports.ts';
 import type { Database } from './database.ts';
 import { Refusal } from './errors.ts';
+import { isStaleStatement } from './prepared.ts';
 
 export interface Scope {
   db: Database;
@@ -35,7 +36,7 @@ export async function transact<Outer extends Scope, Result>(
     result = await scope.db.transaction().execute((db) => work({ ...scope, db, wake, afterCommit }));
   } catch (error) {
     const deadlocked = error instanceof pg.DatabaseError && error.code === DEADLOCK;
-    if (deadlocked && triesLeft > 1) return transact(scope, work, triesLeft - 1);
+    if ((deadlocked || isStaleStatement(error)) && triesLeft > 1) return transact(scope, work, triesLeft - 1);
     throw error;
   }
   for (const job of jobs) await job();
@@ -63,6 +64,6 @@ export async function lockName(tx: Within<Scope>, ...names: string[]): Promise<v
 }
 
 /** Waits only for `lockName`, and holds it off until the transaction ends. Sharers never wait for each other. */
-export async function shareName(tx: Within<Scope>, name: string): Promise<void> {
+export async function shareName(tx: Within<Scope>, name: string | Expression<string>): Promise<void> {
   await sql`select pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`.execute(tx.db);
 }

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { addMs, DAY_MS, MINUTE_MS, SECOND_MS } from '@faaji/contract/time';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { z } from 'zod';
+import { anyOf, batched } from '../../platform/batches.ts';
 import { Refusal } from '../../platform/errors.ts';
 import { clearing } from '../../platform/sweeps.ts';
 import type { Caller, Context } from '../context.ts';
@@ -26,7 +27,7 @@ const familyOf = (refreshToken: string) => refreshToken.split('.', 1).join('');
 const familyHash = (ctx: Context, refreshToken: string) => keyedHash(ctx, 'family', familyOf(refreshToken));
 const tokenHash = (ctx: Context, refreshToken: string) => keyedHash(ctx, 'refresh', refreshToken);
 
-function signAccessToken(ctx: Context, session: { id: string; userId: string }): string {
+export function signAccessToken(ctx: Context, session: { id: string; userId: string }): string {
   const sign = createSigner({
     key: ctx.settings.tokenSecret,
     algorithm: 'HS256',
@@ -49,16 +50,23 @@ function readAccessToken(ctx: Context, token: string): z.output<typeof claims> {
   }
 }
 
+const findCallers = batched(
+  (ctx: Context, sessionIds) =>
+    ctx.db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['users.id', 'phone', 'displayName', 'isAdmin', 'sessions.id as sessionId'])
+      .where('sessions.id', '=', anyOf(sessionIds)),
+  (caller, sessionId) => caller.sessionId === sessionId,
+);
+
 /** Reads the sign-in's row on every call, so that signing out or a change of role acts at once. */
 export async function authenticate(ctx: Context, authorization = ''): Promise<Caller> {
   const { sid, exp } = readAccessToken(ctx, authorization.replace(/^Bearer /i, ''));
   if (exp * SECOND_MS <= ctx.clock.now().getTime()) throw signedOut();
-  return ctx.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'phone', 'displayName', 'isAdmin', 'sessions.id as sessionId'])
-    .where('sessions.id', '=', sid)
-    .executeTakeFirstOrThrow(signedOut);
+  const [caller] = await findCallers(ctx, sid);
+  if (!caller) throw signedOut();
+  return caller;
 }
 
 export async function openSession(ctx: Context, userId: string, device: string): Promise<Tokens> {

@@ -1,7 +1,8 @@
 import { publicName } from '@faaji/contract/phone';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { Refusal } from '../../platform/errors.ts';
+import { anyOf, batched } from '../../platform/batches.ts';
+import { notFound, Refusal } from '../../platform/errors.ts';
 import { lockName } from '../../platform/scope.ts';
 import type { Context, Transaction } from '../context.ts';
 import { spendingCap, STANDING, type Standing } from './restrictions.ts';
@@ -57,28 +58,35 @@ export async function ensureUser(tx: Transaction, phone: string): Promise<string
   return id;
 }
 
+const findProfiles = batched(
+  (ctx: Context, userIds) =>
+    ctx.db
+      .selectFrom('users')
+      .select((eb) => [
+        ...STANDING,
+        'phone',
+        'displayName',
+        'isAdmin',
+        'pinHash',
+        'pinLockedUntil',
+        jsonArrayFrom(
+          eb
+            .selectFrom('storeMembers')
+            .innerJoin('stores', 'stores.id', 'storeMembers.storeId')
+            .select(['stores.id', 'name', 'area', 'kind', 'role'])
+            .whereRef('userId', '=', 'users.id')
+            .orderBy('name'),
+        ).as('stores'),
+        sql<string[]>`array(select kind from fees where switched_off)`.as('switchedOff'),
+      ])
+      .where('id', '=', anyOf(userIds)),
+  (user, userId) => user.id === userId,
+);
+
 export async function describeUser(ctx: Context, userId: string) {
-  const { isAdmin, pinHash, ...user } = await ctx.db
-    .selectFrom('users')
-    .select((eb) => [
-      ...STANDING,
-      'phone',
-      'displayName',
-      'isAdmin',
-      'pinHash',
-      'pinLockedUntil',
-      jsonArrayFrom(
-        eb
-          .selectFrom('storeMembers')
-          .innerJoin('stores', 'stores.id', 'storeMembers.storeId')
-          .select(['stores.id', 'name', 'area', 'kind', 'role'])
-          .whereRef('userId', '=', 'users.id')
-          .orderBy('name'),
-      ).as('stores'),
-      sql<string[]>`array(select kind from fees where switched_off)`.as('switchedOff'),
-    ])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const [profile] = await findProfiles(ctx, userId);
+  if (!profile) throw notFound('account')();
+  const { isAdmin, pinHash, ...user } = profile;
 
   const workRole = user.stores.length > 0 ? ('merchant' as const) : ('customer' as const);
   return {

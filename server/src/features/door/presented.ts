@@ -1,14 +1,15 @@
 import { storedCode } from '@faaji/contract/door';
-import { type InferResult, sql } from 'kysely';
+import type { InferResult } from 'kysely';
 import type { Context } from '../../core/context.ts';
+import { anyOf, batched } from '../../platform/batches.ts';
 
 /** A camera can read anything, including bytes that PostgreSQL refuses. Our secrets are printable ASCII. */
 const COULD_BE_SECRET = /^[!-~]+$/;
 
 /** The tickets that these QR codes or typed short codes belong to, with all that a verdict needs. */
-export function ticketsWithCodes(ctx: Context, presented: string[]) {
+export function ticketsWithCodes(ctx: Context, presented: readonly string[]) {
   const codes = presented.map(storedCode).filter((code) => COULD_BE_SECRET.test(code));
-  const anyCode = sql<string>`any(${codes})`;
+  const anyCode = anyOf(codes);
   return ctx.db
     .selectFrom('tickets')
     .innerJoin('shows', 'shows.id', 'tickets.showId')
@@ -21,5 +22,10 @@ export function ticketsWithCodes(ctx: Context, presented: string[]) {
     .select(['scans.scanId', 'scans.scannedAt', 'scanner.displayName', 'scanner.phone'])
     .where((eb) => eb('tickets.qrCode', '=', anyCode).or('tickets.shortCode', '=', anyCode));
 }
+
+export const findPresented = batched(
+  ticketsWithCodes,
+  (ticket, code) => ticket.qrCode === code || ticket.shortCode === code,
+);
 
 export type PresentedTicket = InferResult<ReturnType<typeof ticketsWithCodes>>[number];

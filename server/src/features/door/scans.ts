@@ -1,39 +1,23 @@
-import { judgeScan, type Scan, type ScanResult } from '@faaji/contract/door';
+import { judgeScan, type Scan, type ScanResult, storedCode } from '@faaji/contract/door';
 import { publicName } from '@faaji/contract/phone';
+import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import { storeAccount, walletAccount } from '../../core/ledger/accounts.ts';
-import { type PresentedTicket, ticketsWithCodes } from './presented.ts';
+import { findPresented, type PresentedTicket } from './presented.ts';
 import type { ScanRow } from './tables.ts';
 
 /** Uses a ticket up, in one statement. Returns nothing if it is no longer active. */
-const admit = (ctx: Context, { ticketId, scanId, scannedBy, scannedAt }: ScanRow) =>
-  ctx.db
-    .with('used', (db) =>
-      db
-        .updateTable('tickets')
-        .set({ status: 'used' })
-        .where('id', '=', ticketId)
-        .where('status', '=', 'active')
-        .returning(['id', 'ownerId']),
+async function admit(ctx: Context, { ticketId, scanId, scannedBy, scannedAt }: ScanRow) {
+  const { rows } = await sql<{ ownerId: string | null }>`
+    with used as (
+      update tickets set status = 'used' where id = ${ticketId} and status = 'active' returning id, owner_id
+    ), recorded as (
+      insert into scans (ticket_id, scan_id, scanned_by, scanned_at)
+      select id, ${scanId}, ${scannedBy}, ${scannedAt} from used
     )
-    .with('recorded', (db) =>
-      db
-        .insertInto('scans')
-        .columns(['ticketId', 'scanId', 'scannedBy', 'scannedAt'])
-        .expression((eb) =>
-          eb
-            .selectFrom('used')
-            .select([
-              'used.id',
-              eb.val(scanId).as('scanId'),
-              eb.val(scannedBy).as('scannedBy'),
-              eb.val(scannedAt).as('scannedAt'),
-            ]),
-        ),
-    )
-    .selectFrom('used')
-    .select('ownerId')
-    .executeTakeFirst();
+    select owner_id from used`.execute(ctx.db);
+  return rows[0];
+}
 
 function describeVerdict(result: ScanResult, ticket: PresentedTicket | undefined) {
   if (!ticket || result === 'wrong_venue') return { result };
@@ -53,7 +37,7 @@ export async function scanTicket(
   code: string,
   scan: Scan & { scannedBy: string },
 ): Promise<ReturnType<typeof describeVerdict>> {
-  const ticket = await ticketsWithCodes(ctx, [code]).executeTakeFirst();
+  const [ticket] = await findPresented(ctx, storedCode(code));
   const now = ctx.clock.now();
   const result = judgeScan(scan, ticket, now);
 

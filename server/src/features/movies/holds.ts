@@ -4,10 +4,12 @@ import { addMs, DAY_MS, earliest } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../core/context.ts';
 import { lockCustomer } from '../../core/identity/users.ts';
+import { anyOf } from '../../platform/batches.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
+import { transact } from '../../platform/scope.ts';
 import { clearing } from '../../platform/sweeps.ts';
 import { shareSales } from './locks.ts';
-import { requireOnMap, seatsTopic, takeSeats } from './seats.ts';
+import { requireNoneLost, requireOnMap, seatHolders, seatsTopic, takeSeats } from './seats.ts';
 import { findOnSale } from './showtimes.ts';
 
 // By row, and then by length so that F9 comes before F10.
@@ -31,11 +33,21 @@ export function requireUnpaid(hold: { paymentId: string | null }): void {
 }
 
 /** Makes the customer's one hold on a showtime cover exactly these seats, or leaves it as it was. */
-export async function holdSeats(tx: Transaction, userId: string, showtimeId: string, seats: string[]) {
+export const holdSeats = (ctx: Context, userId: string, showtimeId: string, seats: string[]) =>
+  // In a rush most buyers are too late, which one read shows. Those who are not keep their connection.
+  ctx.db.connection().execute(async (db) => {
+    const gone = await seatHolders({ ...ctx, db }, showtimeId)
+      .where('seat', '=', anyOf(seats))
+      .execute();
+    requireNoneLost(seats.filter((seat) => gone.some((row) => row.seat === seat && row.userId !== userId)));
+    return transact({ ...ctx, db }, (tx) => moveHold(tx, userId, showtimeId, seats));
+  });
+
+async function moveHold(tx: Transaction, userId: string, showtimeId: string, seats: string[]) {
   await lockCustomer(tx, userId);
   await shareSales(tx, showtimeId);
   const showtime = await findOnSale(tx, showtimeId);
-  requireOnMap(showtime, seats);
+  const inOrder = requireOnMap(showtime, seats);
 
   const running = await runningHolds(tx, userId).execute();
   const current = running.find((hold) => hold.showtimeId === showtimeId);
@@ -48,9 +60,14 @@ export async function holdSeats(tx: Transaction, userId: string, showtimeId: str
 
   const hold = current ?? (await startHold(tx, userId, showtime));
   await takeSeats(tx, hold, seats);
-  await tx.db.deleteFrom('takenSeats').where('holdId', '=', hold.id).where('seat', 'not in', seats).execute();
+  if (current)
+    await tx.db
+      .deleteFrom('takenSeats')
+      .where('holdId', '=', hold.id)
+      .where('seat', 'not in', seats)
+      .execute();
   tx.wake(seatsTopic(showtimeId));
-  return findHold(tx, userId, hold.id);
+  return { ...hold, seats: inOrder };
 }
 
 function startHold(tx: Transaction, userId: string, showtime: { id: string; startsAt: Date }) {
@@ -73,8 +90,9 @@ export async function giveUpHold(tx: Transaction, userId: string, id: string): P
 
 /** Frees whatever seats a hold still has. Its end is backdated, so that no server's clock sees it running. */
 export async function endHold(tx: Transaction, id: string): Promise<void> {
-  await tx.db.updateTable('holds').set('expiresAt', sql.ref('createdAt')).where('id', '=', id).execute();
-  await tx.db.deleteFrom('takenSeats').where('holdId', '=', id).execute();
+  await sql`
+    with ended as (update holds set expires_at = created_at where id = ${id} returning id)
+    delete from taken_seats where hold_id = (select id from ended)`.execute(tx.db);
 }
 
 /** Moves the end of a hold, and returns how many seats it still has. */
@@ -84,13 +102,11 @@ export async function moveExpiry(
   expiresAt: Date,
   paymentId: string | null,
 ): Promise<number> {
-  await tx.db.updateTable('holds').set({ expiresAt, paymentId }).where('id', '=', id).execute();
-  const seats = await tx.db
-    .updateTable('takenSeats')
-    .set({ expiresAt })
-    .where('holdId', '=', id)
-    .executeTakeFirst();
-  return Number(seats.numUpdatedRows);
+  const seats = await sql`
+    with moved as (
+      update holds set expires_at = ${expiresAt}, payment_id = ${paymentId} where id = ${id} returning id)
+    update taken_seats set expires_at = ${expiresAt} where hold_id = (select id from moved)`.execute(tx.db);
+  return Number(seats.numAffectedRows);
 }
 
 // Kept a while, so that a phone that comes back late is told that its hold expired.

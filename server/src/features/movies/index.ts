@@ -5,7 +5,7 @@ import { page } from '../../platform/pages.ts';
 import { transact } from '../../platform/scope.ts';
 import { consoleHandlers } from './console/handlers.ts';
 import { clearHolds, giveUpHold, holdSeats } from './holds.ts';
-import { cinemaCities, findMovie, moviesOnSale, scheduleOf, showtimesOf } from './listings.ts';
+import { cinemaCities, findMovie, listMovies, scheduleOf, showtimesOf } from './listings.ts';
 import { seatingFor, seatStatesFor } from './seating.ts';
 import { freeLapsedSeats, seatsTopic } from './seats.ts';
 import { findOnSale } from './showtimes.ts';
@@ -15,7 +15,7 @@ export { movieKind } from './kind.ts';
 const handlers: Handlers<typeof movieEndpoints> = {
   'GET /cinema-cities': async (ctx) => ({ cities: await cinemaCities(ctx) }),
 
-  'GET /movies': (ctx, { query }) => page(moviesOnSale(ctx, query), query, 'movies.title', 'asc'),
+  'GET /movies': (ctx, { query }) => listMovies(ctx, query),
 
   'GET /movies/:id': (ctx, { params }) => findMovie(ctx, params.id),
 
@@ -40,8 +40,7 @@ const handlers: Handlers<typeof movieEndpoints> = {
     return follow(ctx, caller, seatsTopic(id));
   },
 
-  'POST /holds': (ctx, { caller, body }) =>
-    transact(ctx, (tx) => holdSeats(tx, caller.id, body.showtimeId, body.seats)),
+  'POST /holds': (ctx, { caller, body }) => holdSeats(ctx, caller.id, body.showtimeId, body.seats),
 
   'DELETE /holds/:id': (ctx, { caller, params }) =>
     transact(ctx, (tx) => giveUpHold(tx, caller.id, params.id)),

@@ -2,18 +2,26 @@ import type { ShowtimeFilter } from '@faaji/contract/api/movies';
 import { addMs, DAY_MS, lagosDate, startOfLagosDay } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
+import { shared } from '../../platform/batches.ts';
 import { notFound } from '../../platform/errors.ts';
+import { page, type PageQuery } from '../../platform/pages.ts';
 import { mentions } from '../../platform/search.ts';
 import { takenSeats } from './seats.ts';
 import { onSale, SHOWTIME_COLUMNS } from './showtimes.ts';
 
-export function moviesOnSale(ctx: Context, { search, ...filter }: ShowtimeFilter & { search?: string }) {
+type MovieQuery = ShowtimeFilter & PageQuery & { search?: string };
+
+function moviesOnSale(ctx: Context, { search, ...filter }: MovieQuery) {
   const showing = ctx.db
     .selectFrom('movies')
     .selectAll()
     .where('id', 'in', onSale(ctx, filter).select('movieId'));
   return search ? showing.where(mentions(sql`title || '/' || genre`, search)) : showing;
 }
+
+export const listMovies = shared((ctx: Context, query: MovieQuery) =>
+  page(moviesOnSale(ctx, query), query, 'movies.title', 'asc'),
+);
 
 export const findMovie = (ctx: Context, id: string) =>
   ctx.db

@@ -1,5 +1,5 @@
+import { sql } from 'kysely';
 import type { Context, Transaction } from '../../core/context.ts';
-import { notFound } from '../../platform/errors.ts';
 import { lockName, shareName } from '../../platform/scope.ts';
 
 const screenLock = (screenId: string) => `screen:${screenId}`;
@@ -16,12 +16,7 @@ export const comingShowtimes = (ctx: Context) =>
 
 /** Whoever takes a seat shares its screen's lock, so that the map and the showtime stay as they were read. */
 export async function shareSales(tx: Transaction, showtimeId: string): Promise<void> {
-  const { screenId } = await tx.db
-    .selectFrom('showtimes')
-    .select('screenId')
-    .where('id', '=', showtimeId)
-    .executeTakeFirstOrThrow(notFound('showtime'));
-  await shareName(tx, screenLock(screenId));
+  await shareName(tx, sql`(select ${screenLock('')} || screen_id from showtimes where id = ${showtimeId})`);
 }
 
 /** From here to the end of the transaction, a seat of this screen that is free stays free. */

@@ -1,23 +1,23 @@
 import { seatsOf } from '@faaji/contract/seats';
 import type { Context } from '../../core/context.ts';
+import { shared } from '../../platform/batches.ts';
 import { runningHolds } from './holds.ts';
-import { takenSeats } from './seats.ts';
+import { seatHolders } from './seats.ts';
 import { findOnSale } from './showtimes.ts';
+
+const findSeating = shared(async (ctx: Context, showtimeId: string) => {
+  const showtime = await findOnSale(ctx, showtimeId);
+  const gone = await seatHolders(ctx, showtimeId).execute();
+  return { showtime: { ...showtime, seatsLeft: seatsOf(showtime.seatMap).length - gone.length }, gone };
+});
 
 /** A showtime's seats as one customer sees them. */
 export async function seatingFor(ctx: Context, userId: string, showtimeId: string) {
-  const showtime = await findOnSale(ctx, showtimeId);
-  const gone = await takenSeats(ctx, showtimeId)
-    .leftJoin('holds', 'holds.id', 'takenSeats.holdId')
-    .select(['seat', 'holds.userId'])
-    .execute();
+  const { showtime, gone } = await findSeating(ctx, showtimeId);
+  const taken = gone.filter((row) => row.userId !== userId).map(({ seat }) => seat);
+  if (taken.length === gone.length) return { ...showtime, taken, hold: null };
   const hold = await runningHolds(ctx, userId).where('showtimeId', '=', showtimeId).executeTakeFirst();
-  return {
-    ...showtime,
-    seatsLeft: seatsOf(showtime.seatMap).length - gone.length,
-    taken: gone.filter((row) => row.userId !== userId).map(({ seat }) => seat),
-    hold: hold ?? null,
-  };
+  return { ...showtime, taken, hold: hold ?? null };
 }
 
 export async function seatStatesFor(ctx: Context, userId: string, showtimeId: string) {

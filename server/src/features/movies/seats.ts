@@ -14,13 +14,30 @@ export const takenSeats = (ctx: Context, showtimeId: string | Expression<string>
     .where('takenSeats.showtimeId', '=', showtimeId)
     .where(sql`coalesce(taken_seats.expires_at, 'infinity')`, '>', ctx.clock.now());
 
+/** Each taken seat, with the customer who holds it, if it is neither sold nor blocked. */
+export const seatHolders = (ctx: Context, showtimeId: string) =>
+  takenSeats(ctx, showtimeId).select([
+    'seat',
+    sql<string | null>`(select user_id from holds where id = hold_id)`.as('userId'),
+  ]);
+
+export function requireNoneLost(lost: string[]): void {
+  if (lost.length > 0) {
+    throw new Refusal('seat_taken', `${formatSeats(lost)} just went to someone else. Choose another.`);
+  }
+}
+
+/** Returns the seats in the map's order. */
 export function requireOnMap(
   { seatMap, screen }: { seatMap: SeatMap; screen: string },
   seats: string[],
-): void {
-  const onMap = new Set(seatsOf(seatMap).map(({ name }) => name));
-  const unknown = seats.find((seat) => !onMap.has(seat));
+): string[] {
+  const onMap = seatsOf(seatMap)
+    .map(({ name }) => name)
+    .filter((name) => seats.includes(name));
+  const unknown = seats.find((seat) => !onMap.includes(seat));
   if (unknown) throw new Refusal('invalid_request', `${screen} has no seat ${unknown}.`);
+  return onMap;
 }
 
 /**
@@ -43,10 +60,7 @@ export async function takeSeats(
     )
     .returning('seat')
     .execute();
-  const lost = seats.filter((seat) => !won.some((row) => row.seat === seat));
-  if (lost.length > 0) {
-    throw new Refusal('seat_taken', `${formatSeats(lost)} just went to someone else. Choose another.`);
-  }
+  requireNoneLost(seats.filter((seat) => !won.some((row) => row.seat === seat)));
 }
 
 /** Lets everyone who is looking at a seat map see lapsed holds come free. */

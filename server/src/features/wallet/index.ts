@@ -1,14 +1,24 @@
 import type { walletEndpoints } from '@faaji/contract/api/wallet';
-import type { Handlers, Module } from '../../core/context.ts';
+import type { Context, Handlers, Module } from '../../core/context.ts';
+import { anyOf, batched } from '../../platform/batches.ts';
 import { notFound } from '../../platform/errors.ts';
 import { page } from '../../platform/pages.ts';
 import { clearCardSetups, finishCardSetup, startCardSetup } from './cards.ts';
-import { personal, walletOf } from './personal.ts';
+import { personal } from './personal.ts';
 
 export { fundKind } from './kind.ts';
 
+const findWallets = batched(
+  (ctx: Context, userIds) => ctx.db.selectFrom('wallets').selectAll().where('userId', '=', anyOf(userIds)),
+  (row, userId) => row.userId === userId,
+);
+
 const handlers: Handlers<typeof walletEndpoints> = {
-  'GET /wallet': (ctx, { caller }) => walletOf(ctx, caller.id).executeTakeFirstOrThrow(),
+  'GET /wallet': async (ctx, { caller }) => {
+    const [found] = await findWallets(ctx, caller.id);
+    if (!found) throw notFound('wallet')();
+    return found;
+  },
 
   'GET /cards': (ctx, { caller, query }) =>
     page(

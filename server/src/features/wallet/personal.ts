@@ -4,7 +4,7 @@ import { plural } from '@faaji/contract/words';
 import type { Context } from '../../core/context.ts';
 import type { PersonalData } from '../../core/identity/personal-data.ts';
 
-export const walletOf = ({ db }: Context, userId: string) =>
+const walletOf = ({ db }: Context, userId: string) =>
   db.selectFrom('wallets').select(['balanceKobo', 'points']).where('userId', '=', userId);
 
 export const personal: PersonalData = {
