@@ -31,16 +31,20 @@ const rowName = (index: number): string =>
 
 /** Every seat of a map, in reading order. */
 export function seatsOf(map: SeatMap): Seat[] {
-  const rows = map.flatMap((places, y) => (places ? [{ places: places.split(''), y }] : []));
-  return rows.flatMap(({ places, y }, rowIndex) =>
-    places
-      .flatMap((place, x) => (place === PLACE.aisle ? [] : [{ place, x }]))
-      .flatMap(({ place, x }, index) => {
-        const [row, number] = [rowName(rowIndex), index + 1];
-        const wheelchair = place === PLACE.wheelchair;
-        return place === PLACE.gap ? [] : [{ name: row + number, row, number, wheelchair, x, y }];
-      }),
-  );
+  const seats: Seat[] = [];
+  let rows = 0;
+  map.forEach((places, y) => {
+    if (!places) return;
+    const row = rowName(rows++);
+    let number = 0;
+    places.split('').forEach((place, x) => {
+      if (place === PLACE.aisle) return;
+      number++;
+      if (place === PLACE.gap) return;
+      seats.push({ name: row + number, row, number, wheelchair: place === PLACE.wheelchair, x, y });
+    });
+  });
+  return seats;
 }
 
 export function seatMapError(map: SeatMap): string | undefined {

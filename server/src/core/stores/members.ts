@@ -1,6 +1,13 @@
 import type { StoreRole } from '@faaji/contract/api/stores';
+import { anyOf, batched } from '../../platform/batches.ts';
 import { Refusal } from '../../platform/errors.ts';
 import type { Context } from '../context.ts';
+
+const findPlaces = batched(
+  (ctx: Context, userIds) =>
+    ctx.db.selectFrom('storeMembers').selectAll().where('userId', '=', anyOf(userIds)),
+  (place, userId) => place.userId === userId,
+);
 
 export async function requireMember(
   ctx: Context,
@@ -8,12 +15,8 @@ export async function requireMember(
   storeId: string,
   needed: StoreRole,
 ): Promise<void> {
-  const { role } = await ctx.db
-    .selectFrom('storeMembers')
-    .select('role')
-    .where('userId', '=', userId)
-    .where('storeId', '=', storeId)
-    .executeTakeFirstOrThrow(() => new Refusal('forbidden', 'You are not on this store’s staff.'));
+  const role = (await findPlaces(ctx, userId)).find((place) => place.storeId === storeId)?.role;
+  if (!role) throw new Refusal('forbidden', 'You are not on this store’s staff.');
   if (needed === 'owner' && role !== 'owner')
     throw new Refusal('forbidden', 'Only the store’s owner can do that.');
 }
