@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { serveApi } from './core/api.ts';
 import type { Context } from './core/context.ts';
 import { kinds, modules } from './modules.ts';
+import { serveApiReference } from './platform/api-reference.ts';
 import { openDatabase } from './platform/database.ts';
 import { openEventStreams } from './platform/event-streams.ts';
 import { serveHealth } from './platform/health.ts';
@@ -52,6 +53,7 @@ export async function start(settings: Settings, ports: Ports, extend?: Extension
   try {
     serveHealth(http, ctx);
     await compressed(http, (api) => serveApi(api, ctx));
+    await serveApiReference(http);
     await serveMedia(http, ports.files);
     if (settings.webDirectory) await serveWebApp(http, settings.webDirectory);
     for (const { name, atStart } of sweeps) if (atStart) await sweeper.runNow(name);
