@@ -7,7 +7,7 @@ import { lockPayment } from '../src/core/checkout/payments.ts';
 import { closeStoreDays } from '../src/core/stores/days.ts';
 import { checkBooks } from '../src/features/books/check.ts';
 import { recordPayout } from '../src/features/payouts/payouts.ts';
-import { refundSale } from '../src/features/sales/orders.ts';
+import { refundSale } from '../src/features/sales/sales.ts';
 import { transact } from '../src/platform/scope.ts';
 import { addShowtime, buySeats, holdSeats, makeCinema, quoteSeats } from './support/cinema.ts';
 import { outcome, race } from './support/client.ts';

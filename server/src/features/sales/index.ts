@@ -7,8 +7,8 @@ import { cancelShow, refundCancelledShows } from '../../core/tickets/cancel.ts';
 import { page } from '../../platform/pages.ts';
 import { transact } from '../../platform/scope.ts';
 import { attendance } from './attendance.ts';
-import { findSale, listSales, refundSale } from './orders.ts';
 import { overview } from './overview.ts';
+import { findSale, listSales, refundSale } from './sales.ts';
 
 type SaleHandlers = Handlers<typeof saleEndpoints>;
 
