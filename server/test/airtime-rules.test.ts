@@ -1,7 +1,6 @@
 import { LIMITS } from '@faaji/contract/limits';
 import { naira } from '@faaji/contract/money';
 import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from '@faaji/contract/time';
-import { sql } from 'kysely';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createRule } from '../src/features/airtime/rules.ts';
 import { runRule } from '../src/features/airtime/runs.ts';
@@ -9,6 +8,7 @@ import { runDueRules } from '../src/features/airtime/sweep.ts';
 import { Refusal } from '../src/platform/errors.ts';
 import { transact } from '../src/platform/scope.ts';
 import { outcome, race } from './support/client.ts';
+import { lockWaiters } from './support/locks.ts';
 import { testServer } from './support/server.ts';
 
 const server = await testServer();
@@ -98,9 +98,7 @@ test('a rule that finds the wallet short fails, rests, and tries once after each
 test('a funding that lands while a run is failing still earns the retry', async () => {
   const user = await customer(0);
   const rule = await create(user);
-  const blocked = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  const landedOrWaiting = async () =>
-    (await user.balance()) > 0 || (await blocked.execute(server.db)).rows.length > 0;
+  const landedOrWaiting = async () => (await user.balance()) > 0 || (await lockWaiters(server)) > 0;
   let funding = Promise.resolve();
   await transact(server.ctx, async (tx) => {
     await runRule(tx, await tx.db.selectFrom('airtimeRules').selectAll().executeTakeFirstOrThrow());

@@ -1,6 +1,5 @@
 import { LIMITS } from '@faaji/contract/limits';
 import { MINUTE_MS } from '@faaji/contract/time';
-import { sql } from 'kysely';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { databaseBeside } from '../dev/database.ts';
@@ -10,6 +9,7 @@ import { notify } from '../src/core/notices/notices.ts';
 import { invite } from '../src/core/notices/texts.ts';
 import { transact } from '../src/platform/scope.ts';
 import { outcome } from './support/client.ts';
+import { lockWaiters } from './support/locks.ts';
 import { testServer } from './support/server.ts';
 import { listen } from './support/stream.ts';
 
@@ -56,15 +56,12 @@ test('a stream that dropped before its first notice resumes, through more than a
 test('a notice that is slow to commit is not stepped over', async () => {
   const user = await server.user();
   const stream = await listen(server, user);
-  const waiters = sql`select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
   await transact(server.ctx, async (tx) => {
     await notify(tx, user.id, noticeTitled('slow'));
     const quick = tell(user, 'quick');
     tx.afterCommit(() => quick);
     // The quick one either waits its turn or overtakes.
-    await expect
-      .poll(async () => (await waiters.execute(server.db)).rows.length + titles(stream).length)
-      .toBe(1);
+    await expect.poll(async () => (await lockWaiters(server)) + titles(stream).length).toBe(1);
   });
   await expect.poll(() => titles(stream)).toEqual(['slow', 'quick']);
 });

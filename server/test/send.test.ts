@@ -7,6 +7,7 @@ import { reverse } from '../src/core/checkout/refund.ts';
 import { ensureUser } from '../src/core/identity/users.ts';
 import { transact } from '../src/platform/scope.ts';
 import { outcome, race } from './support/client.ts';
+import { overlapping } from './support/locks.ts';
 import { testServer } from './support/server.ts';
 
 const server = await testServer();
@@ -18,18 +19,7 @@ const funded = (amount, displayName?) => server.user({ balanceKobo: naira(amount
 const balances = (...users) => Promise.all(users.map(async (user) => (await user.balance()) / 100));
 const steps = async (user, { id }) => (await user.get(`/payments/${id}`)).timeline.map(({ step }) => step);
 const undo = ({ id }) => transact(server.ctx, (tx) => reverse(tx, id, 'Reversed', 'A mistake'));
-
-/** Starts `second` while `first` is uncommitted, and commits once `second` has ended or is waiting on a lock. */
-async function overlap(first, second) {
-  const waiters = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  let [result, ended] = [undefined, false];
-  await transact(server.ctx, async (tx) => {
-    await first(tx);
-    result = second().finally(() => (ended = true));
-    await expect.poll(async () => ended || (await waiters.execute(server.db)).rows.length > 0).toBe(true);
-  });
-  return result;
-}
+const overlap = async (first, second) => (await overlapping(server, first, second))[0];
 
 afterEach(async () => {
   const { rows } = await sql`select

@@ -1,13 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { formatPhone } from '@faaji/contract/phone';
 import { HOUR_MS } from '@faaji/contract/time';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { lockPayment } from '../src/core/checkout/payments.ts';
 import { ensureUser } from '../src/core/identity/users.ts';
 import { refundTickets } from '../src/core/tickets/issue.ts';
 import { lockName, transact } from '../src/platform/scope.ts';
-import { race } from './support/client.ts';
+import { outcome, race } from './support/client.ts';
+import { overlapping } from './support/locks.ts';
 import { testServer } from './support/server.ts';
 import { addShow, giveTickets } from './support/tickets.ts';
 
@@ -31,29 +31,7 @@ const refund = ({ paymentId }) =>
 const markUsed = (db, { id }) =>
   db.updateTable('tickets').set({ status: 'used' }).where('id', '=', id).execute();
 
-/** Holds `first` uncommitted until each of `others`, started in turn, has ended or is waiting for a lock. */
-async function during(first, ...others) {
-  const results = [];
-  let ended = 0;
-  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  await transact(server.ctx, async (tx) => {
-    await first(tx);
-    for (const other of others) {
-      results.push(
-        other()
-          .then(
-            () => 'ok',
-            (error) => error.code,
-          )
-          .finally(() => ended++),
-      );
-      await expect
-        .poll(async () => ended + (await waiting.execute(server.db)).rows.length)
-        .toBeGreaterThanOrEqual(results.length);
-    }
-  });
-  return Promise.all(results);
-}
+const during = (first, ...calls) => overlapping(server, first, ...calls.map((call) => () => outcome(call())));
 
 test('a ticket is upcoming until its show ends, and then has expired', async () => {
   const { user, show, ticket } = await holding();
