@@ -72,3 +72,15 @@ test('an admin adds, reprices and withdraws a plan, each logged, and no stale qu
     'Withdrew a data plan',
   ]);
 });
+
+test('a closed account leaves no number on its receipts', async () => {
+  const user = await server.user({ balanceKobo: naira(500) });
+  await user.pay(DATA);
+  const stored = async () =>
+    JSON.stringify(
+      await server.db.selectFrom('payments').selectAll().where('userId', '=', user.id).execute(),
+    );
+  expect(await stored()).toMatch(/803 ?123 ?4567/);
+  await user.post('/me/close', { pin: user.pin });
+  expect(await stored()).not.toMatch(/803 ?123 ?4567/);
+});

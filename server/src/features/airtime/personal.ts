@@ -1,5 +1,5 @@
-import { updateReceipts } from '../../core/checkout/personal.ts';
 import type { PersonalData } from '../../core/identity/personal-data.ts';
+import { eraseLines } from '../../core/lines/personal.ts';
 import { everyRow } from '../../platform/pages.ts';
 
 export const personal: PersonalData = {
@@ -35,6 +35,6 @@ export const personal: PersonalData = {
   erasures: (tx, { id }) => [
     // Rules and their runs go with their numbers.
     tx.db.deleteFrom('airtimeNumbers').where('userId', '=', id),
-    updateReceipts(tx, id, 'airtime').set({ terms: '{}', payeeName: 'a phone line' }),
+    eraseLines(tx, id, 'airtime'),
   ],
 };

@@ -2,7 +2,9 @@ import type { dataEndpoints, DataPlan } from '@faaji/contract/api/data';
 import { formatNaira } from '@faaji/contract/money';
 import type { Network } from '@faaji/contract/networks';
 import { audit } from '../../core/audit/audit.ts';
+import { withoutReason } from '../../core/audit/reason.ts';
 import type { Context, Handlers, Module } from '../../core/context.ts';
+import { eraseLines } from '../../core/lines/personal.ts';
 import { onViolation } from '../../platform/database.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { page } from '../../platform/pages.ts';
@@ -30,10 +32,9 @@ const handlers: Handlers<typeof dataEndpoints> = {
 
   'POST /admin/data-plans': (ctx, call) =>
     transact(ctx, async (tx) => {
-      const { reason: _reason, ...columns } = call.body;
       const plan = await tx.db
         .insertInto('dataPlans')
-        .values(columns)
+        .values(withoutReason(call.body))
         .returningAll()
         .executeTakeFirstOrThrow();
       await audit(tx, call, 'Added a data plan', planName(plan));
@@ -42,10 +43,9 @@ const handlers: Handlers<typeof dataEndpoints> = {
 
   'PUT /admin/data-plans/:id': (ctx, call) =>
     transact(ctx, async (tx) => {
-      const { reason: _reason, ...columns } = call.body;
       const plan = await tx.db
         .updateTable('dataPlans')
-        .set(columns)
+        .set(withoutReason(call.body))
         .where('id', '=', call.params.id)
         .returningAll()
         .executeTakeFirstOrThrow(notFound('plan'));
@@ -53,4 +53,7 @@ const handlers: Handlers<typeof dataEndpoints> = {
     }).catch(codeTaken),
 };
 
-export const data: Module = { handlers };
+export const data: Module = {
+  handlers,
+  personal: { erasures: (tx, { id }) => [eraseLines(tx, id, 'data')] },
+};
