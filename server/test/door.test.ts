@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { refundTickets } from '../src/core/tickets/issue.ts';
 import { transact } from '../src/platform/scope.ts';
+import { lockWaiters } from './support/locks.ts';
 import { testServer } from './support/server.ts';
 import { listen } from './support/stream.ts';
 import { addShow, giveTickets } from './support/tickets.ts';
@@ -36,11 +37,6 @@ const refund = (ticket) =>
 const transfer = (from, ticket, to) =>
   from.post(`/tickets/${ticket.id}/transfer`, { phone: to.phone, pin: from.pin });
 
-async function waitingForLocks() {
-  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  return (await waiting.execute(server.db)).rows.length;
-}
-
 /** Lets every call get as far as the ticket's row, in order, and then lets them all go. */
 async function collide(ticket, calls) {
   const results = [];
@@ -48,7 +44,7 @@ async function collide(ticket, calls) {
     await tx.db.selectFrom('tickets').select('id').where('id', '=', ticket.id).forUpdate().execute();
     for (const call of calls) {
       results.push(call().catch((refusal) => refusal.code));
-      await expect.poll(waitingForLocks).toBe(results.length);
+      await expect.poll(() => lockWaiters(server)).toBe(results.length);
     }
   });
   return Promise.all(results);
@@ -247,4 +243,16 @@ describe('counts', () => {
     await door.scan(ticket.qrCode);
     for (const stream of streams) await expect.poll(() => stream.named('changed')).not.toEqual([]);
   });
+});
+
+test('after a restore, a scanner whose version is ahead gets the whole list once', async () => {
+  const { show, storeId, ticket, door } = await venue();
+  const AHEAD = 900_000_000_000;
+  await sql`update tickets set changed_in = ${AHEAD - 1} where id = ${ticket.id}`.execute(server.db);
+  const lists = `/stores/${storeId}/door-lists`;
+
+  const { version, changedIds } = await door.get(`${lists}?since=1-${AHEAD}`);
+  expect(changedIds).toEqual([show.id]);
+  expect((await door.get(`${lists}/${show.id}?since=1-${AHEAD}`)).groups[0].tickets).toHaveLength(2);
+  expect((await door.get(`${lists}?since=${version}`)).changedIds).toEqual([]);
 });
