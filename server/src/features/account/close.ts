@@ -3,6 +3,7 @@ import { isConfirmed } from '../../core/checkout/payments.ts';
 import type { Caller, Context, Transaction } from '../../core/context.ts';
 import { accessTopic } from '../../core/identity/sessions.ts';
 import { lockCustomer, lockRecipient } from '../../core/identity/users.ts';
+import { lockWallet } from '../../core/ledger/wallets.ts';
 import { Refusal } from '../../platform/errors.ts';
 
 export async function blockersOf(ctx: Context, userId: string): Promise<Blocker[]> {
@@ -22,7 +23,7 @@ async function lockEverything(tx: Transaction, { id, phone }: Caller): Promise<v
     .where(isConfirmed)
     .forNoKeyUpdate()
     .execute();
-  await tx.db.selectFrom('wallets').select('userId').where('userId', '=', id).forNoKeyUpdate().execute();
+  await lockWallet(tx, id);
 }
 
 /**

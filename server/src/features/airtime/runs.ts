@@ -6,6 +6,7 @@ import { quote } from '../../core/checkout/quote.ts';
 import type { PaymentRow } from '../../core/checkout/tables.ts';
 import type { Context, Transaction } from '../../core/context.ts';
 import { lockCustomer } from '../../core/identity/users.ts';
+import { lockWallet } from '../../core/ledger/wallets.ts';
 import { notify } from '../../core/notices/notices.ts';
 import type { Refusal } from '../../platform/errors.ts';
 import { refusalOf } from '../../platform/scope.ts';
@@ -47,7 +48,7 @@ export async function runRule(
 /** A refused debit lets go of the wallet. A funding that landed just then would find no failed rule to wake. */
 async function lockFunds(tx: Transaction, userId: string): Promise<void> {
   await lockCustomer(tx, userId);
-  await tx.db.selectFrom('wallets').select('userId').where('userId', '=', userId).forNoKeyUpdate().execute();
+  await lockWallet(tx, userId);
 }
 
 async function failRun(tx: Transaction, rule: RuleRow, { code, message: failure }: Refusal): Promise<void> {

@@ -3,6 +3,7 @@ import { billerName } from '@faaji/contract/bills';
 import { LIMITS } from '@faaji/contract/limits';
 import { formatNaira } from '@faaji/contract/money';
 import { audit } from '../../core/audit/audit.ts';
+import { withoutReason } from '../../core/audit/reason.ts';
 import type { Handlers } from '../../core/context.ts';
 import { onViolation } from '../../platform/database.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
@@ -12,8 +13,6 @@ import { billersWith } from './billers.ts';
 
 const codeTaken = (thing: 'biller' | 'plan') =>
   onViolation(`one_${thing}_per_code`, () => new Refusal('conflict', `Another ${thing} has this code.`));
-
-const columnsOf = <Body extends { reason: string }>({ reason: _reason, ...columns }: Body) => columns;
 
 const planName = (biller: { name: string }, plan: { name: string; priceKobo: number }) =>
   `${biller.name}: ${plan.name} at ${formatNaira(plan.priceKobo)}`;
@@ -27,7 +26,7 @@ export const adminHandlers: Handlers<typeof billerAdminEndpoints> = {
       await audit(tx, call, 'Added a biller', billerName(call.body));
       return tx.db
         .insertInto('billers')
-        .values(columnsOf(call.body))
+        .values(withoutReason(call.body))
         .returning('id')
         .executeTakeFirstOrThrow();
     }).catch(codeTaken('biller')),
@@ -36,7 +35,7 @@ export const adminHandlers: Handlers<typeof billerAdminEndpoints> = {
     transact(ctx, async (tx) => {
       const biller = await tx.db
         .updateTable('billers')
-        .set(columnsOf(call.body))
+        .set(withoutReason(call.body))
         .where('id', '=', call.params.id)
         .returningAll()
         .executeTakeFirstOrThrow(notFound('biller'));
@@ -58,7 +57,7 @@ export const adminHandlers: Handlers<typeof billerAdminEndpoints> = {
       await audit(tx, call, 'Added a plan', planName(biller, call.body));
       return tx.db
         .insertInto('billerPlans')
-        .values({ ...columnsOf(call.body), billerId: biller.id })
+        .values({ ...withoutReason(call.body), billerId: biller.id })
         .returning('id')
         .executeTakeFirstOrThrow();
     }).catch(codeTaken('plan')),
@@ -67,7 +66,7 @@ export const adminHandlers: Handlers<typeof billerAdminEndpoints> = {
     transact(ctx, async (tx) => {
       const biller = await tx.db
         .updateTable('billerPlans')
-        .set(columnsOf(call.body))
+        .set(withoutReason(call.body))
         .from('billers')
         .whereRef('billers.id', '=', 'billerPlans.billerId')
         .where('billerPlans.id', '=', call.params.id)

@@ -8,7 +8,8 @@ import { csvFile } from '../../platform/csv.ts';
 import { page } from '../../platform/pages.ts';
 import { transact } from '../../platform/scope.ts';
 import { payoutsTo, recordPayout } from './payouts.ts';
-import { LINE_COLUMNS, linesOf, summarise } from './statement.ts';
+import { statement, STATEMENT_COLUMNS } from './statement.ts';
+import { summarise } from './summary.ts';
 
 type PayoutHandlers = Handlers<typeof payoutEndpoints>;
 
@@ -22,7 +23,7 @@ const handlers: PayoutHandlers = {
   }),
 
   'GET /stores/:storeId/statement/csv': (ctx, { params, query, reply }) =>
-    csvFile(reply, statementFileName(query), LINE_COLUMNS, linesOf(ctx, params.storeId, query)),
+    csvFile(reply, statementFileName(query), STATEMENT_COLUMNS, statement(ctx, params.storeId, query)),
 
   'GET /stores/:storeId/payouts': listPayouts,
   'GET /admin/stores/:storeId/payouts': listPayouts,

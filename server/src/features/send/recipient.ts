@@ -5,6 +5,7 @@ import type { Step } from '../../core/checkout/tables.ts';
 import type { Transaction } from '../../core/context.ts';
 import { walletAccount } from '../../core/ledger/accounts.ts';
 import { moveMoney } from '../../core/ledger/ledger.ts';
+import { lockWallet } from '../../core/ledger/wallets.ts';
 import { notify } from '../../core/notices/notices.ts';
 import { Refusal } from '../../platform/errors.ts';
 import type { Sending } from './tables.ts';
@@ -57,15 +58,7 @@ export async function recall(tx: Transaction, sending: Sending, entryId: string)
 }
 
 async function requireUnspent(tx: Transaction, sending: Sending, recipientId: string): Promise<void> {
-  // The refund needs both wallets, so both are locked, in the ledger's order.
-  const wallets = await tx.db
-    .selectFrom('wallets')
-    .select(['userId', 'balanceKobo'])
-    .where('userId', 'in', [sending.userId, recipientId])
-    .orderBy('userId')
-    .forNoKeyUpdate()
-    .execute();
-  if (wallets.some(({ userId, balanceKobo }) => userId === recipientId && balanceKobo < sending.amountKobo)) {
+  if ((await lockWallet(tx, recipientId, sending.userId)) < sending.amountKobo) {
     throw new Refusal(
       'insufficient_funds',
       `The recipient has already spent this money. It can be reversed once their wallet holds ${formatNaira(sending.amountKobo)} again.`,

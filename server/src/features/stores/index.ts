@@ -1,6 +1,7 @@
 import type { storeConsoleEndpoints } from '@faaji/contract/api/stores';
 import { maskPhone } from '@faaji/contract/phone';
 import { audit } from '../../core/audit/audit.ts';
+import { withoutReason } from '../../core/audit/reason.ts';
 import type { Handlers, Module } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
 import { findStore, fullName, searchStores } from '../../core/stores/stores.ts';
@@ -39,7 +40,7 @@ const handlers: Handlers<typeof storeConsoleEndpoints> = {
 
   'POST /admin/stores': (ctx, call) =>
     transact(ctx, async (tx) => {
-      const { ownerPhone: phone, reason: _reason, ...store } = call.body;
+      const { ownerPhone: phone, ...store } = withoutReason(call.body);
       if (await addStore(tx, store)) {
         await handOver(tx, { storeId: store.id, phone, byId: call.caller.id });
         await audit(tx, call, 'Added a store', `${fullName(store)}, owned by ${maskPhone(phone)}`);

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { cinemaEndpoints } from '@faaji/contract/api/cinema';
 import { audit } from '../../../core/audit/audit.ts';
+import { withoutReason } from '../../../core/audit/reason.ts';
 import type { Handlers } from '../../../core/context.ts';
 import { page } from '../../../platform/pages.ts';
 import { transact } from '../../../platform/scope.ts';
@@ -18,7 +19,7 @@ export const consoleHandlers: Handlers<typeof cinemaEndpoints> = {
 
   'PUT /admin/films/:filmId': (ctx, call) =>
     transact(ctx, async (tx) => {
-      const { reason: _reason, ...draft } = call.body;
+      const draft = withoutReason(call.body);
       const isNew = await saveFilm(tx, call.params, draft);
       const change = draft.withdrawn ? 'Withdrew a film' : 'Edited a film';
       await audit(tx, call, isNew ? 'Added a film' : change, draft.title);
