@@ -1,9 +1,10 @@
 import { naira } from '@faaji/contract/money';
 import { formatPhone } from '@faaji/contract/phone';
-import { HOUR_MS } from '@faaji/contract/time';
+import { DAY_MS, HOUR_MS } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { moveMoney } from '../src/core/ledger/ledger.ts';
+import { closeStoreDays } from '../src/core/stores/days.ts';
 import { checkBooks } from '../src/features/books/check.ts';
 import { buySeats, makeCinema } from './support/cinema.ts';
 import { behind } from './support/locks.ts';
@@ -19,7 +20,8 @@ await server.db
   .insertInto('fees')
   .values({ kind: 'movie', feeKobo: naira(100) })
   .execute();
-await buySeats(user, await makeCinema(server), ['A1']);
+const cinema = await makeCinema(server);
+await buySeats(user, cinema, ['A1']);
 await user.pay(airtime(1000));
 const held = await user.pay({ kind: 'send', phone: '07010000001', amountKobo: naira(700) });
 const pending = await stall(server, user, airtime(500));
@@ -117,4 +119,21 @@ test('money that moves half-way through a check does not upset it', async () => 
     () => checkBooks(server),
   );
   expect(books).toMatchObject({ exact: true, totalKobo: naira(10_000) });
+});
+
+test('a store’s closed days are checked against the ledger', async () => {
+  const { storeId } = cinema;
+  await server.advance(2 * DAY_MS);
+  // A day is not closed while anything is writing.
+  const closedDays = () =>
+    closeStoreDays.run(server.ctx).then(() => server.db.selectFrom('storeDays').select('day').execute());
+  await expect.poll(closedDays).toHaveLength(1);
+  expect((await checkBooks(server)).exact).toBe(true);
+
+  await damage('storeDays', { storeId }, { closingKobo: naira(5000), salesKobo: naira(3000) });
+  const whose = { subjectId: storeId, subject: 'Marina Picture House', ledgerKobo: naira(1979) };
+  expect((await checkBooks(server)).faults).toEqual([
+    { kind: 'store', ...whose, recordedKobo: naira(5000) },
+    { kind: 'store_days', ...whose, recordedKobo: naira(2979) },
+  ]);
 });

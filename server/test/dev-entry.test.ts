@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { get } from 'node:http';
 import { join } from 'node:path';
@@ -98,6 +99,13 @@ describe('one message gives the fix, with no stack trace, for', () => {
     expect(await messageFrom({ DATABASE_URL: url })).toContain('lacks a right');
   });
 
+  test('a database from a version with other migrations', async () => {
+    const { url, query } = await newDatabase();
+    await migrate(url, 'dev');
+    await query(`update migrations set name = '002_shops' where name = '002_stores'`);
+    expect(await messageFrom({ DATABASE_URL: url })).toContain('point DATABASE_URL at a new database');
+  });
+
   test('a busy port', async () => {
     const PORT = new URL(server.url).port;
     expect(await messageFrom({ PORT })).toContain(`Port ${PORT} is in use. Stop the program`);
@@ -122,4 +130,8 @@ test.each([
 ])('the dev routes answer %i to the headers %j', async (status, headers) => {
   const [response] = await once(get(`${server.url}/dev/messages`, { headers }), 'response');
   expect(response.resume().statusCode).toBe(status);
+});
+
+test('a dev user cannot join a store that does not exist', async () => {
+  expect(await outcome(server.user({ staffOf: randomUUID() }))).toBe('not_found');
 });

@@ -1,6 +1,6 @@
 import { LIMITS } from '@faaji/contract/limits';
 import { naira } from '@faaji/contract/money';
-import { addMs, MINUTE_MS } from '@faaji/contract/time';
+import { addMs, DAY_MS, MINUTE_MS } from '@faaji/contract/time';
 import { describe, expect, test } from 'vitest';
 import { reverse } from '../src/core/checkout/refund.ts';
 import * as progress from '../src/features/food/progress.ts';
@@ -130,7 +130,13 @@ describe('cancelling', () => {
     const { place, user, order, cancel } = await placeOrder();
     expect(await race(10, (index) => (index % 2 ? cancel() : refuseOrder(place, order)))).toEqual({ ok: 10 });
     await expectRefundedOnce(user);
-    expect(await newsFor(user)).toMatchObject([{ title: 'Order cancelled' }]);
+    expect((await user.get('/notices')).items).toMatchObject([
+      {
+        type: 'order_status',
+        title: 'Order cancelled',
+        body: expect.stringContaining('₦3,500.00 to your wallet'),
+      },
+    ]);
   });
 
   test('a stale kitchen screen cannot accept an order that is being cancelled', async () => {
@@ -160,7 +166,9 @@ describe('cancelling', () => {
       status: 'cancelled',
       cancellation: { detail: 'The road is flooded' },
     });
-    expect((await newsFor(user))[0].body).toBe('Mama Tobi: The road is flooded');
+    expect((await newsFor(user))[0].body).toBe(
+      'Refunded ₦3,500.00 to your wallet. Mama Tobi: The road is flooded',
+    );
     await expectRefundedOnce(user);
   });
 
@@ -201,4 +209,19 @@ describe('cancelling', () => {
     await user.post(`/orders/${order.id}/cancel`);
     await expectRefundedOnce(user);
   });
+});
+
+test('cancelling an order that was paid out takes an admin, and the debt stops no later refusal', async () => {
+  const { place, user, order, seen } = await placeOrder();
+  const admin = await server.user({ admin: true });
+  await moveOrder(place, order, 'accepted');
+  await server.advance(DAY_MS);
+  const payout = { amountKobo: naira(3000), bankReference: 'NIP1', reason: 'Daily payout' };
+  await admin.post(`/admin/stores/${place.storeId}/payouts`, payout);
+
+  expect(await outcome(refuseOrder(place, order))).toBe('insufficient_funds');
+  expect((await seen()).status).toBe('accepted');
+  await admin.post(`/admin/payments/${order.id}/reverse`, { reason: 'Never delivered' });
+  await expectRefundedOnce(user);
+  expect(await outcome(refuseOrder(place, await user.pay(foodRequest(place))))).toBe('ok');
 });

@@ -9,6 +9,7 @@ import { transact } from '../src/platform/scope.ts';
 import { outcome, race } from './support/client.ts';
 import { msUntil, openDraw } from './support/lottery.ts';
 import { testServer } from './support/server.ts';
+import { stall } from './support/stalled.ts';
 
 const server = await testServer();
 afterEach(() => void vi.restoreAllMocks());
@@ -215,4 +216,16 @@ describe('settling', () => {
     expect(await noticesOf(user)).toMatchObject([{ title: 'No win this time' }]);
     expect(await noticesOf(user, 'money_received')).toMatchObject([{ title: 'You won ₦22,800.00' }]);
   });
+});
+
+test('a card charge that succeeds after the draw buys no entry, and goes to the wallet', async () => {
+  const { user, draw } = await player();
+  await server.advance(msUntil(server, draw.closesAt) - 5 * MINUTE_MS);
+  const payment = await stall(server, user, request(draw, [draw.winning]), user.card);
+  await advanceTo(draw.drawsAt);
+  await payment.answer('success');
+  await server.advance(MINUTE_MS);
+
+  expect((await user.get(`/payments/${payment.id}`)).status).toBe('reversed');
+  expect([await entriesOf(user), await user.balance()]).toEqual([[], OPENING + draw.priceKobo]);
 });

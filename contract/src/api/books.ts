@@ -3,11 +3,11 @@ import type { Endpoints, Wire } from './endpoint.ts';
 import { flag, instant, kobo } from './fields.ts';
 
 const fault = z.object({
-  kind: z.enum(['wallet', 'points', 'clearing', 'held']),
-  subjectId: z.string().describe('The customer, for a wallet or its points; otherwise the payment.'),
-  subject: z.string().describe('Their number or its reference, to search by.'),
+  kind: z.enum(['wallet', 'points', 'clearing', 'held', 'store', 'store_days']),
+  subjectId: z.string().describe('The customer, the payment or the store.'),
+  subject: z.string().describe('Its number, reference or name, to search by.'),
   ledgerKobo: kobo,
-  recordedKobo: kobo.describe('What the wallet, the pending payment or the waiting transfer says instead.'),
+  recordedKobo: kobo.describe('What is kept outside the ledger instead.'),
 });
 export type Fault = Wire<typeof fault>;
 

@@ -28,11 +28,19 @@ export async function migrate(databaseUrl: string, mark: string): Promise<void> 
       singleTransaction: true,
       noLock: true,
       log: () => undefined,
-    });
+    }).catch(explainDisorder);
     await client.query(await readFunctions());
   } finally {
     await client.end();
   }
+}
+
+function explainDisorder(error: unknown): never {
+  if (!(error instanceof Error && error.message.startsWith('Not run migration'))) throw error;
+  throw new SetupError(
+    `This database was set up by a version with other migrations. ${error.message}.\n` +
+      'Run that version, or point DATABASE_URL at a new database.',
+  );
 }
 
 async function checkMark(client: pg.Client, mark: string): Promise<void> {

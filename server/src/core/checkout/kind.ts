@@ -1,4 +1,5 @@
 import type { PaymentKind, RequestOf } from '@faaji/contract/api';
+import type { Notice } from '@faaji/contract/api/notices';
 import type { Payment } from '@faaji/contract/api/payments';
 import { MINUTE_MS } from '@faaji/contract/time';
 import { Refusal } from '../../platform/errors.ts';
@@ -44,12 +45,16 @@ export interface Kind<Name extends PaymentKind, Terms = null> {
   reserve?(tx: Transaction, payment: PaymentRow<Terms>): Promise<void>;
   /** Undoes `reserve`, for a payment that ends without being fulfilled. */
   release?(tx: Transaction, payment: PaymentRow<Terms>): Promise<void>;
+  /** Runs between a card charge and its `vend`, and refuses if the offer ended while the bank took its time. */
+  recheck?(tx: Transaction, payment: PaymentRow<Terms>): Promise<unknown>;
   /** What to ask the provider for. */
   vend?(payment: PaymentRow<Terms>): { type: string; target: string };
   /** Hands the goods over, in the transaction that pays the payee. */
   fulfil?(tx: Transaction, payment: PaymentRow<Terms>): Promise<void>;
   /** Undoes `fulfil`, in the transaction that refunds. */
   revoke?(tx: Transaction, payment: PaymentRow<Terms>): Promise<void>;
+  /** Tells how the payment ended, in place of the checkout's own notice. */
+  notice?(payment: PaymentRow<Terms>): Pick<Notice, 'type' | 'title' | 'body' | 'link'> | undefined;
 }
 
 export type Kinds = { [Name in PaymentKind]: Kind<Name, unknown> };

@@ -3,6 +3,7 @@ import { Refusal } from '../../platform/errors.ts';
 import type { Transaction } from '../context.ts';
 import { walletAccount } from '../ledger/accounts.ts';
 import { refundPayment } from '../ledger/ledger.ts';
+import { lockWallet } from '../ledger/wallets.ts';
 import { notify } from '../notices/notices.ts';
 import { addEntry } from './entries.ts';
 import { kindOf } from './kind.ts';
@@ -68,12 +69,7 @@ export async function refund(tx: Transaction, payment: PaymentRow, cause: Step):
 }
 
 async function requireUnspent(tx: Transaction, { userId, amountKobo }: PaymentRow): Promise<void> {
-  const { balanceKobo } = await tx.db
-    .selectFrom('wallets')
-    .select('balanceKobo')
-    .where('userId', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  const balanceKobo = await lockWallet(tx, userId);
   if (balanceKobo < amountKobo) {
     throw new Refusal(
       'insufficient_funds',
@@ -83,12 +79,13 @@ async function requireUnspent(tx: Transaction, { userId, amountKobo }: PaymentRo
 }
 
 /** Tells the customer how a payment ended, when it did so out of their sight. */
-export async function announce(tx: Transaction, { id, userId, title, timeline }: PaymentRow): Promise<void> {
-  const last = timeline.at(-1);
-  await notify(tx, userId, {
+export async function announce(tx: Transaction, payment: PaymentRow): Promise<void> {
+  const last = payment.timeline.at(-1);
+  const notice = kindOf(tx, payment).notice?.(payment) ?? {
     type: 'payment_settled',
-    title,
+    title: payment.title,
     body: `${last?.title}: ${last?.detail}`,
-    link: `/payments/${id}`,
-  });
+    link: `/payments/${payment.id}`,
+  };
+  await notify(tx, payment.userId, notice);
 }

@@ -53,12 +53,12 @@ async function afterCharge(tx: Transaction, payment: PaymentRow, outcome: Outcom
   if (givenUp || (payment.direction === 'out' && now > addMs(payment.createdAt, RESERVATION_MS))) {
     return refund(tx, payment, steps.failed('Too late for this order', 'Your bank took too long to answer.'));
   }
-  if (kind.vend) return record(tx, payment, awaiting('vend', now));
 
-  const refusal = await refusalOf(tx, () => kind.fulfil?.(tx, payment));
-  return refusal
-    ? refund(tx, payment, steps.failed('Too late for this order', refusal.message))
-    : succeed(tx, payment);
+  const refusal = await refusalOf(tx, () =>
+    kind.vend ? kind.recheck?.(tx, payment) : kind.fulfil?.(tx, payment),
+  );
+  if (refusal) return refund(tx, payment, steps.failed('Too late for this order', refusal.message));
+  return kind.vend ? record(tx, payment, awaiting('vend', now)) : succeed(tx, payment);
 }
 
 async function afterVend(tx: Transaction, payment: PaymentRow, outcome: Outcome): Promise<PaymentRow> {

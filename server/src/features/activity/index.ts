@@ -32,12 +32,7 @@ const handlers: Handlers<typeof activityEndpoints> = {
   'GET /spending': (ctx, { caller, query }) => spending(ctx, caller.id, query.month),
 
   'GET /statement': (ctx, { caller, query, reply }) =>
-    csvFile(
-      reply,
-      statementFileName(query),
-      STATEMENT_COLUMNS,
-      statement(ctx, caller.id, query.from, query.to),
-    ),
+    csvFile(reply, statementFileName(query), STATEMENT_COLUMNS, statement(ctx, caller.id, query)),
 };
 
 export const activity: Module = { handlers };

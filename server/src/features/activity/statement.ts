@@ -1,22 +1,17 @@
-import { addMs, DAY_MS, fromLagos, lagosDate, lagosTime } from '@faaji/contract/time';
+import type { Dates } from '@faaji/contract/statement';
+import { lagosTime } from '@faaji/contract/time';
 import { referenceOf } from '../../core/checkout/payments.ts';
 import type { Context } from '../../core/context.ts';
+import { periodOf, type StatementLine, statementOf } from '../../core/ledger/statement.ts';
 import type { CsvColumn } from '../../platform/csv.ts';
 import { balanceBefore, type Movement, movements } from './movements.ts';
 
-interface Line {
-  date: string;
-  description: string;
-  balanceKobo: number;
-  move?: Movement;
-}
-
-export const STATEMENT_COLUMNS: CsvColumn<Line>[] = [
+export const STATEMENT_COLUMNS: CsvColumn<StatementLine<Movement>>[] = [
   { header: 'Date', text: ({ date }) => date },
   { header: 'Time (Lagos)', text: ({ move }) => move && lagosTime(move.createdAt) },
   { header: 'Reference', text: ({ move }) => move?.entryId && referenceOf(move.entryId) },
   { header: 'Type', text: ({ move }) => move?.kind },
-  { header: 'Description', text: ({ description }) => description },
+  { header: 'Description', text: ({ label }) => label },
   { header: 'Details', text: ({ move }) => move?.subtitle },
   { header: 'Note', text: ({ move }) => move?.facts?.find(({ label }) => label === 'Note')?.value },
   { header: 'Money in (NGN)', kobo: ({ move }) => (move?.isDebit ? undefined : move?.amountKobo) },
@@ -34,19 +29,8 @@ const STEP_NAMES: Record<string, string> = {
 
 const describe = ({ step, title }: Movement) => [STEP_NAMES[step], title].filter(Boolean).join(': ');
 
-/** A wallet's ledger from one Lagos date to another, between its opening and closing balances. */
-export async function* statement(
-  ctx: Context,
-  userId: string,
-  from: string,
-  to: string,
-): AsyncGenerator<Line> {
-  const period = { start: fromLagos(from), end: addMs(fromLagos(to), DAY_MS) };
-  let balanceKobo = await balanceBefore(ctx, userId, period.start);
-  yield { date: from, description: 'Opening balance', balanceKobo };
-  for await (const move of movements(ctx, userId, period)) {
-    balanceKobo += move.isDebit ? -move.amountKobo : move.amountKobo;
-    yield { date: lagosDate(move.createdAt), description: describe(move), balanceKobo, move };
-  }
-  yield { date: to, description: 'Closing balance', balanceKobo };
+export async function* statement(ctx: Context, userId: string, dates: Dates) {
+  const period = periodOf(dates);
+  const openingKobo = await balanceBefore(ctx, userId, period.start);
+  yield* statementOf(dates, openingKobo, movements(ctx, userId, period), describe);
 }

@@ -6,13 +6,7 @@ import { addressesOf, forgetAddress } from './addresses.ts';
 import { addItem, arrangeSections, editItem, menuOf, updateItem } from './menu.ts';
 import { findOrder, listOrders } from './orders.ts';
 import { personal } from './personal.ts';
-import {
-  announceCancellation,
-  cancelAsCustomer,
-  cancelAsStore,
-  cancelUnaccepted,
-  moveOrder,
-} from './progress.ts';
+import { cancelAsCustomer, cancelAsStore, cancelUnaccepted, moveOrder } from './progress.ts';
 import { findRestaurant, findTrading, listRestaurants, setDelivery, setFavourite } from './restaurants.ts';
 
 export { foodKind } from './kind.ts';
@@ -69,9 +63,4 @@ const handlers: Handlers<typeof foodEndpoints> = {
   'PUT /stores/:storeId/delivery': (ctx, { params, body }) => setDelivery(ctx, params.storeId, body),
 };
 
-export const food: Module = {
-  handlers,
-  personal,
-  sweeps: [cancelUnaccepted],
-  onPaymentStep: announceCancellation,
-};
+export const food: Module = { handlers, personal, sweeps: [cancelUnaccepted] };

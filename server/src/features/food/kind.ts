@@ -7,7 +7,7 @@ import type { Context } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { rememberAddress } from './addresses.ts';
-import { setStatus } from './progress.ts';
+import { cancellationNotice, setStatus } from './progress.ts';
 import { findRestaurant } from './restaurants.ts';
 
 type Terms = Pick<Order, 'storeId' | 'items' | 'deliveryFeeKobo' | 'address' | 'note'>;
@@ -82,4 +82,6 @@ export const foodKind: Kind<'food', Terms> = {
   },
 
   revoke: (tx, { id }) => setStatus(tx, id, 'cancelled'),
+
+  notice: cancellationNotice,
 };

@@ -9,9 +9,11 @@ import { addMs, SECOND_MS } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import { lockPayment } from '../../core/checkout/payments.ts';
 import { reverse } from '../../core/checkout/refund.ts';
-import type { Context, Module, Transaction } from '../../core/context.ts';
+import type { PaymentRow } from '../../core/checkout/tables.ts';
+import type { Context, Transaction } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
 import { notify } from '../../core/notices/notices.ts';
+import { withoutDebt } from '../../core/stores/balance.ts';
 import { Refusal } from '../../platform/errors.ts';
 import { eachDue, type Sweep } from '../../platform/sweeps.ts';
 import { cancellationOf, findOrder, type Party } from './orders.ts';
@@ -23,8 +25,8 @@ const NEWS: Record<KitchenStep, { title: string; deed: string }> = {
   delivered: { title: 'Order delivered', deed: 'has delivered your order' },
 };
 
-const tell = (tx: Transaction, order: { id: string; userId: string }, title: string, body: string) =>
-  notify(tx, order.userId, { type: 'order_status', title, body, link: `/orders/${order.id}` });
+const orderNotice = (id: string, title: string, body: string) =>
+  ({ type: 'order_status', title, body, link: `/orders/${id}` }) as const;
 
 /** Refunds lock the payment, so that one lock puts every change to an order in line. */
 async function lockOrder(tx: Transaction, party: Party, id: string) {
@@ -61,7 +63,7 @@ export async function moveOrder(
     throw new Refusal('conflict', 'This order waited too long, so it is being refunded. Don’t send it.');
 
   await setStatus(tx, id, to);
-  await tell(tx, order, NEWS[to].title, `${order.storeName} ${NEWS[to].deed}.`);
+  await notify(tx, order.userId, orderNotice(id, NEWS[to].title, `${order.storeName} ${NEWS[to].deed}.`));
 }
 
 export async function cancelAsCustomer(tx: Transaction, userId: string, id: string): Promise<void> {
@@ -77,19 +79,26 @@ export async function cancelAsStore(
   id: string,
   reason: string,
 ): Promise<void> {
-  const { status } = await lockOrder(tx, { storeId }, id);
-  if (status === 'delivered')
-    throw new Refusal('conflict', 'This order was delivered, so it can’t be cancelled.');
-  await reverse(tx, id, 'Cancelled by the store', reason);
+  await withoutDebt(tx, storeId, async () => {
+    const { status } = await lockOrder(tx, { storeId }, id);
+    if (status === 'delivered')
+      throw new Refusal('conflict', 'This order was delivered, so it can’t be cancelled.');
+    const { payableAt } = await reverse(tx, id, 'Cancelled by the store', reason);
+    // Until it is payable its money cannot have left, so even a store in debt may turn it down.
+    return { costs: status !== 'cancelled' && payableAt !== null && payableAt <= tx.clock.now() };
+  });
 }
 
 /** However an order came to be refunded, its customer hears why. */
-export const announceCancellation: Module['onPaymentStep'] = async (tx, payment, step) => {
-  if (payment.kind !== 'food' || step !== 'refunded') return;
+export function cancellationNotice({ id, payeeName, timeline }: PaymentRow) {
+  const [placed, refund] = ['delivered', 'refunded'].map((name) =>
+    timeline.find(({ step }) => step === name),
+  );
   // A card charge that came too late is refunded with no order placed.
-  if (!payment.timeline.some((taken) => taken.step === 'delivered')) return;
-  await tell(tx, payment, 'Order cancelled', `${payment.payeeName}: ${cancellationOf(payment)?.detail}`);
-};
+  if (!placed || !refund) return undefined;
+  const why = `${payeeName}: ${cancellationOf({ timeline })?.detail}`;
+  return orderNotice(id, 'Order cancelled', `Refunded ${refund.detail}. ${why}`);
+}
 
 export const cancelUnaccepted: Sweep<Context> = {
   name: 'cancel unaccepted orders',

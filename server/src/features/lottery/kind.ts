@@ -4,6 +4,7 @@ import { formatDateTime } from '@faaji/contract/time';
 import { plural } from '@faaji/contract/words';
 import { v7 as uuid } from 'uuid';
 import type { Kind } from '../../core/checkout/kind.ts';
+import type { Context } from '../../core/context.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { hasConfirmedAge } from './age.ts';
 import { allDraws } from './draws.ts';
@@ -23,6 +24,13 @@ function stakeOn({ prizes, taxPct }: DrawRow, numbers: number[]): Stake {
   return { numbers, prizeKobo, taxKobo: taxOn(prizeKobo, taxPct) };
 }
 
+async function findOpenDraw(ctx: Context, id: string): Promise<DrawRow> {
+  const draw = await allDraws(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound('draw'));
+  if (draw.numbers || draw.closesAt <= ctx.clock.now())
+    throw new Refusal('draw_closed', 'This draw has closed. You can play your numbers in the next one.');
+  return draw;
+}
+
 export const lotteryKind: Kind<'lottery', Terms> = {
   sources: ['wallet', 'card'],
   earnsPoints: true,
@@ -31,9 +39,7 @@ export const lotteryKind: Kind<'lottery', Terms> = {
   async price(ctx, userId, { drawId, entries }) {
     if (!(await hasConfirmedAge(ctx, userId)))
       throw new Refusal('age_unconfirmed', `Confirm that you are ${MINIMUM_AGE} or older to play.`);
-    const draw = await allDraws(ctx).where('id', '=', drawId).executeTakeFirstOrThrow(notFound('draw'));
-    if (draw.numbers || draw.closesAt <= ctx.clock.now())
-      throw new Refusal('draw_closed', 'This draw has closed. You can play your numbers in the next one.');
+    const draw = await findOpenDraw(ctx, drawId);
 
     const count = plural(entries.length, 'entry', 'entries');
     const stakes = entries.map((numbers) => stakeOn(draw, numbers));
@@ -50,6 +56,9 @@ export const lotteryKind: Kind<'lottery', Terms> = {
       expiresAt: draw.closesAt,
     };
   },
+
+  // Otherwise a player could wait for the result, and only then approve the charge.
+  recheck: (tx, { terms }) => findOpenDraw(tx, terms.drawId),
 
   vend: ({ terms: { drawRef, stakes } }) => ({
     type: 'lottery',

@@ -23,6 +23,8 @@ const FAULTS: Record<Fault['kind'], { title: string; recorded: string }> = {
   points: { title: 'Wrong points', recorded: 'The points are worth' },
   clearing: { title: 'Wrong amount in clearing', recorded: 'The payment is waiting for' },
   held: { title: 'Wrong amount held', recorded: 'The transfer is waiting for' },
+  store: { title: 'Wrong store balance', recorded: 'Its last day closed at' },
+  store_days: { title: 'Wrong daily totals', recorded: 'Its days add up to' },
 };
 
 const FaultItem = ({ kind, subject, recordedKobo, ledgerKobo }: Fault) => (
@@ -30,8 +32,10 @@ const FaultItem = ({ kind, subject, recordedKobo, ledgerKobo }: Fault) => (
     title={`${FAULTS[kind].title}: ${subject}`}
     subtitle={`${FAULTS[kind].recorded} ${formatNaira(recordedKobo)}, and the ledger has ${formatNaira(ledgerKobo)}.`}
     before={<IconDisc glyph={TriangleAlert} tone="bad" />}
-    after={<Icon glyph={ChevronRight} colour="muted" />}
-    onPress={() => findTransactions(subject)}
+    {...(!kind.startsWith('store') && {
+      after: <Icon glyph={ChevronRight} colour="muted" />,
+      onPress: () => findTransactions(subject),
+    })}
   />
 );
 
