@@ -6,7 +6,7 @@ const isQrDecoder = (path: string) =>
   (path.includes('/index-') && readFileSync(`dist/${path}`).includes('zxing_reader'));
 
 /** Data is costly, so the console, the door, the players and the decoder are kept only once they are used. */
-const isOnDemand = (path: string) => /\/(\[slug\]|door|players)-/.test(path) || isQrDecoder(path);
+const isOnDemand = (path: string) => /\/(consoles|players)-/.test(path) || isQrDecoder(path);
 
 const { manifestEntries } = await getManifest({ globDirectory: 'dist', globPatterns: ['**/*.{js,wasm}'] });
 const onDemand = manifestEntries.filter(({ url }) => isOnDemand(url)).map(({ url }) => `/${url}`);

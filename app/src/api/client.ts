@@ -28,6 +28,17 @@ export const api = <R extends Route>(route: R, input: Input<R>): Promise<Answer<
 /** Marks everything as out of date. The screen in front reloads now, and the others when they return. */
 export const refreshAll = (): Promise<void> => queryClient.invalidateQueries();
 
+const GATHER_MS = 250;
+let gathering: ReturnType<typeof setTimeout> | undefined;
+
+/** A payment's answer and the stream tell of the same change a moment apart. One reload serves both. */
+export function refreshSoon(): void {
+  gathering ??= setTimeout(() => {
+    gathering = undefined;
+    void refreshAll();
+  }, GATHER_MS);
+}
+
 type Options<Data> = Pick<
   UseQueryOptions<Data>,
   'enabled' | 'refetchInterval' | 'staleTime' | 'placeholderData'

@@ -1,1 +1,3 @@
-export { CheckoutScreen as default } from '../core/checkout/checkout-screen';
+import { customerScreen } from '../bundles';
+
+export default customerScreen('CheckoutScreen');

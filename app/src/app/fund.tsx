@@ -1,1 +1,3 @@
-export { FundScreen as default } from '../features/wallet/fund-screen';
+import { customerScreen } from '../bundles';
+
+export default customerScreen('FundScreen');

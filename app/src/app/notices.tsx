@@ -1,1 +1,3 @@
-export { NoticesScreen as default } from '../core/notices/notices-screen';
+import { customerScreen } from '../bundles';
+
+export default customerScreen('NoticesScreen');

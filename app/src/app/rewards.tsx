@@ -1,1 +1,3 @@
-export { RewardsScreen as default } from '../features/rewards/rewards-screen';
+import { customerScreen } from '../bundles';
+
+export default customerScreen('RewardsScreen');

@@ -1,1 +1,3 @@
-export { SendScreen as default } from '../features/send/send-screen';
+import { customerScreen } from '../bundles';
+
+export default customerScreen('SendScreen');

@@ -1,1 +1,3 @@
-export { SpendingScreen as default } from '../features/activity/spending-screen';
+import { customerScreen } from '../bundles';
+
+export default customerScreen('SpendingScreen');

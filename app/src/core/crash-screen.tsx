@@ -2,7 +2,6 @@ import { reloadAppAsync } from 'expo';
 import { type ErrorBoundaryProps, router } from 'expo-router';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { queryClient } from '../api/client';
 import { Button } from '../ui/button';
 import { Screen } from '../ui/screen';
@@ -16,20 +15,10 @@ const CRASHED = {
   detail: 'If you were paying, look in Activity before you pay again.',
 } as const;
 
-const NOT_DOWNLOADED = {
-  icon: WifiOff,
-  tone: 'muted',
-  title: 'This screen didn’t download',
-  detail: 'Check your connection and try again.',
-} as const;
-
 const restart = () => reloadAppAsync();
 
-/** Takes the place of one screen that crashed or did not download. The others carry on. */
-export function CrashedScreen({ error, retry }: ErrorBoundaryProps) {
-  // The router remembers a download that failed, until the app restarts.
-  const missing = error.name === 'AsyncRequireError';
-
+/** Takes the place of one screen that crashed. The others carry on. */
+export function CrashedScreen({ retry }: ErrorBoundaryProps) {
   async function redraw() {
     // What crashed the screen may be an answer in the cache.
     await queryClient.refetchQueries({ predicate: ({ options }) => options.queryFn !== undefined });
@@ -41,10 +30,7 @@ export function CrashedScreen({ error, retry }: ErrorBoundaryProps) {
       title="Sorry"
       footer={<Button variant="main" label="Go to Home" onPress={() => router.dismissTo('/')} />}
     >
-      <Empty
-        {...(missing ? NOT_DOWNLOADED : CRASHED)}
-        action={{ label: 'Try again', icon: RotateCw, onPress: missing ? restart : redraw }}
-      />
+      <Empty {...CRASHED} action={{ label: 'Try again', icon: RotateCw, onPress: redraw }} />
     </Screen>
   );
 }

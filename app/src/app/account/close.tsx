@@ -1,1 +1,3 @@
-export { CloseScreen as default } from '../../features/account/close-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('CloseScreen');

@@ -1,1 +1,3 @@
-export { DevicesScreen as default } from '../../features/account/devices-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('DevicesScreen');

@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '../../features/account/account-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('AccountScreen');

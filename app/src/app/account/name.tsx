@@ -1,1 +1,3 @@
-export { NameScreen as default } from '../../features/account/name-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('NameScreen');

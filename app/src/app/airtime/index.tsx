@@ -1,13 +1,3 @@
-import { AirtimeScreen } from '../../features/airtime/airtime-screen';
-import { RulesLink } from '../../features/airtime/rules/rules-link';
-import { useLine } from '../../features/airtime/use-line';
-import { DataPlans } from '../../features/data/data-plans';
+import { customerScreen } from '../../bundles';
 
-export default function Airtime() {
-  const line = useLine();
-  return (
-    <AirtimeScreen line={line} plans={<DataPlans network={line.network} checkLine={line.check} />}>
-      <RulesLink />
-    </AirtimeScreen>
-  );
-}
+export default customerScreen('AirtimeRoute');

@@ -1,1 +1,3 @@
-export { CharityScreen as default } from '../../features/donate/charity-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('CharityScreen');

@@ -1,1 +1,3 @@
-export { CharitiesScreen as default } from '../../features/donate/charities-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('CharitiesScreen');

@@ -1,1 +1,3 @@
-export { EventScreen as default } from '../../features/events/event-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('EventScreen');

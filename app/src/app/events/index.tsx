@@ -1,1 +1,3 @@
-export { EventsScreen as default } from '../../features/events/events-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('EventsScreen');

@@ -1,1 +1,3 @@
-export { MenuScreen as default } from '../../features/food/menu-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('MenuScreen');

@@ -1,1 +1,3 @@
-export { CartScreen as default } from '../../features/food/cart/cart-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('CartScreen');

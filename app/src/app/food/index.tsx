@@ -1,1 +1,3 @@
-export { StoresScreen as default } from '../../features/food/stores-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('StoresScreen');

@@ -1,1 +1,3 @@
-export { BillScreen as default } from '../../features/instore/bill-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('BillScreen');

@@ -1,1 +1,3 @@
-export { ScanScreen as default } from '../../features/instore/scan-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('ScanScreen');

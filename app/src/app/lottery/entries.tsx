@@ -1,1 +1,3 @@
-export { EntriesScreen as default } from '../../features/lottery/entries-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('EntriesScreen');

@@ -1,1 +1,3 @@
-export { LotteryScreen as default } from '../../features/lottery/lottery-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('LotteryScreen');

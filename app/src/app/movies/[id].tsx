@@ -1,1 +1,3 @@
-export { MovieScreen as default } from '../../features/movies/movie-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('MovieScreen');

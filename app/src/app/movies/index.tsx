@@ -1,1 +1,3 @@
-export { MoviesScreen as default } from '../../features/movies/movies-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('MoviesScreen');

@@ -1,1 +1,3 @@
-export { SongsScreen as default } from '../../features/music/songs-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('SongsScreen');

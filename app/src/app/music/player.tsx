@@ -1,1 +1,3 @@
-export { PlayerScreen as default } from '../../features/music/player-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('PlayerScreen');

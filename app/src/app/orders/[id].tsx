@@ -1,1 +1,3 @@
-export { OrderScreen as default } from '../../features/food/orders/order-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('OrderScreen');

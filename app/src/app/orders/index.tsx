@@ -1,1 +1,3 @@
-export { OrdersScreen as default } from '../../features/food/orders/orders-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('OrdersScreen');

@@ -1,1 +1,3 @@
-export { ReceiptScreen as default } from '../../core/checkout/receipt/receipt-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('ReceiptScreen');

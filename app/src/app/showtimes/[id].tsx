@@ -1,1 +1,3 @@
-export { SeatsScreen as default } from '../../features/movies/seats/seats-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('SeatsScreen');

@@ -5,7 +5,7 @@ import { router, useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, useEffectEvent } from 'react';
-import { api, apiQuery, queryClient, refreshAll } from '../../api/client';
+import { api, apiQuery, queryClient, refreshSoon } from '../../api/client';
 import { showToast } from '../../ui/toast';
 import { checkoutHref, type CheckoutParams } from './check-out';
 import { checkoutMachine } from './machine';
@@ -14,8 +14,7 @@ import { recallVisit, saveVisit } from './visits';
 
 const portsFor = (request: PaymentRequest, params: CheckoutParams): Ports => ({
   quote: () => api('POST /payments', { body: request }),
-  confirm: (id, body) =>
-    api('POST /payments/:id/confirm', { params: { id }, body }).finally(() => void refreshAll()),
+  confirm: (id, body) => api('POST /payments/:id/confirm', { params: { id }, body }).finally(refreshSoon),
   find: (id) => api('GET /payments/:id', { params: { id } }),
   save: (saved) => saveVisit(params, saved),
   recall: () => recallVisit(params),

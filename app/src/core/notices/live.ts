@@ -2,7 +2,7 @@ import type { Notice } from '@faaji/contract/api/notices';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { useEffect, useRef } from 'react';
-import { api, refreshAll } from '../../api/client';
+import { api, refreshSoon } from '../../api/client';
 import { useOnline } from '../../api/connection';
 import { useStream } from '../../api/stream';
 import {
@@ -60,6 +60,6 @@ export function useLiveNotices(): void {
 
   useStream('GET /stream', { inBackground: mayNotify }, ({ event }) => {
     inbox.current?.check();
-    if (event === 'changed') void refreshAll();
+    if (event === 'changed') refreshSoon();
   });
 }

@@ -1,1 +1,3 @@
-export { RulesScreen as default } from '../../../features/airtime/rules/rules-screen';
+import { customerScreen } from '../../../bundles';
+
+export default customerScreen('RulesScreen');

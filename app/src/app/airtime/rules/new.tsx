@@ -1,1 +1,3 @@
-export { NewRuleScreen as default } from '../../../features/airtime/rules/new-rule-screen';
+import { customerScreen } from '../../../bundles';
+
+export default customerScreen('NewRuleScreen');

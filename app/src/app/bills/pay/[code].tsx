@@ -1,1 +1,3 @@
-export { BillerScreen as default } from '../../../features/bills/biller-screen';
+import { customerScreen } from '../../../bundles';
+
+export default customerScreen('BillerScreen');

@@ -1,1 +1,3 @@
-export { TransferScreen as default } from '../../../features/tickets/transfer-screen';
+import { customerScreen } from '../../../bundles';
+
+export default customerScreen('TransferScreen');

@@ -3,7 +3,7 @@ import { formatNaira } from '@faaji/contract/money';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect } from 'react';
-import { refreshAll, useApi } from '../../../api/client';
+import { refreshSoon, useApi } from '../../../api/client';
 import { vibrate } from '../../../device/haptics';
 import { IconButton } from '../../../ui/button';
 import { goBack, Screen } from '../../../ui/screen';
@@ -45,7 +45,7 @@ function usePayment(id: string) {
     // Until it settles or the customer leaves, a restart comes back here.
     return () => {
       markSeen(id);
-      void refreshAll();
+      refreshSoon();
     };
   }, [id, status]);
   return query;

@@ -1,1 +1,3 @@
-export { EditRuleScreen as default } from '../../../../features/airtime/rules/edit-rule-screen';
+import { customerScreen } from '../../../../bundles';
+
+export default customerScreen('EditRuleScreen');

@@ -1,1 +1,3 @@
-export { RuleScreen as default } from '../../../../features/airtime/rules/rule-screen';
+import { customerScreen } from '../../../../bundles';
+
+export default customerScreen('RuleScreen');
