@@ -14,8 +14,8 @@ export default {
       path: '^$1/src/features/',
       pathNot: '^$1/src/features/$2/',
     }),
-    forbid('only-entries-import-entries', '^(app|server)/src/(?!app/)\\w+/', {
-      path: '^(app/src/app/|server/src/(main|start|modules)\\.ts)',
+    forbid('only-entries-import-entries', '^(app|server)/src/(?!app/|bundles/)\\w+/', {
+      path: '^(app/src/(app|bundles)/|server/src/(main|start|modules)\\.ts)',
     }),
     forbid('core-never-imports-features', '^(app|server)/src/core/', { path: '^$1/src/features/' }),
     forbid('the-base-knows-no-product', '^(app|server)/src/(platform|api|device|ui)/', {

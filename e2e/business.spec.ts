@@ -74,7 +74,7 @@ test('from one admin to a cinema that sells, admits offline, cancels a show, and
     await tap(owner, 'Door scanner');
     await tap(owner, 'Open scanner');
     await expect(text(owner, 'Ready for offline · 1 ticket')).toBeVisible();
-    await expect.poll(() => keptFiles(owner)).toMatch(/door-.*\.js/);
+    await expect.poll(() => keptFiles(owner)).toMatch(/consoles-.*\.js/);
     await expect.poll(() => keptFiles(owner)).toMatch(/\.wasm/);
 
     network.cut();

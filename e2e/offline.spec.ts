@@ -214,13 +214,13 @@ test('the door is kept only once it is used, and no answer of the API ever is', 
   const { storeId } = await addShow(server);
   const customer = await install(await server.user(), '/movies');
   await expect.poll(() => keptFiles(customer)).toContain('/media/images/');
-  expect(await keptFiles(customer)).not.toMatch(/\/v1\/|door-|\[slug\]|players-|\.wasm/);
+  expect(await keptFiles(customer)).not.toMatch(/\/v1\/|consoles-|players-|\.wasm/);
   const browser = await customer.context().newCDPSession(customer);
   const { installabilityErrors } = await browser.send('Page.getInstallabilityErrors');
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
 
   const door = await install(await server.user({ staffOf: storeId }), `/merchant/${storeId}/door`);
-  await expect.poll(() => keptFiles(door)).toContain('/door-');
+  await expect.poll(() => keptFiles(door)).toContain('/consoles-');
   network.cut();
   await coldStart(door, door.url());
   await expect(button(door, 'Type the code')).toBeVisible();
@@ -270,7 +270,15 @@ test('a screen that crashes, or does not download, offers a way back', async ({ 
   await expect(page.getByLabel('Amount')).toBeVisible();
   await tap(page, 'Back');
 
-  network.divert(/\/fund-/, lost);
+  network.divert(/\/customer-/, held);
+  await coldStart(page, '/');
+  await tap(page, 'Fund');
+  await expect(text(page, 'Opening…')).toBeVisible();
+
+  await page.goto('about:blank');
+  network.restore();
+  network.divert(/\/customer-/, lost);
+  await coldStart(page, '/');
   await tap(page, 'Fund');
   await expect(text(page, 'This screen didn’t download')).toBeVisible();
   network.restore();

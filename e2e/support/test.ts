@@ -3,9 +3,9 @@ import { test as base, expect } from '@playwright/test';
 import { throwawayDatabase } from '../../server/dev/database.ts';
 import { defaultSwitches } from '../../server/dev/gateway/fake.ts';
 import { startDev } from '../../server/dev/start-dev.ts';
-import { openSession } from '../../server/src/core/identity/sessions.ts';
 import { devControls } from '../../server/test/support/client.ts';
 import { watchPolicy } from './policy.ts';
+import { signedInState } from './signed-in.ts';
 
 export { expect };
 
@@ -36,7 +36,7 @@ export const test = base.extend({
     await provide(async (user?, path = '/', options = {}) => {
       const device = await browser.newContext({
         baseURL: server.url,
-        storageState: user && (await signedInState(server, user)),
+        storageState: user && (await signedInState(server, await user.get('/me'))),
         ...options,
       });
       devices.push(device.on('weberror', (crash) => crashes.push(crash.error())));
@@ -50,20 +50,3 @@ export const test = base.extend({
     expect(crashes).toEqual([]);
   },
 });
-
-async function signedInState(server, user) {
-  const { refreshToken } = await openSession(server.ctx, user.id, 'Test browser');
-  const session = JSON.stringify({ state: { me: await user.get('/me') }, version: 0 });
-  return {
-    cookies: [
-      {
-        name: 'refreshToken',
-        value: refreshToken,
-        domain: new URL(server.url).hostname,
-        path: '/v1/auth',
-        httpOnly: true,
-      },
-    ],
-    origins: [{ origin: server.url, localStorage: [{ name: 'session', value: session }] }],
-  };
-}

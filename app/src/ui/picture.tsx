@@ -1,8 +1,8 @@
 import { imageAtWidth } from '@faaji/contract/images';
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { serverUrl } from '../api/address';
+import { Image } from '../device/image';
 import { Adire } from './adire';
 import { type Glyph, IconDisc } from './icon';
 import { Column } from './layout';
@@ -32,10 +32,11 @@ export function Picture({ url, width, height, placeholder, label, corner = radiu
     <Column style={{ width, height, borderRadius: corner, overflow: 'hidden', backgroundColor: brand }}>
       {url && url !== failedUrl ? (
         <Image
-          source={serverUrl(imageAtWidth(url, width * Math.min(PixelRatio.get(), MAX_DENSITY)))}
-          accessibilityLabel={label ?? ''}
+          url={serverUrl(imageAtWidth(url, width * Math.min(PixelRatio.get(), MAX_DENSITY)))}
+          label={label ?? ''}
           onError={() => setFailedUrl(url)}
-          style={{ width, height }}
+          width={width}
+          height={height}
         />
       ) : (
         <Column grow role={label ? 'img' : undefined} aria-label={label && `${label}, not available`}>
