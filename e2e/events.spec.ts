@@ -77,6 +77,7 @@ test('an organiser puts an event on sale, watches it sell and withdraws it', asy
   await expect(text(page, 'cannot go below the 3 tickets')).toBeVisible();
 
   await tap(page, 'Close');
+  await tap(page, 'Discard changes');
   await tap(page, 'Withdraw from sale');
   await expect(text(page, 'Put back on sale')).toBeVisible();
   expect(await onSale()).toEqual([]);
