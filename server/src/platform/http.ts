@@ -20,6 +20,9 @@ import type { Scope } from './scope.ts';
 
 const STOP_GRACE_MS = 15 * SECOND_MS;
 
+/** This much takes about a millisecond. In the thread pool it would wait far longer, behind PIN hashes. */
+const COMPRESS_IN_PLACE_BYTES = 48 * 1024;
+
 export async function createHttp(
   { log, clock, stopping }: Scope,
   trustedProxies?: string[],
@@ -66,7 +69,11 @@ export async function compressed(
   addRoutes: (http: FastifyInstance) => void,
 ): Promise<void> {
   await http.register(async (scoped) => {
-    await scoped.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+    await scoped.register(compress, {
+      encodings: ['br', 'gzip'],
+      globalDecompression: false,
+      syncThreshold: COMPRESS_IN_PLACE_BYTES,
+    });
     addRoutes(scoped);
   });
 }
