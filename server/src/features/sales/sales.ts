@@ -1,6 +1,7 @@
 import { parsePhone, publicName } from '@faaji/contract/phone';
 import { type InferResult, sql, type SqlBool } from 'kysely';
 import { isConfirmed, lockPayment, referenceOf } from '../../core/checkout/payments.ts';
+import { referenceDigits, referenceStarts } from '../../core/checkout/references.ts';
 import { reverse } from '../../core/checkout/refund.ts';
 import type { Context, Transaction } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
@@ -34,11 +35,11 @@ const describe = (sale: InferResult<Sales>[number]) => ({
 async function searchFor(sales: Sales, search: string) {
   const phone = parsePhone(search).value;
   if (phone) return { filter: sql<SqlBool>`users.phone = ${phone}` };
-  const digits = search.toLowerCase().replace(/[\s\p{Pd}]/gu, '');
+  const digits = referenceDigits(search);
   // Short names such as Ade and Dada are hexadecimal too.
   if (/^[\da-f]{4,}$/.test(digits) && !/^\D{1,6}$/.test(digits)) {
     // Asked with no limit, or the planner would walk the store's sales in hope of an early match.
-    const found = await sales.where(sql`right(payments.id::text, 12)`, 'like', `${digits}%`).execute();
+    const found = await sales.where(referenceStarts(digits)).execute();
     if (found.length > 0) return { filter: sql<SqlBool>`payments.id = any(${found.map(({ id }) => id)})` };
   }
   return { filter: mentions(sql`users.display_name`, search) };

@@ -1,6 +1,7 @@
 import { nameOrNumber, parsePhone } from '@faaji/contract/phone';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import { isConfirmed, referenceOf } from '../../core/checkout/payments.ts';
+import { referenceDigits, referenceStarts } from '../../core/checkout/references.ts';
 import type { PaymentRow } from '../../core/checkout/tables.ts';
 import type { Context } from '../../core/context.ts';
 import { notFound } from '../../platform/errors.ts';
@@ -14,13 +15,13 @@ const REFERENCE = /^[\da-f]{4,12}$|(?<=^[\da-f]{20})[\da-f]{12}/;
 const paidBy = (customer: Expression<SqlBool>) =>
   sql<SqlBool>`payments.user_id = any(array(select id from users where ${customer}))`;
 const referredToAs = (start: string) => sql<SqlBool>`payments.id = any(array(
-  select id from payments where ${isConfirmed} and right(id::text, 12) like ${`${start}%`}))`;
+  select id from payments where ${isConfirmed} and ${referenceStarts(start)}))`;
 
 function matching(search: string) {
   const phone = parsePhone(search).value;
   const byCustomer = paidBy(phone ? sql`phone = ${phone}` : mentions(sql`display_name`, search));
   // Dada is a name and could start a reference, so both are tried.
-  const reference = REFERENCE.exec(search.toLowerCase().replace(/[\s\p{Pd}\p{Cf}]/gu, ''))?.[0];
+  const reference = REFERENCE.exec(referenceDigits(search))?.[0];
   return reference ? sql<SqlBool>`(${byCustomer} or ${referredToAs(reference)})` : byCustomer;
 }
 
