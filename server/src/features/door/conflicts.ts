@@ -1,7 +1,7 @@
 import { publicName } from '@faaji/contract/phone';
 import type { InferResult } from 'kysely';
 import type { Context } from '../../core/context.ts';
-import { page } from '../../platform/pages.ts';
+import { page, type PageQuery } from '../../platform/pages.ts';
 
 const conflictsAt = (ctx: Context, storeId: string) =>
   ctx.db
@@ -41,11 +41,7 @@ export async function conflictsOfScans(ctx: Context, storeId: string, scanIds: s
   return rows.map(describe);
 }
 
-export async function listConflicts(
-  ctx: Context,
-  storeId: string,
-  query: { cursor?: string; limit: number },
-) {
+export async function listConflicts(ctx: Context, storeId: string, query: PageQuery) {
   const { items, nextCursor } = await page(
     conflictsAt(ctx, storeId),
     query,

@@ -1,6 +1,6 @@
 import type { Context } from '../../core/context.ts';
 import { notFound } from '../../platform/errors.ts';
-import { page } from '../../platform/pages.ts';
+import { page, type PageQuery } from '../../platform/pages.ts';
 import { allEvents, tiersByPrice } from './listings.ts';
 import { reserved } from './places.ts';
 
@@ -28,7 +28,7 @@ export async function findOwnEvent(ctx: Context, { storeId, eventId }: EventKey)
 export async function listOwnEvents(
   ctx: Context,
   storeId: string,
-  query: { when: 'upcoming' | 'past'; cursor?: string; limit: number },
+  query: PageQuery & { when: 'upcoming' | 'past' },
 ) {
   const past = query.when === 'past';
   const wanted = allEvents(ctx)

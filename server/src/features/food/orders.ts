@@ -5,7 +5,7 @@ import { referenceOf } from '../../core/checkout/payments.ts';
 import type { PaymentRow } from '../../core/checkout/tables.ts';
 import type { Context } from '../../core/context.ts';
 import { notFound } from '../../platform/errors.ts';
-import { page } from '../../platform/pages.ts';
+import { page, type PageQuery } from '../../platform/pages.ts';
 
 /** Whose orders: a customer's or a store's. */
 export type Party = { userId: string } | { storeId: string };
@@ -43,7 +43,7 @@ export const findOrder = async (ctx: Context, party: Party, id: string) =>
 export async function listOrders(
   ctx: Context,
   party: Party,
-  { live, ...paging }: { live?: boolean; cursor?: string; limit: number },
+  { live, ...paging }: PageQuery & { live?: boolean },
 ) {
   const wanted = ordersOf(ctx, party).where((eb) => eb.and({ live }));
   const { items, nextCursor } = await page(wanted, paging, 'foodOrders.placedAt', 'desc');

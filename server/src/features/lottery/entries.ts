@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
-import { page } from '../../platform/pages.ts';
+import { page, type PageQuery } from '../../platform/pages.ts';
 import type { Stake } from './tables.ts';
 
 const LISTED_ON_RECEIPT = 3;
@@ -21,7 +21,7 @@ export async function countEntries(ctx: Context, userId: string, drawId: string)
   return count;
 }
 
-export async function listEntries(ctx: Context, userId: string, paging: { cursor?: string; limit: number }) {
+export async function listEntries(ctx: Context, userId: string, paging: PageQuery) {
   const mine = ctx.db
     .selectFrom('lotteryEntries')
     .innerJoin('lotteryDraws', 'lotteryDraws.id', 'drawId')

@@ -7,7 +7,7 @@ import type { Context, Transaction } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
 import { withoutDebt } from '../../core/stores/balance.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
-import { page } from '../../platform/pages.ts';
+import { page, type PageQuery } from '../../platform/pages.ts';
 import { mentions } from '../../platform/search.ts';
 
 interface SaleKey {
@@ -45,11 +45,7 @@ async function searchFor(sales: Sales, search: string) {
   return { filter: mentions(sql`users.display_name`, search) };
 }
 
-export async function listSales(
-  ctx: Context,
-  storeId: string,
-  query: { search?: string; cursor?: string; limit: number },
-) {
+export async function listSales(ctx: Context, storeId: string, query: PageQuery & { search?: string }) {
   const all = salesOf(ctx, storeId);
   const wanted = query.search ? all.where((await searchFor(all, query.search)).filter) : all;
   const { items, nextCursor } = await page(wanted, query, 'payments.createdAt', 'desc');

@@ -2,7 +2,7 @@ import type { Flag } from '@faaji/contract/api/flags';
 import { nameOrNumber } from '@faaji/contract/phone';
 import { startOfLagosDay } from '@faaji/contract/time';
 import type { Context, Transaction } from '../../core/context.ts';
-import { page } from '../../platform/pages.ts';
+import { page, type PageQuery } from '../../platform/pages.ts';
 
 export async function raiseFlag(
   tx: Transaction,
@@ -32,10 +32,7 @@ export async function resolveFlags(
   return numUpdatedRows > 0;
 }
 
-export async function listFlags(
-  ctx: Context,
-  query: { status: 'open' | 'resolved'; cursor?: string; limit: number },
-) {
+export async function listFlags(ctx: Context, query: PageQuery & { status: 'open' | 'resolved' }) {
   const flags = ctx.db
     .selectFrom('flags')
     .innerJoin('payments', 'payments.id', 'flags.paymentId')

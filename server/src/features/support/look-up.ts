@@ -5,7 +5,7 @@ import { referenceDigits, referenceStarts } from '../../core/checkout/references
 import type { PaymentRow } from '../../core/checkout/tables.ts';
 import type { Context } from '../../core/context.ts';
 import { notFound } from '../../platform/errors.ts';
-import { page } from '../../platform/pages.ts';
+import { page, type PageQuery } from '../../platform/pages.ts';
 import { mentions } from '../../platform/search.ts';
 
 /** The start of a receipt's reference; or the end of a whole id, such as a provider quotes. */
@@ -34,11 +34,7 @@ const withCustomers = (ctx: Context) =>
 
 export async function searchPayments(
   ctx: Context,
-  {
-    search,
-    status,
-    ...paging
-  }: { search?: string; status?: PaymentRow['status']; cursor?: string; limit: number },
+  { search, status, ...paging }: PageQuery & { search?: string; status?: PaymentRow['status'] },
 ) {
   let wanted = withCustomers(ctx).select([
     'payments.id',

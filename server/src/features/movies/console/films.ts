@@ -3,7 +3,7 @@ import { formatDateTime } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../../core/context.ts';
 import { Refusal } from '../../../platform/errors.ts';
-import { page } from '../../../platform/pages.ts';
+import { page, type PageQuery } from '../../../platform/pages.ts';
 import { lockName } from '../../../platform/scope.ts';
 import { mentions } from '../../../platform/search.ts';
 import { comingShowtimes } from '../locks.ts';
@@ -15,11 +15,7 @@ export const listedFilms = (ctx: Context) =>
   ctx.db.selectFrom('movies').select(['id', 'title', 'runtimeMinutes']).where('withdrawn', '=', false);
 
 /** As one cinema sees them, or with no `storeId` as an admin does. */
-export function listFilms(
-  ctx: Context,
-  query: { search?: string; cursor?: string; limit: number },
-  storeId?: string,
-) {
+export function listFilms(ctx: Context, query: PageQuery & { search?: string }, storeId?: string) {
   const editable = storeId ? sql<boolean>`editor_id is not distinct from ${storeId}` : sql<boolean>`true`;
   const films = ctx.db
     .selectFrom('movies')
