@@ -5,7 +5,7 @@ import { throwawayDatabase } from '../../dev/database.ts';
 import { startDev } from '../../dev/start-dev.ts';
 import { devControls } from '../support/client.ts';
 import { DUMP, emptyTablesIn } from './dump.ts';
-import { useEverything } from './story.ts';
+import { playStory } from './story.ts';
 
 const PORTABLE = ['--rows-per-insert=1000', '--no-owner', '--no-privileges', '--no-comments'];
 /** Comments, blank lines, psql's own commands, and a setting that PostgreSQL 15 lacks. */
@@ -14,7 +14,7 @@ const UNWANTED_LINES = /^(--.*|\\.*|SET transaction_timeout.*)?\n/gm;
 const database = await throwawayDatabase();
 try {
   const server = await startDev({ databaseUrl: database.url });
-  await useEverything({ ...server, ...devControls(server.url), db: server.ctx.db }).finally(server.stop);
+  await playStory({ ...server, ...devControls(server.url), db: server.ctx.db }).finally(server.stop);
 
   const dump = execFileSync('pg_dump', [...PORTABLE, database.url], { encoding: 'utf8' });
   const empty = emptyTablesIn(dump);

@@ -113,7 +113,7 @@ async function leaveUnfinished(server, { customer, restaurant }) {
 }
 
 /** Two days in which every feature is used. They end as a server stops, with work still under way. */
-export async function useEverything(server) {
+export async function playStory(server) {
   const cast = {
     customer: await server.user({ phone: CUSTOMER, displayName: 'Bọ́lá Akinlade' }),
     friend: await server.user({ displayName: 'Efosa Idahosa' }),
