@@ -3,11 +3,9 @@ import { CERTIFICATES, parseImdbId, runtimeError, SEAT_PRICE_RANGE } from '../ci
 import { LIMITS } from '../limits.ts';
 import { parseSeat, seatMapError } from '../seats.ts';
 import type { Wire } from './endpoint.ts';
-import { id, instant, kobo, koboWithin, rule, text, typed } from './fields.ts';
+import { filled, id, instant, kobo, koboWithin, rule, text, typed } from './fields.ts';
 import { format, movie } from './movies.ts';
 import { uploadedImage, uploadedVideo } from './uploads.ts';
-
-const filled = (maxLength: number, what: string) => text(maxLength).refine(Boolean, `Enter ${what}.`);
 
 export const film = movie.extend({
   withdrawn: z.boolean(),
@@ -16,8 +14,8 @@ export const film = movie.extend({
 export type Film = Wire<typeof film>;
 
 export const filmDraft = z.object({
-  title: filled(LIMITS.filmTitleLength, 'a title'),
-  genre: filled(LIMITS.nameLength, 'a genre'),
+  title: filled('a title', LIMITS.filmTitleLength),
+  genre: filled('a genre'),
   plot: text(LIMITS.aboutLength).default(''),
   certificate: z.enum(CERTIFICATES),
   runtimeMinutes: z.int().superRefine(rule(runtimeError)),
@@ -48,7 +46,7 @@ export const screen = z.object({
 export type OwnScreen = Wire<typeof screen>;
 
 export const screenDraft = z.object({
-  name: filled(LIMITS.nameLength, 'a name'),
+  name: filled('a name'),
   seatMap: seatMap.superRefine(rule(seatMapError)),
   withdrawn: z.boolean().default(false),
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { capacityError, endError, TIER_PRICE_RANGE } from '../events.ts';
 import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { id, instant, kobo, koboWithin, pageOf, pageQuery, rule, text } from './fields.ts';
+import { filled, id, instant, kobo, koboWithin, pageOf, pageQuery, rule, text } from './fields.ts';
 import { uploadedImage } from './uploads.ts';
 
 export const eventRequest = z.object({
@@ -51,15 +51,13 @@ export type OwnTier = Wire<typeof ownTier>;
 const ownEvent = details.extend({ withdrawn: z.boolean(), tiers: z.array(ownTier) });
 export type OwnEvent = Wire<typeof ownEvent>;
 
-const name = (what: string) => text(LIMITS.nameLength).refine((value) => value !== '', `Enter ${what}.`);
-
 const withdrawn = z.boolean().default(false).describe('Stops sales. Tickets already sold still admit.');
 
 const eventDraft = z
   .object({
-    title: name('a title'),
-    venue: name('a venue'),
-    city: name('a city'),
+    title: filled('a title'),
+    venue: filled('a venue'),
+    city: filled('a city'),
     about: text(LIMITS.aboutLength).default(''),
     imageUrl: uploadedImage.nullable().default(null),
     startsAt: instant,
@@ -70,7 +68,7 @@ const eventDraft = z
 export type EventDraft = z.output<typeof eventDraft>;
 
 const tierDraft = z.object({
-  name: name('a name'),
+  name: filled('a name'),
   perks: text(LIMITS.noteLength).default(''),
   priceKobo: koboWithin(TIER_PRICE_RANGE),
   capacity: z.int().superRefine(rule(capacityError)),

@@ -74,6 +74,10 @@ export const text = (maxLength: number) =>
       'The text has a character that cannot be stored.',
     );
 
+/** Text that cannot be left empty. `what` finishes the sentence "Enter …". */
+export const filled = (what: string, maxLength: number = LIMITS.nameLength) =>
+  text(maxLength).refine(Boolean, `Enter ${what}.`);
+
 /** `true` or `false` in a query string. */
 export const flag = z.union([z.boolean(), z.stringbool()]);
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { code, id, instant, kobo, newPin, phone, pin, text } from './fields.ts';
+import { code, filled, id, instant, kobo, newPin, phone, pin, text } from './fields.ts';
 import { storeKind, storeRole } from './stores.ts';
 
 const tokens = z.object({
@@ -60,7 +60,7 @@ export const identityEndpoints = {
   'PATCH /me': {
     summary: 'Set the name that other people see',
     access: 'customer',
-    body: z.object({ displayName: text(LIMITS.nameLength).min(1) }),
+    body: z.object({ displayName: filled('a name') }),
     answer: me,
   },
   'PUT /me/pin': {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { id, instant, pageOf, pageQuery, reason, text } from './fields.ts';
+import { filled, id, instant, pageOf, pageQuery, reason, text } from './fields.ts';
 import { uploadedAudio, uploadedPrivateImage } from './uploads.ts';
 
 const details = z.object({
@@ -27,8 +27,8 @@ const managedSong = details.extend({
 export type ManagedSong = Wire<typeof managedSong>;
 
 const songForm = z.object({
-  title: text(LIMITS.nameLength).min(1),
-  artist: text(LIMITS.nameLength).min(1),
+  title: filled('a title'),
+  artist: filled('the artist'),
   notes: text(LIMITS.aboutLength).default(''),
   releaseAt: instant,
   audioUrl: uploadedAudio,

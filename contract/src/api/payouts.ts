@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { dates, flag, id, instant, kobo, pageOf, pageQuery, reason, text } from './fields.ts';
+import { dates, filled, flag, id, instant, kobo, pageOf, pageQuery, reason, text } from './fields.ts';
 
 export const storeBalance = z.object({
   owedKobo: kobo.describe('Sales less refunds, points and payouts. Below zero, it is the store’s debt.'),
@@ -58,7 +58,7 @@ export const payoutEndpoints = {
     access: 'admin',
     body: z.object({
       amountKobo: kobo.min(1),
-      bankReference: text(LIMITS.nameLength).refine(Boolean, 'Enter the bank’s reference.'),
+      bankReference: filled('the bank’s reference'),
       reason,
     }),
     answer: payout,

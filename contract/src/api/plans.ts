@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits.ts';
 import { parseProviderCode, PLAN_RANGE } from '../plans.ts';
 import type { Wire } from './endpoint.ts';
-import { id, kobo, koboWithin, reason, text, typed } from './fields.ts';
+import { filled, id, kobo, koboWithin, reason, typed } from './fields.ts';
 
 export const providerCode = typed(parseProviderCode);
-export const name = text(LIMITS.nameLength).refine((value) => value !== '', 'Enter a name.');
+export const name = filled('a name');
 export const onSale = z
   .boolean()
   .describe('False withdraws it. Receipts and payments under way are untouched.');

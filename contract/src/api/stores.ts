@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import { MAX_DISCOUNT_PCT, STORE_KINDS } from '../stores.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { id, pageOf, pageQuery, phone, reason, text } from './fields.ts';
+import { filled, id, pageOf, pageQuery, phone, reason, text } from './fields.ts';
 import { uploadedImage } from './uploads.ts';
 
 export const storeKind = z.enum(STORE_KINDS);
@@ -50,8 +50,6 @@ const member = z.object({
 });
 export type Member = Wire<typeof member>;
 
-const named = (thing: string) => text(LIMITS.nameLength).refine(Boolean, `Enter ${thing}.`);
-
 export const storeConsoleEndpoints = {
   'GET /stores/:storeId/profile': {
     summary: 'One’s own store, even while it is suspended',
@@ -62,7 +60,7 @@ export const storeConsoleEndpoints = {
     summary: 'Change what customers see of a store',
     access: 'owner',
     body: z.object({
-      name: named('a name'),
+      name: filled('a name'),
       about: text(LIMITS.aboutLength),
       imageUrl: uploadedImage.nullable(),
       discountPct: z.int().min(0).max(MAX_DISCOUNT_PCT).describe('Zero, unless the store is retail.'),
@@ -101,9 +99,9 @@ export const storeConsoleEndpoints = {
     body: z.object({
       id,
       kind: storeKind,
-      name: named('a name'),
-      city: named('a city'),
-      area: named('an area'),
+      name: filled('a name'),
+      city: filled('a city'),
+      area: filled('an area'),
       ownerPhone: phone,
       reason,
     }),
