@@ -104,7 +104,7 @@ describe('screens', () => {
   test('an edit waits for a hold that is being taken, and a hold for an edit', async () => {
     const { cinema, show, fan } = await onSale();
     const edit = () => outcome(cinema.saveScreen({ seatMap: ['.o|oo'] }));
-    expect(await behind(server, (tx) => holds.holdSeats(tx, fan.id, show.showtimeId, ['A1']), edit)).toBe(
+    expect(await behind(server, (tx) => holds.moveHold(tx, fan.id, show.showtimeId, ['A1']), edit)).toBe(
       'conflict',
     );
 

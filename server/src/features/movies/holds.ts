@@ -43,7 +43,7 @@ export const holdSeats = (ctx: Context, userId: string, showtimeId: string, seat
     return transact({ ...ctx, db }, (tx) => moveHold(tx, userId, showtimeId, seats));
   });
 
-async function moveHold(tx: Transaction, userId: string, showtimeId: string, seats: string[]) {
+export async function moveHold(tx: Transaction, userId: string, showtimeId: string, seats: string[]) {
   await lockCustomer(tx, userId);
   await shareSales(tx, showtimeId);
   const showtime = await findOnSale(tx, showtimeId);
