@@ -27,6 +27,13 @@ test('a connection keeps a bounded number of prepared statements', async () => {
   expect(rows.length).toBeLessThan(STATEMENTS_PER_CONNECTION);
 });
 
+test('a search is planned afresh each time', async () => {
+  const { rows } = await sql`select from pg_prepared_statements where statement like ${'% like %'}`.execute(
+    db,
+  );
+  expect(rows).toEqual([]);
+});
+
 test('callers in one turn share a query, and each gets only their own rows', async () => {
   const asked = [];
   const find = batched(

@@ -14,6 +14,12 @@ export type Database = Kysely<Tables>;
 
 export const CONNECT_TIMEOUT_MS = 10_000;
 
+/**
+ * Compiling a query takes longer than running any of ours. The default page cost is a spinning disk's,
+ * and has the planner read and sort rows that an index holds in order.
+ */
+const PLANNER_SETTINGS = 'set jit = off; set random_page_cost = 1.1';
+
 /** pg hands `bigint` and `numeric` over as text. Numbers are exact up to ₦90 trillion. */
 function parseInteger(text: string): number {
   const value = Number(text);
@@ -32,14 +38,14 @@ export function openDatabase<Schema = Tables>(url: string, poolSize: number, log
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // A connection's prepared statements go with it.
     idleTimeoutMillis: MINUTE_MS,
-    // Compiling a query takes far longer than running any of ours.
-    onConnect: (client) => client.query('set jit = off'),
+    // oxlint-disable-next-line typescript/no-misused-promises -- pg awaits it, though its types do not say so
+    onConnect: async (client) => {
+      // Unheard, a dropped connection's error would end the process. The pool hears only idle clients.
+      client.on('error', (error) => log.warn(`Lost a database connection: ${error.message}`));
+      await client.query(PLANNER_SETTINGS);
+    },
     types,
   });
-  // Unheard, a dropped connection's error would end the process. The pool hears only idle clients.
-  pool.on('connect', (client) =>
-    client.on('error', (error) => log.warn(`Lost a database connection: ${error.message}`)),
-  );
   pool.on('error', () => undefined);
 
   return new Kysely<Schema>({

@@ -7,6 +7,9 @@ export const STATEMENTS_PER_CONNECTION = 300;
 /** Longer ones list many rows, and are seldom the same twice. */
 const LONGEST_STATEMENT = 4000;
 
+/** Only a plan made for the pattern in hand can serve a search from an index. */
+const suitsOnePlan = (text: string) => text.length <= LONGEST_STATEMENT && !/\bi?like\b/.test(text);
+
 /** A migration has changed the columns of a statement since it was prepared. */
 export const isStaleStatement = (error: unknown): boolean =>
   error instanceof pg.DatabaseError && error.routine === 'RevalidateCachedQuery';
@@ -16,8 +19,7 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
   let prepared = 0;
 
   function run(text: string, values: unknown[]): Promise<pg.QueryResult> {
-    const isWorthIt = values.length > 0 && text.length <= LONGEST_STATEMENT;
-    if (isWorthIt && !names.has(text)) names.set(text, `s${prepared++}`);
+    if (values.length > 0 && !names.has(text) && suitsOnePlan(text)) names.set(text, `s${prepared++}`);
     return client.query({ name: names.get(text), text, values });
   }
 
