@@ -1,6 +1,6 @@
 import { ACCEPT_WITHIN_MS } from '@faaji/contract/food';
 import { addMs } from '@faaji/contract/time';
-import type { InferResult } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 import { referenceOf } from '../../core/checkout/payments.ts';
 import type { PaymentRow } from '../../core/checkout/tables.ts';
 import type { Context } from '../../core/context.ts';
@@ -45,7 +45,9 @@ export async function listOrders(
   party: Party,
   { live, ...paging }: PageQuery & { live?: boolean },
 ) {
-  const wanted = ordersOf(ctx, party).where((eb) => eb.and({ live }));
+  const all = ordersOf(ctx, party);
+  // Written out, so that the planner can use the index of live orders.
+  const wanted = live === undefined ? all : all.where('live', '=', sql.lit(live));
   const { items, nextCursor } = await page(wanted, paging, 'foodOrders.placedAt', 'desc');
   return { items: items.map(present), nextCursor };
 }
