@@ -14,13 +14,13 @@ const PAGE = `<!doctype html>
 <title>API reference</title>
 <link rel="icon" href="data:,">
 <link rel="stylesheet" href="${HOME}${STYLES}">
-<main id="reference"></main>
+<div id="reference"></div>
 <script src="${HOME}${SCRIPT}"></script>
 <script src="${HOME}/start.js"></script>
 </html>`;
 
 /** A file of its own, because the content policy allows no inline script. */
-const START = `SwaggerUIBundle({ url: '/v1/openapi.json', dom_id: '#reference', deepLinking: true });`;
+const START = `SwaggerUIBundle({ url: '/v1/openapi.json', dom_id: '#reference', deepLinking: true, filter: true });`;
 
 /** Shows the OpenAPI document in Swagger UI, with every file coming from this server. */
 export async function serveApiReference(http: FastifyInstance): Promise<void> {
