@@ -18,12 +18,14 @@ interface Props {
   colour?: Colour;
   /** Sets the kobo smaller, in this colour. */
   koboColour?: Colour;
+  /** Keeps its size however long it is, to match the figures beside it. */
+  fixedSize?: boolean;
 }
 
 /** A prominent amount. In running text, use `formatNaira`. */
-export function Amount({ kobo, variant: wanted = 'heading', colour, koboColour }: Props) {
+export function Amount({ kobo, variant: wanted = 'heading', colour, koboColour, fixedSize }: Props) {
   const text = formatNaira(kobo);
-  const variant = text.length > LONGEST_AT_FULL_SIZE ? SMALLER[wanted] : wanted;
+  const variant = !fixedSize && text.length > LONGEST_AT_FULL_SIZE ? SMALLER[wanted] : wanted;
   const digitsAt = text.indexOf('₦') + 1;
   return (
     <Text variant={variant} colour={colour} maxFontSizeMultiplier={1.3}>

@@ -20,7 +20,7 @@ export const Figures = ({ figures }: { figures: Figure[] }) => (
             {figure.label}
           </Text>
           {'kobo' in figure ? (
-            <Amount variant="title" kobo={figure.kobo} />
+            <Amount fixedSize variant="title" kobo={figure.kobo} />
           ) : (
             <Text variant="title">
               {formatCount(figure.count)}

@@ -1,10 +1,12 @@
 import { formatPhone } from '@faaji/contract/phone';
+import { VENUES } from '@faaji/contract/stores';
 import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
+import { useOnline } from '../../api/connection';
 import { Avatar } from '../../core/avatar';
 import { useMe } from '../../core/session';
 import { Button } from '../../ui/button';
@@ -70,11 +72,16 @@ export function AccountScreen() {
   );
 }
 
+const KEPT = 'Your money and tickets stay in your account. Signing in again takes a code by SMS.';
+const SCANS_LOST = 'Reconnect first if you have scanned tickets offline, or those scans will be lost.';
+
 function SignOut({ onClose }: { onClose: () => void }) {
+  const online = useOnline();
+  const worksDoor = useMe().stores.some(({ kind }) => VENUES.includes(kind));
   return (
     <ConfirmSheet
       title="Sign out?"
-      detail="Your money and tickets stay in your account. Signing in again takes a code by SMS."
+      detail={worksDoor && !online ? `${SCANS_LOST} ${KEPT}` : KEPT}
       confirmLabel="Yes, sign out"
       onConfirm={useLeave()}
       onClose={onClose}
