@@ -36,6 +36,7 @@ export const activityEndpoints = {
   'GET /statement': {
     summary: 'Every movement of the wallet from one Lagos date to another, with a running balance',
     access: 'customer',
+    rate: 'statements',
     query: dates,
     produces: 'text/csv; charset=utf-8',
   },

@@ -5,8 +5,6 @@ import type { Endpoints, Wire } from './endpoint.ts';
 import { id, instant, kobo, koboWithin, line, network, pageOf, pageQuery, phone, pin } from './fields.ts';
 import { payment } from './payments.ts';
 
-const LATEST_START = new Date('3000-01-01');
-
 const frequency = z.enum(FREQUENCIES);
 
 const recharge = line.extend({ amountKobo: koboWithin(AIRTIME_RANGE) });
@@ -15,7 +13,7 @@ export const airtimeRequest = recharge.extend({ kind: z.literal('airtime') });
 
 const ruleTerms = recharge.extend({
   frequency,
-  startsAt: instant.refine((start) => start < LATEST_START, 'That start date is too far away.'),
+  startsAt: instant,
 });
 export type RuleTerms = z.output<typeof ruleTerms>;
 export type RuleDraft = Wire<typeof ruleTerms>;
@@ -61,6 +59,7 @@ export const airtimeEndpoints = {
   'POST /airtime-rules': {
     summary: 'Create a rule, which runs at once if its start has passed; safe to repeat',
     access: 'customer',
+    rate: 'ruleChanges',
     body: ruleTerms.extend({ pin }),
     answer: rule,
   },
@@ -68,6 +67,7 @@ export const airtimeEndpoints = {
   'PUT /airtime-rules/:id': {
     summary: 'Edit a rule; a failed one becomes active, and a paused one stays paused',
     access: 'customer',
+    rate: 'ruleChanges',
     body: ruleTerms.extend({ pin }),
     answer: rule,
   },
@@ -75,6 +75,7 @@ export const airtimeEndpoints = {
   'POST /airtime-rules/:id/resume': {
     summary: 'Resume a paused or failed rule from its next scheduled time',
     access: 'customer',
+    rate: 'ruleChanges',
     body: z.object({ pin }),
     answer: rule,
   },

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { BILL_RANGE, BILL_SERVICES, parseAccountNumber } from '../bills.ts';
 import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { id, kobo, koboWithin, pageOf, pageQuery, reason, text, typed } from './fields.ts';
+import { anyAmount, id, kobo, koboWithin, pageOf, pageQuery, reason, text, typed } from './fields.ts';
 import { payment } from './payments.ts';
 import { name, onSale, plan, planChange, providerCode } from './plans.ts';
 
@@ -12,7 +12,7 @@ const accountAtBiller = z.object({ billerCode: providerCode, accountNumber: type
 
 export const billRequest = accountAtBiller.extend({
   kind: z.literal('bill'),
-  amountKobo: kobo.optional().describe('For electricity, within the biller’s range.'),
+  amountKobo: anyAmount.optional().describe('For electricity, within the biller’s range.'),
   planCode: providerCode.optional().describe('For internet.'),
 });
 

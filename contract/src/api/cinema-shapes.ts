@@ -18,7 +18,7 @@ export const filmDraft = z.object({
   genre: filled('a genre'),
   plot: text(LIMITS.aboutLength).default(''),
   certificate: z.enum(CERTIFICATES),
-  runtimeMinutes: z.int().superRefine(rule(runtimeError)),
+  runtimeMinutes: z.int().superRefine(rule(runtimeError)).min(1).max(LIMITS.filmMinutes),
   rating: z
     .number()
     .min(0)
@@ -47,7 +47,10 @@ export type OwnScreen = Wire<typeof screen>;
 
 export const screenDraft = z.object({
   name: filled('a name'),
-  seatMap: seatMap.superRefine(rule(seatMapError)),
+  seatMap: z
+    .array(z.string().meta({ maxLength: LIMITS.mapColumns }))
+    .superRefine(rule(seatMapError))
+    .meta({ maxItems: LIMITS.mapRows }),
   withdrawn: z.boolean().default(false),
 });
 export type ScreenDraft = z.output<typeof screenDraft>;

@@ -3,7 +3,7 @@ import { SCHEDULE_FILE } from '../cinema.ts';
 import { LIMITS } from '../limits.ts';
 import * as shapes from './cinema-shapes.ts';
 import type { Endpoints } from './endpoint.ts';
-import { id, pageOf, pageQuery, reason, text } from './fields.ts';
+import { date, id, pageOf, pageQuery, reason, text } from './fields.ts';
 
 const filmList = {
   query: pageQuery.extend({ search: text(LIMITS.filmTitleLength).optional().describe('Part of a title.') }),
@@ -27,6 +27,7 @@ export const cinemaEndpoints = {
   'PUT /stores/:storeId/films/:filmId': {
     summary: 'List a film under a new UUID, or edit one that no other cinema has scheduled',
     access: 'owner',
+    rate: 'listingChanges',
     body: shapes.filmDraft,
   },
   'GET /stores/:storeId/screens': {
@@ -43,12 +44,13 @@ export const cinemaEndpoints = {
   'GET /stores/:storeId/showtimes': {
     summary: 'A cinema’s showtimes on one Lagos date, today by default',
     access: 'staff',
-    query: pageQuery.extend({ date: z.iso.date().optional() }),
+    query: pageQuery.extend({ date: date.optional() }),
     answer: pageOf(shapes.ownShowtime),
   },
   'POST /stores/:storeId/showtimes': {
     summary: 'Put a film on sale at each of these starts, or at none',
     access: 'owner',
+    rate: 'listingChanges',
     body: shapes.newShowtimes,
     answer: z.object({ ids: z.array(id) }),
   },

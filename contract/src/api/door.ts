@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { DOOR_LIST } from '../door-list.ts';
 import { SCAN_RESULTS, TICKET_STATES } from '../door.ts';
+import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
 import { id, instant, pageOf, pageQuery } from './fields.ts';
-
-/** The most characters that any QR code can hold. */
-const QR_CAPACITY = 7089;
 
 const show = z.object({
   id,
@@ -21,7 +19,7 @@ const headcount = z.object({ admitted: z.int(), sold: z.int() });
 export type Headcount = Wire<typeof headcount>;
 
 const scanRequest = z.object({
-  qrCode: z.string().max(QR_CAPACITY).describe('Whatever the camera read, or a short code as typed.'),
+  qrCode: z.string().max(LIMITS.qrLength).describe('Whatever the camera read, or a short code as typed.'),
   scanId: id.describe('Made by the scanner, and sent again if the reply is lost.'),
   admitEarly: z.boolean().optional(),
   showtimeId: id.optional(),
@@ -129,6 +127,7 @@ export const doorEndpoints = {
   'POST /stores/:storeId/offline-scans': {
     summary: 'Record whom a door admitted with no network. Safe to repeat',
     access: 'staff',
+    rate: 'doorSyncs',
     body: z.object({ scans: z.array(offlineScan).min(1).max(DOOR_LIST.scansPerSync) }),
     answer: z.object({ conflicts: z.array(conflict) }),
   },

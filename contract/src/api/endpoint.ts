@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { FileRule } from '../files.ts';
+import type { RATES } from '../limits.ts';
 
 /** Who may call. `staff` and `owner` are members of the store that the path's `:storeId` names. */
 export type Access = 'anyone' | 'customer' | 'staff' | 'owner' | 'admin';
@@ -7,6 +8,8 @@ export type Access = 'anyone' | 'customer' | 'staff' | 'owner' | 'admin';
 export interface Endpoint {
   summary: string;
   access: Access;
+  /** Each well-formed call counts against this rate, for its signed-in caller. */
+  rate?: keyof typeof RATES;
   query?: z.ZodObject;
   body?: z.ZodType;
   /** In place of a JSON body: the raw bytes of one file. */

@@ -13,7 +13,9 @@ export const eventRequest = z.object({
     .refine(
       (quantity) => quantity >= 1 && quantity <= LIMITS.ticketsPerOrder,
       `Choose from 1 to ${LIMITS.ticketsPerOrder} tickets.`,
-    ),
+    )
+    .min(1)
+    .max(LIMITS.ticketsPerOrder),
 });
 
 const heading = z.object({
@@ -71,7 +73,7 @@ const tierDraft = z.object({
   name: filled('a name'),
   perks: text(LIMITS.noteLength).default(''),
   priceKobo: koboWithin(TIER_PRICE_RANGE),
-  capacity: z.int().superRefine(rule(capacityError)),
+  capacity: z.int().superRefine(rule(capacityError)).min(1).max(LIMITS.ticketsPerTier),
   withdrawn,
 });
 export type TierDraft = z.output<typeof tierDraft>;
@@ -115,12 +117,14 @@ export const eventEndpoints = {
   'PUT /stores/:storeId/events/:eventId': {
     summary: 'Create an event under a new UUID, or edit one; its start is fixed once a ticket is sold',
     access: 'owner',
+    rate: 'listingChanges',
     body: eventDraft,
     answer: ownEvent,
   },
   'PUT /stores/:storeId/events/:eventId/tiers/:tierId': {
     summary: 'Create a tier under a new UUID, or edit one; it cannot shrink below what is sold',
     access: 'owner',
+    rate: 'listingChanges',
     body: tierDraft,
     answer: ownEvent,
   },

@@ -19,7 +19,7 @@ export const rule =
 export const typed = <Value>(parse: (text: string) => Parsed<Value>) =>
   z
     .string()
-    .max(100)
+    .max(LIMITS.shortFieldLength)
     .transform((text, context) => {
       const parsed = parse(text);
       if (parsed.error === undefined) return parsed.value;
@@ -31,10 +31,26 @@ export const id = z.uuid().toLowerCase();
 
 export const kobo = z.int();
 
-export const koboWithin = (range: AmountRange) => kobo.superRefine(rule((value) => rangeError(value, range)));
+/** An amount in a request whose range only the server knows. */
+export const anyAmount = kobo
+  .refine((value) => value > 0, 'Enter an amount above zero.')
+  .refine((value) => value <= LIMITS.amountKobo, 'That amount is too large.')
+  .meta({ minimum: 1, maximum: LIMITS.amountKobo });
+
+/** Here and elsewhere, a rule refuses in its own words, and the bounds stated after it reach OpenAPI. */
+export const koboWithin = (range: AmountRange) =>
+  kobo
+    .superRefine(rule((value) => rangeError(value, range)))
+    .min(range.minKobo)
+    .max(range.maxKobo);
+
+const moment = z
+  .date()
+  .min(new Date(0))
+  .refine((value) => value.getUTCFullYear() <= LIMITS.latestYear, 'That date is too far away.');
 
 /** ISO 8601 on the wire, a `Date` on the server. */
-export const instant = z.codec(z.iso.datetime({ offset: true }), z.date().min(new Date(0)), {
+export const instant = z.codec(z.iso.datetime({ offset: true }).max(LIMITS.shortFieldLength), moment, {
   decode: (text) => new Date(text),
   encode: (date) => date.toISOString(),
 });
@@ -57,7 +73,8 @@ export const line = z.object({
 const digits = (length: number, name: string) =>
   z
     .string()
-    .refine((value) => value.length === length && /^\d+$/.test(value), `${name} has ${length} digits.`);
+    .refine((value) => value.length === length && /^\d+$/.test(value), `${name} has ${length} digits.`)
+    .length(length);
 
 export const pin = digits(PIN_LENGTH, 'A PIN');
 export const newPin = pin.superRefine(rule(weakPinError));
@@ -79,7 +96,7 @@ export const filled = (what: string, maxLength: number = LIMITS.nameLength) =>
   text(maxLength).refine(Boolean, `Enter ${what}.`);
 
 /** `true` or `false` in a query string. */
-export const flag = z.union([z.boolean(), z.stringbool()]);
+export const flag = z.union([z.boolean(), z.string().max(LIMITS.shortFieldLength).pipe(z.stringbool())]);
 
 export const pageQuery = z.object({
   cursor: id.optional(),

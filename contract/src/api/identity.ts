@@ -24,7 +24,7 @@ const me = z.object({
 export type Me = Wire<typeof me>;
 
 const refreshToken = z.object({
-  refreshToken: z.string().max(200).optional().describe('A browser sends its cookie instead.'),
+  refreshToken: z.string().max(LIMITS.tokenLength).optional().describe('A browser sends its cookie instead.'),
 });
 
 export const identityEndpoints = {
@@ -66,6 +66,7 @@ export const identityEndpoints = {
   'PUT /me/pin': {
     summary: 'Set the first PIN, or change it',
     access: 'customer',
+    rate: 'pinChanges',
     body: z.object({ pin: newPin, currentPin: pin.optional() }),
   },
   'POST /me/pin-reset': {

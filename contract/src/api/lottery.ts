@@ -1,20 +1,26 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
-import { ascending, entryError, MINIMUM_AGE } from '../lottery.ts';
+import { ascending, DRAWN_NUMBERS, entryError, HIGHEST_NUMBER, MINIMUM_AGE } from '../lottery.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
 import { id, instant, kobo, pageOf, pageQuery, rule } from './fields.ts';
 
 const numbers = z.array(z.int());
 
+const picks = z
+  .array(z.int().meta({ minimum: 1, maximum: HIGHEST_NUMBER }))
+  .superRefine(rule(entryError))
+  .meta({ maxItems: DRAWN_NUMBERS });
+
 export const lotteryRequest = z.object({
   kind: z.literal('lottery'),
   drawId: id,
   entries: z
-    .array(numbers.superRefine(rule(entryError)).transform(ascending))
+    .array(picks.transform(ascending))
     .refine(
       ({ length }) => length > 0 && length <= LIMITS.lotteryEntriesPerPayment,
       `Buy from 1 to ${LIMITS.lotteryEntriesPerPayment} entries at a time.`,
-    ),
+    )
+    .meta({ maxItems: LIMITS.lotteryEntriesPerPayment }),
 });
 
 const result = z.object({

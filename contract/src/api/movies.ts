@@ -3,7 +3,7 @@ import { FORMATS } from '../cinema.ts';
 import { LIMITS } from '../limits.ts';
 import { parseSeat } from '../seats.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { flag, id, instant, kobo, pageOf, pageQuery, text, typed } from './fields.ts';
+import { date, flag, id, instant, kobo, pageOf, pageQuery, text, typed } from './fields.ts';
 
 export const movieRequest = z.object({ kind: z.literal('movie'), holdId: id });
 
@@ -113,7 +113,7 @@ export const movieEndpoints = {
   'GET /movies/:id/schedule': {
     summary: 'One day of a film’s showtimes, by cinema',
     access: 'customer',
-    query: showtimeFilter.extend({ date: z.iso.date().optional() }),
+    query: showtimeFilter.extend({ date: date.optional() }),
     answer: schedule,
   },
   'GET /showtimes/:id': {
@@ -136,6 +136,7 @@ export const movieEndpoints = {
   'POST /holds': {
     summary: 'Hold exactly these seats; changing a running hold does not extend it',
     access: 'customer',
+    rate: 'holds',
     body: z.object({ showtimeId: id, seats: wantedSeats }),
     answer: hold,
   },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
 import { id, instant, pageOf, pageQuery } from './fields.ts';
 
@@ -24,7 +25,10 @@ export type Notice = Wire<typeof notice>;
 
 const deviceToken = z.object({
   platform: z.enum(['android', 'ios']),
-  token: z.string().regex(/^[!-~]{1,2000}$/),
+  token: z
+    .string()
+    .max(LIMITS.pushTokenLength)
+    .regex(/^[!-~]+$/),
 });
 export type DeviceToken = Wire<typeof deviceToken>;
 

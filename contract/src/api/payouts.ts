@@ -1,7 +1,19 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { dates, filled, flag, id, instant, kobo, pageOf, pageQuery, reason, text } from './fields.ts';
+import {
+  anyAmount,
+  dates,
+  filled,
+  flag,
+  id,
+  instant,
+  kobo,
+  pageOf,
+  pageQuery,
+  reason,
+  text,
+} from './fields.ts';
 
 export const storeBalance = z.object({
   owedKobo: kobo.describe('Sales less refunds, points and payouts. Below zero, it is the store’s debt.'),
@@ -42,6 +54,7 @@ export const payoutEndpoints = {
   'GET /stores/:storeId/statement/csv': {
     summary: 'Every movement of a store’s account from one Lagos date to another, with a running balance',
     access: 'owner',
+    rate: 'statements',
     query: dates,
     produces: 'text/csv; charset=utf-8',
   },
@@ -57,7 +70,7 @@ export const payoutEndpoints = {
     summary: 'Record a bank transfer to a store; safe to repeat, since a bank reference counts once',
     access: 'admin',
     body: z.object({
-      amountKobo: kobo.min(1),
+      amountKobo: anyAmount,
       bankReference: filled('the bank’s reference'),
       reason,
     }),

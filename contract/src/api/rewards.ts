@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { redemptionError } from '../rewards.ts';
+import { LIMITS } from '../limits.ts';
+import { REDEMPTION_STEP, redemptionError } from '../rewards.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
 import { id, instant, kobo, pageOf, pageQuery, rule } from './fields.ts';
 import { activityType, payment } from './payments.ts';
@@ -29,7 +30,7 @@ export const rewardEndpoints = {
     access: 'customer',
     body: z.object({
       id: id.describe('Made by the client, and the same on every repeat.'),
-      points: z.int().superRefine(rule(redemptionError)),
+      points: z.int().superRefine(rule(redemptionError)).min(REDEMPTION_STEP).max(LIMITS.pointsPerRedemption),
     }),
     answer: payment,
   },

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { id, instant, kobo, pageOf, pageQuery, phone, text } from './fields.ts';
+import { anyAmount, id, instant, kobo, pageOf, pageQuery, phone, text } from './fields.ts';
 import { payment } from './payments.ts';
 
 export const sendRequest = z.object({
   kind: z.literal('send'),
   phone,
-  amountKobo: kobo.positive().describe('More than is left of today’s limit is refused with `daily_limit`.'),
+  amountKobo: anyAmount.describe('More than is left of today’s limit is refused with `daily_limit`.'),
   note: text(LIMITS.noteLength).optional(),
 });
 

@@ -42,6 +42,7 @@ export const ticketEndpoints = {
   'POST /tickets/:id/transfer': {
     summary: 'Pass a ticket on to a number, with an account or without; safe to repeat',
     access: 'customer',
+    rate: 'ticketTransfers',
     body: z.object({ phone, pin }),
     answer: ticket,
   },

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AUDIO_FILE, IMAGE_FILE, VIDEO_FILE } from '../files.ts';
 import { IMAGE_WIDTHS } from '../images.ts';
+import { LIMITS } from '../limits.ts';
 import type { Endpoints } from './endpoint.ts';
 
 const FOLDER = '[0-9a-f]{20}';
@@ -11,7 +12,7 @@ function ownAddress(pattern: string, thing: string) {
   const whole = new RegExp(`^${pattern}$`);
   return z
     .string()
-    .max(200)
+    .max(LIMITS.urlLength)
     .refine((url) => whole.test(url), `Upload the ${thing} first. An address elsewhere can’t be used.`)
     .describe('The `url` that an upload answered with.');
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits.ts';
 import { FUND_RANGE } from '../money.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
 import { id, kobo, koboWithin, pageOf, pageQuery } from './fields.ts';
@@ -25,7 +26,10 @@ export const walletEndpoints = {
     summary: 'Start adding a card, on a page that the gateway hosts',
     access: 'customer',
     body: z.object({
-      returnUrl: z.url().max(2000).describe('A page of the app. `cardSetupId` is added to its query.'),
+      returnUrl: z
+        .url()
+        .max(LIMITS.urlLength)
+        .describe('A page of the app. `cardSetupId` is added to its query.'),
     }),
     answer: z.object({ id, url: z.string() }),
   },

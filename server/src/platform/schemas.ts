@@ -1,8 +1,16 @@
 import { id } from '@faaji/contract/api/fields';
+import { LIMITS } from '@faaji/contract/limits';
 import { z } from 'zod';
 import { Refusal } from './errors.ts';
 
+const nestsPast = (value: unknown, depth: number): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (depth === 0 || Object.values(value).some((inner) => nestsPast(inner, depth - 1)));
+
 export function validate<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  if (nestsPast(input, LIMITS.bodyDepth))
+    throw new Refusal('invalid_request', 'That request is nested too deeply.');
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
@@ -23,12 +31,15 @@ export const toJsonSchema = (schema: z.ZodType): z.core.JSONSchema.BaseSchema =>
     },
   });
 
+const pathWord = z
+  .string()
+  .max(LIMITS.shortFieldLength)
+  .regex(/^[\w.-]+$/);
+
 /** Splits `'GET /payments/:id'` into its method, its path and the schema of its parameters. */
 export function readRoute(route: string): { method: string; path: string; params: z.ZodObject } {
   const [method = '', path = ''] = route.split(' ');
   const names = path.match(/(?<=:)\w+/g) ?? [];
-  const fields = names.map(
-    (name) => [name, /^id$|Id$/.test(name) ? id : z.string().regex(/^[\w.-]+$/)] as const,
-  );
+  const fields = names.map((name) => [name, /^id$|Id$/.test(name) ? id : pathWord] as const);
   return { method, path, params: z.object(Object.fromEntries(fields)) };
 }
