@@ -1,16 +1,15 @@
+import { LIMITS } from './limits.ts';
 import { formatCount } from './money.ts';
 import type { Parsed } from './parsed.ts';
 
 /** Points redeem in multiples of this. */
 export const REDEMPTION_STEP = 100;
 
-const LARGEST_REDEMPTION = 100_000_000;
-
 export const redeemablePoints = (points: number): number => points - (points % REDEMPTION_STEP);
 
 export function redemptionError(points: number): string | undefined {
-  if (points > LARGEST_REDEMPTION)
-    return `Redeem at most ${formatCount(LARGEST_REDEMPTION)} points at a time.`;
+  if (points > LIMITS.pointsPerRedemption)
+    return `Redeem at most ${formatCount(LIMITS.pointsPerRedemption)} points at a time.`;
   return points > 0 && points % REDEMPTION_STEP === 0
     ? undefined
     : `Redeem points in multiples of ${REDEMPTION_STEP}.`;

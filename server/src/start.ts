@@ -1,3 +1,4 @@
+import { LIMITS } from '@faaji/contract/limits';
 import type { FastifyInstance } from 'fastify';
 import { serveApi } from './core/api.ts';
 import type { Context } from './core/context.ts';
@@ -9,6 +10,7 @@ import { serveHealth } from './platform/health.ts';
 import { compressed, createHttp } from './platform/http.ts';
 import { openLog } from './platform/log.ts';
 import { migrate } from './platform/migrate.ts';
+import { shedLoad } from './platform/shedding.ts';
 import { serveMedia, serveWebApp } from './platform/static.ts';
 import { startSweeps, type Sweeper } from './platform/sweeps.ts';
 import { openTopics } from './platform/topics.ts';
@@ -52,13 +54,17 @@ export async function start(settings: Settings, ports: Ports, extend?: Extension
 
   try {
     serveHealth(http, ctx);
-    await compressed(http, (api) => serveApi(api, ctx));
+    await compressed(http, (api) => {
+      shedLoad(api, db.waitingQueries);
+      serveApi(api, ctx);
+    });
     await serveApiReference(http);
     await serveMedia(http, ports.files);
     if (settings.webDirectory) await serveWebApp(http, settings.webDirectory);
     for (const { name, atStart } of sweeps) if (atStart) await sweeper.runNow(name);
     await extend?.(http, ctx, sweeper);
-    return { url: await http.listen({ host: settings.host, port: settings.port }), ctx, drain, stop };
+    const { host, port } = settings;
+    return { url: await http.listen({ host, port, backlog: LIMITS.waitingConnections }), ctx, drain, stop };
   } catch (error) {
     await stop();
     throw error;

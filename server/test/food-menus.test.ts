@@ -116,7 +116,8 @@ describe('editing', () => {
     const [rice, drinks] = (await place.owner.get(path)).sections;
 
     expect(await arrange(drinks, { ...rice, name: 'DRINKS' })).toBe('invalid_request');
-    expect(await arrange(drinks, { ...rice, id: crypto.randomUUID() })).toBe('conflict');
+    expect(await arrange(drinks, { ...rice, id: crypto.randomUUID() })).toBe('not_found');
+    expect(await arrange(drinks)).toBe('conflict');
     expect(await arrange(drinks, { ...rice, name: 'Mains' })).toBe('ok');
     expect(await menuSeen(place)).toEqual(['Drinks: Zobo', 'Mains: Jollof']);
 

@@ -6,6 +6,7 @@ import type { z } from 'zod';
 import { notFound, Refusal } from '../platform/errors.ts';
 import { EventStream } from '../platform/event-streams.ts';
 import { describeApi } from '../platform/openapi.ts';
+import { countCall } from '../platform/rates.ts';
 import { readRoute, toJsonSchema, validate } from '../platform/schemas.ts';
 import type { Caller, Context } from './context.ts';
 import { authenticate } from './identity/sessions.ts';
@@ -45,6 +46,7 @@ function serveEndpoint(http: FastifyInstance, ctx: Context, route: string, endpo
     method,
     url: `/v1${path}`,
     schema,
+    config: { takesFile: endpoint.file !== undefined },
     // A HEAD request would open an endless stream that nobody closes.
     exposeHeadRoute: endpoint.produces !== 'text/event-stream',
     // This runs before the body is read.
@@ -61,6 +63,7 @@ function serveEndpoint(http: FastifyInstance, ctx: Context, route: string, endpo
         request,
         reply,
       };
+      if (endpoint.rate) await countCall(ctx, endpoint.rate, call.caller.id);
       // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- built from this handler's own endpoint
       const run = (file?: string) => handle(ctx, { ...call, file } as never);
       const answer = await (endpoint.file ? receiveFile(ctx, call, endpoint.file, run) : run());

@@ -27,7 +27,11 @@ function parseInteger(text: string): number {
   return value;
 }
 
-export function openDatabase<Schema = Tables>(url: string, poolSize: number, log: Logger): Kysely<Schema> {
+export function openDatabase<Schema = Tables>(
+  url: string,
+  poolSize: number,
+  log: Logger,
+): Kysely<Schema> & { waitingQueries: () => number } {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, parseInteger);
   types.setTypeParser(pg.types.builtins.NUMERIC, parseInteger);
@@ -48,10 +52,11 @@ export function openDatabase<Schema = Tables>(url: string, poolSize: number, log
   });
   pool.on('error', () => undefined);
 
-  return new Kysely<Schema>({
+  const db = new Kysely<Schema>({
     dialect: new SnakeCaseDialect({ pool: withPreparedStatements(pool) }),
     plugins: [camelCaseRows],
   });
+  return Object.assign(db, { waitingQueries: () => pool.waitingCount });
 }
 
 /** For `.catch`: turns the breach of a named constraint into the refusal that it stands for. */

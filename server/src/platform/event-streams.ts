@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
+import { LIMITS } from '@faaji/contract/limits';
 
 const HEARTBEAT_MS = 25_000;
-const UNREAD_BYTES = 256 * 1024;
 
 /** The body of one server-sent events answer. */
 export class EventStream extends Readable {
@@ -15,7 +15,7 @@ export class EventStream extends Readable {
 
   write(text: string): void {
     // A reader this far behind has gone; it resumes from its last id if it comes back.
-    if (this.readableLength > UNREAD_BYTES) this.destroy();
+    if (this.readableLength > LIMITS.unreadStreamBytes) this.destroy();
     else if (!this.#finished) this.push(text);
   }
 

@@ -118,8 +118,13 @@ export async function arrangeSections(
 ): Promise<void> {
   const sections = await lockMenu(tx, storeId);
   const wantedIds = new Set(wanted.map(({ id }) => id));
-  if (sections.length !== wanted.length || !sections.every(({ id }) => wantedIds.has(id)))
-    throw new Refusal('conflict', 'The menu’s sections have changed. Open them again.');
+  if (sections.length !== wanted.length || !sections.every(({ id }) => wantedIds.has(id))) {
+    const allKnown = sections.filter(({ id }) => wantedIds.has(id)).length === wantedIds.size;
+    throw new Refusal(
+      allKnown ? 'conflict' : 'not_found',
+      'The menu’s sections have changed. Open them again.',
+    );
+  }
   await tx.db
     .insertInto('menuSections')
     .values(wanted.map((section, position) => ({ ...section, storeId, position })))
