@@ -1,5 +1,6 @@
 import { startDev } from '../../dev/start-dev.ts';
 import { seededDice } from './dice.ts';
+import { delayCommits } from './tripwire.ts';
 import { makeUnreliable, noteDenials } from './unreliable-gateway.ts';
 
 // One server of the fleet. It takes its orders from the process that forked it, and ends with it.
@@ -13,6 +14,7 @@ const server = await startDev({
   extend: async (_http, _ctx, started) => void (sweeper = started),
 });
 noteDenials(server);
+delayCommits(seededDice(`${seed} commits`));
 const makeReliable = makeUnreliable(server.gateway, seededDice(seed), longestStallMs);
 const sweeps = server.ctx.modules.flatMap((module) => module.sweeps ?? []);
 

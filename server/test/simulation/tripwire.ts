@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { dropped } from './unreliable-gateway.ts';
 
@@ -6,6 +7,16 @@ function wrap(owner, name, wrapper) {
   const method = owner[name];
   owner[name] = wrapper(method);
   return () => (owner[name] = method);
+}
+
+/** Holds some commits back, which stretches a race of microseconds into one that a short run can hit. */
+export function delayCommits(dice) {
+  const delayed = (query) =>
+    function (text, ...values) {
+      const run = () => query.call(this, text, ...values);
+      return text === 'commit' && dice.chance(0.2) ? sleep(dice.between(1, 60)).then(run) : run();
+    };
+  wrap(pg.Client.prototype, 'query', delayed);
 }
 
 function loseConnection(client, query) {

@@ -23,7 +23,7 @@ async function confirm(world, customer, { id, totalKobo }, sources) {
   errors.forEach(unlessRefused);
   for (const { status } of answers) world.note('paid', id, status, totalKobo);
   if (answers.length > 0) return answers[0];
-  if (!errors.some(({ inDoubt }) => inDoubt)) world.note('refused', id);
+  if (!errors.some(({ inDoubt }) => inDoubt)) world.note('refused', id, errors[0].code);
   throw errors[0];
 }
 
@@ -41,7 +41,7 @@ async function pay(world, customer, { request, leaves, onRefusal, ...about }, so
   return status === 'success';
 }
 
-async function buy(world, dice, kind, source) {
+export async function buy(world, dice, kind, source) {
   const customer = dice.pick(world.customers);
   const order = await ORDERS[kind](world, dice, customer);
   if (!order) return null;
@@ -73,7 +73,9 @@ export const paymentActions = [
       const { balanceKobo } = await customer.get('/wallet');
       const amountKobo = Math.min(naira(500_000), Math.ceil(balanceKobo * 0.6) + naira(100));
       const request = { kind: 'instore', storeCode: world.shop.code, amountKobo };
-      return anyOf(3, () => pay(world, customer, { request }));
+      const paid = await anyOf(3, () => pay(world, customer, { request }));
+      world.note('saw balance', customer.id, null, (await customer.get('/wallet')).balanceKobo);
+      return paid;
     },
   },
   {

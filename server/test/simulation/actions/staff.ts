@@ -5,7 +5,7 @@ import { WAYS_TO_PAY } from './payments.ts';
 
 const reason = 'The customer rang support';
 
-async function reverse(world, dice, { paymentId }) {
+export async function reverse(world, dice, { paymentId }) {
   world.note('asked to undo', paymentId);
   const admin = dice.pick(world.admins);
   const { status, totalKobo } = await admin.post(`/admin/payments/${paymentId}/reverse`, { reason });

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { unlessRefused } from '../network.ts';
 import { someoneElse } from './orders.ts';
+import { buy } from './payments.ts';
+import { reverse } from './staff.ts';
 
 /** Every ticket that a purchase has led to, newest first, with its holder if they are one of the town's customers. */
 async function ticketsOf(world, { paymentId }) {
@@ -12,6 +15,18 @@ async function ticketsOf(world, { paymentId }) {
     ...ticket,
     holder: world.customers.find(({ id }) => id === ticket.ownerId),
   }));
+}
+
+async function transfer(world, dice, purchase) {
+  const ticket = (await ticketsOf(world, purchase)).find(
+    ({ status, holder }) => status === 'active' && holder,
+  );
+  if (!ticket) return null;
+  const { id, holder } = ticket;
+  const { phone, isStranger } = someoneElse(world, dice, holder);
+  await holder.post(`/tickets/${id}/transfer`, { phone, pin: holder.pin });
+  world.note('transferred', id, phone);
+  if (isStranger) world.remember('waiting', { ...purchase, phone });
 }
 
 export const ticketActions = [
@@ -29,20 +44,20 @@ export const ticketActions = [
       world.note('admitted', id, scan.scanId);
     },
   },
+  { name: 'transfer a ticket', weight: 14, on: ['tickets'], run: transfer },
   {
-    name: 'transfer a ticket',
-    weight: 14,
-    on: ['tickets'],
-    async run(world, dice, purchase) {
-      const ticket = (await ticketsOf(world, purchase)).find(
-        ({ status, holder }) => status === 'active' && holder,
-      );
-      if (!ticket) return null;
-      const { id, holder } = ticket;
-      const { phone, isStranger } = someoneElse(world, dice, holder);
-      await holder.post(`/tickets/${id}/transfer`, { phone, pin: holder.pin });
-      world.note('transferred', id, phone);
-      if (isStranger) world.remember('waiting', { ...purchase, phone });
+    name: 'refund a ticket as it is passed on',
+    weight: 6,
+    async run(world, dice) {
+      if (!(await buy(world, dice, 'event', 'wallet'))) return false;
+      const [purchase] = world.recent.tickets;
+      world.forget('tickets', purchase);
+      async function refund() {
+        // A wait that is counted in requests meets the transfer on a machine of any speed.
+        for (let waits = dice.between(0, 3); waits > 0; waits--) await purchase.customer.get('/wallet');
+        await reverse(world, dice, purchase);
+      }
+      await Promise.all([transfer(world, dice, purchase).catch(unlessRefused), refund()]);
     },
   },
   {

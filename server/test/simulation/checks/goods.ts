@@ -18,6 +18,8 @@ export const GOODS_CHECKS = {
   'no seat is oversold': `
     select show_id, seat from live_tickets where seat is not null group by 1, 2 having count(*) > 1`,
 
+  'nobody loses a seat that they hold': `select id from told where what = 'refused' and detail = 'seat_taken'`,
+
   'no tier is oversold': `
     select tiers.id, capacity, count(*) from tiers join live_tickets on show_id = event_id and tier = name
     group by tiers.id having count(*) > capacity`,

@@ -4,7 +4,9 @@ export const MONEY_CHECKS = {
     select user_id, balance_kobo, kobo from wallets left join balances on account = 'wallet:' || user_id
     where balance_kobo <> coalesce(kobo, 0)`,
 
-  'no wallet is negative': `select * from balances where account ~ '^(wallet|points):' and kobo < 0`,
+  'no wallet is negative, or was seen to be': `
+    select account, kobo from balances where account ~ '^(wallet|points):' and kobo < 0
+    union all select 'wallet:' || id, kobo from told where what = 'saw balance' and kobo < 0`,
 
   'every wallet equals what its Activity shows': `
     select user_id, balance_kobo, shown from wallets left join (
