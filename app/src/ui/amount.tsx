@@ -28,7 +28,7 @@ export function Amount({ kobo, variant: wanted = 'heading', colour, koboColour, 
   const variant = !fixedSize && text.length > LONGEST_AT_FULL_SIZE ? SMALLER[wanted] : wanted;
   const digitsAt = text.indexOf('₦') + 1;
   return (
-    <Text variant={variant} colour={colour} maxFontSizeMultiplier={1.3}>
+    <Text variant={variant} colour={colour} maxFontSizeMultiplier={variant === 'display' ? 1 : 1.3}>
       {/* This face sets ₦ hard against the first digit. */}
       <Text variant={variant} colour={colour} style={{ letterSpacing: 1.5 }}>
         {text.slice(0, digitsAt)}

@@ -9,10 +9,16 @@ export function Badge({ label, tone = 'link', icon }: { label: string; tone?: To
   return (
     <Row
       gap={4}
-      style={{ paddingHorizontal: 8, paddingVertical: 4, borderRadius: radius.round, backgroundColor }}
+      style={{
+        maxWidth: '100%',
+        paddingHorizontal: 8,
+        paddingVertical: 4,
+        borderRadius: radius.round,
+        backgroundColor,
+      }}
     >
       {icon && <Icon glyph={icon} size={14} colour={tone} />}
-      <Text variant="caption" strong colour={tone}>
+      <Text variant="caption" strong colour={tone} style={{ flexShrink: 1 }}>
         {label}
       </Text>
     </Row>

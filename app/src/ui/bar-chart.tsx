@@ -30,8 +30,8 @@ export function BarChart({ label, bars, format }: Props) {
         <Row key={bar.label} role="listitem" accessible gap={12}>
           {bar.icon && <IconDisc glyph={bar.icon} />}
           <Column grow gap={4}>
-            <Row align="baseline">
-              <Text variant="small" strong grow>
+            <Row wrap align="baseline" justify="space-between">
+              <Text variant="small" strong style={{ flexShrink: 1 }}>
                 {bar.label}
               </Text>
               <Text variant="small" strong>

@@ -12,11 +12,13 @@ export function Chip({
   label,
   icon,
   selected,
+  grow,
   onPress,
 }: {
   label: string;
   icon?: Glyph;
   selected?: boolean;
+  grow?: boolean;
   onPress: () => void;
 }) {
   const colours = useColours();
@@ -28,7 +30,8 @@ export function Chip({
       aria-pressed={selected}
       accessibilityState={{ selected }}
       style={{
-        paddingHorizontal: 12,
+        flexGrow: grow ? 1 : 0,
+        paddingHorizontal: grow ? 8 : 12,
         borderRadius: radius.control,
         borderWidth: 1,
         borderColor: colours[selected ? 'link' : 'edge'],

@@ -37,6 +37,7 @@ export const AmountField = ({ quickNaira, ...props }: Partial<FieldProps> & { qu
         {quickNaira.map((amount) => (
           <Chip
             key={amount}
+            grow
             label={`₦${formatCount(amount)}`}
             selected={parseNaira(props.value ?? '').value === naira(amount)}
             onPress={() => props.onChangeText?.(formatCount(amount))}

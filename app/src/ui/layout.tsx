@@ -1,4 +1,4 @@
-import { type FlexStyle, View, type ViewProps } from 'react-native';
+import { type FlexStyle, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useColours } from './theme';
 import { radius, type Space } from './tokens';
 
@@ -9,6 +9,10 @@ interface Props extends ViewProps {
   justify?: FlexStyle['justifyContent'];
   grow?: boolean;
 }
+
+const SHORT_WINDOW = 800;
+
+export const useIsShort = (): boolean => useWindowDimensions().height < SHORT_WINDOW;
 
 export const Column = ({ gap, padding, align, justify, grow, style, ...rest }: Props) => (
   <View
@@ -25,6 +29,14 @@ export const Row = ({ wrap, style, ...rest }: Props & { wrap?: boolean }) => (
     {...rest}
   />
 );
+
+const NARROWEST_WORDS = 88;
+
+/** The words in a `Row` that wraps. When large text needs the room, what stands beside them drops below. */
+export function Words({ style, ...rest }: Props) {
+  const minWidth = NARROWEST_WORDS * useWindowDimensions().fontScale;
+  return <Column grow style={[{ minWidth }, style]} {...rest} />;
+}
 
 export function Card({ style, ...rest }: Props) {
   const { surface, line } = useColours();

@@ -1,23 +1,25 @@
 import { Children, Fragment, type PropsWithChildren, type ReactNode, isValidElement } from 'react';
-import { Card, Column, Divider, Row } from './layout';
+import { Card, Column, Divider, Row, Words } from './layout';
 import { Heading, Text } from './text';
 import type { Colour } from './tokens';
 import { Touchable } from './touchable';
 
 interface ItemProps {
   title: string;
+  /** Otherwise a long title ends in an ellipsis. */
+  wholeTitle?: boolean;
   subtitle?: string;
   before?: ReactNode;
   after?: ReactNode;
   onPress?: () => void;
 }
 
-export function Item({ title, subtitle, before, after, onPress }: ItemProps) {
+export function Item({ title, wholeTitle, subtitle, before, after, onPress }: ItemProps) {
   const content = (
-    <Row gap={12} style={{ paddingVertical: 12 }}>
+    <Row wrap gap={12} justify="flex-end" style={{ paddingVertical: 12 }}>
       {before}
-      <Column grow>
-        <Text strong numberOfLines={2}>
+      <Words>
+        <Text strong numberOfLines={wholeTitle ? undefined : 2}>
           {title}
         </Text>
         {subtitle ? (
@@ -25,7 +27,7 @@ export function Item({ title, subtitle, before, after, onPress }: ItemProps) {
             {subtitle}
           </Text>
         ) : null}
-      </Column>
+      </Words>
       {after}
     </Row>
   );
@@ -46,13 +48,15 @@ export const ItemCard = ({ children }: PropsWithChildren) => (
 
 /** A label and its value, as on a receipt. */
 export const Fact = ({ label, value, colour }: { label: string; value: string; colour?: Colour }) => (
-  <Row gap={16} align="flex-start">
+  <Row wrap gap={16} align="flex-start" style={{ rowGap: 0 }}>
     <Text variant="small" colour="muted" style={{ maxWidth: '60%' }}>
       {label}
     </Text>
-    <Text variant="small" strong colour={colour} align="right" grow selectable>
-      {value}
-    </Text>
+    <Words>
+      <Text variant="small" strong colour={colour} align="right" selectable>
+        {value}
+      </Text>
+    </Words>
   </Row>
 );
 

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { Dimensions, KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../device/back-button';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './offline-banner';
-import { Heading, Text } from './text';
+import { FixedText, Heading, Text } from './text';
 import { useColours } from './theme';
 import { size } from './tokens';
 
@@ -18,6 +18,14 @@ export const useColumnWidth = (): number => Math.min(useWindowDimensions().width
 
 /** A screen that was opened by a link has nothing behind it. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+
+/** Below this height, at normal text size, a fixed keypad would leave too little of the content in view. */
+const ROOM_FOR_KEYPAD = 540;
+
+function hasRoomForKeypad(): boolean {
+  const { height, fontScale } = Dimensions.get('window');
+  return height / fontScale >= ROOM_FOR_KEYPAD;
+}
 
 interface Props {
   /** Without a title there is no header, and the screen draws its own. */
@@ -30,6 +38,8 @@ interface Props {
   action?: ReactNode;
   /** Stays in view under the content and above the keyboard. */
   footer?: ReactNode;
+  /** Stays above the footer where there is room, and otherwise scrolls with the content. */
+  keypad?: ReactNode;
   /** False when the content scrolls and pads itself, as a list does. */
   scroll?: boolean;
   /** What still works here when offline; false if the screen draws a banner of its own. */
@@ -38,13 +48,16 @@ interface Props {
 
 export function Screen({
   footer,
+  keypad,
   scroll = true,
   offlineNote,
   children,
   ...header
 }: PropsWithChildren<Props>) {
-  const { canvas } = useColours();
+  const { canvas, line } = useColours();
   const { top, bottom } = useSafeAreaInsets();
+  // Decided once: moving the keypad when a keyboard shrinks the window would close the sheet that it opened.
+  const [fixKeypad] = useState(hasRoomForKeypad);
   useBackButton(header.onClose);
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: canvas }}>
@@ -53,7 +66,11 @@ export function Screen({
         grow
         style={[CENTRED_COLUMN, { paddingTop: top + 12, paddingBottom: header.tab ? 0 : bottom }]}
       >
-        {header.title ? <Header {...header} /> : null}
+        {header.title ? (
+          <FixedText>
+            <Header {...header} />
+          </FixedText>
+        ) : null}
         {offlineNote !== false && <OfflineBanner note={offlineNote} />}
         {scroll ? (
           <ScrollView
@@ -62,12 +79,14 @@ export function Screen({
             contentContainerStyle={{ flexGrow: 1, gap: 16, padding: 16, paddingTop: 4 }}
           >
             {children}
+            {!fixKeypad && keypad}
           </ScrollView>
         ) : (
           <Column grow>{children}</Column>
         )}
         {footer ? (
-          <Column gap={8} padding={16} style={{ paddingTop: 8 }}>
+          <Column gap={8} padding={16} style={{ paddingTop: 8, borderTopWidth: 1, borderColor: line }}>
+            {fixKeypad && keypad}
             {footer}
           </Column>
         ) : null}

@@ -11,5 +11,10 @@ export const MenuItem = ({
   tone,
   ...item
 }: ComponentProps<typeof Item> & { icon: Glyph; tone?: Tone }) => (
-  <Item before={<IconDisc glyph={icon} tone={tone} size={size.touch} />} after={CHEVRON} {...item} />
+  <Item
+    wholeTitle
+    before={<IconDisc glyph={icon} tone={tone} size={size.touch} />}
+    after={CHEVRON}
+    {...item}
+  />
 );

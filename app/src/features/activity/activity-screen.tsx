@@ -9,7 +9,7 @@ import { NoticeBell } from '../../core/notices/bell';
 import { ACTIVITY_TYPES, SERVICES } from '../../core/services';
 import { Button } from '../../ui/button';
 import { Chip, Rail } from '../../ui/chip';
-import { Row } from '../../ui/layout';
+import { Row, Words } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { EntryRow } from './entry-row';
@@ -61,9 +61,13 @@ export function ActivityScreen() {
 function Reports() {
   const [choosingPeriod, setChoosingPeriod] = useState(false);
   return (
-    <Row>
-      <Button grow compact icon={ChartBar} label="Spending" onPress={() => router.push('/spending')} />
-      <Button grow compact icon={Download} label="Statement" onPress={() => setChoosingPeriod(true)} />
+    <Row wrap>
+      <Words>
+        <Button compact icon={ChartBar} label="Spending" onPress={() => router.push('/spending')} />
+      </Words>
+      <Words>
+        <Button compact icon={Download} label="Statement" onPress={() => setChoosingPeriod(true)} />
+      </Words>
       {choosingPeriod && <StatementSheet onClose={() => setChoosingPeriod(false)} />}
     </Row>
   );

@@ -3,9 +3,9 @@ import { useOfflineReason } from '../../api/connection';
 import { checkOut } from '../../core/checkout/check-out';
 import { Amount } from '../../ui/amount';
 import { Button } from '../../ui/button';
-import { Column, Divider, Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Stepper } from '../../ui/stepper';
-import { Text } from '../../ui/text';
+import { FixedText, Text } from '../../ui/text';
 
 interface Props {
   tier: Tier;
@@ -18,8 +18,7 @@ interface Props {
 export function Order({ tier, quantity, most, onQuantity }: Props) {
   const ceiling = most === tier.remaining ? ' (all that are left)' : ' (the most at once)';
   return (
-    <>
-      <Divider />
+    <FixedText>
       <Row>
         <Stepper
           count={quantity}
@@ -40,6 +39,6 @@ export function Order({ tier, quantity, most, onQuantity }: Props) {
         disabledBecause={useOfflineReason()}
         onPress={() => checkOut({ kind: 'event', tierId: tier.id, quantity })}
       />
-    </>
+    </FixedText>
   );
 }

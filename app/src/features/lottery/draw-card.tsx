@@ -51,7 +51,7 @@ function Countdown({ closesAt }: { closesAt: string }) {
 
   return (
     <Row wrap justify="space-between">
-      <Column>
+      <Column style={{ flexShrink: 1 }}>
         <Text variant="small" colour="onBrandMuted">
           Entries close
         </Text>

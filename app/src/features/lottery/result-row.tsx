@@ -3,7 +3,7 @@ import { formatDay, formatTime } from '@faaji/contract/time';
 import Clock from 'lucide-react-native/icons/clock';
 import { useNow } from '../../api/clock';
 import { Badge } from '../../ui/badge';
-import { Column, Row } from '../../ui/layout';
+import { Row, Words } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { Balls } from './balls';
 
@@ -11,13 +11,13 @@ export function ResultRow({ draw: { name, drawsAt, numbers } }: { draw: DrawResu
   const now = useNow();
   const awaited = Date.parse(drawsAt) > now ? `Draws at ${formatTime(drawsAt)}` : 'Result on its way';
   return (
-    <Row style={{ paddingVertical: 12 }}>
-      <Column grow>
+    <Row wrap style={{ paddingVertical: 12 }}>
+      <Words>
         <Text strong>{formatDay(drawsAt, now)}</Text>
         <Text variant="caption" colour="muted">
           {name}
         </Text>
-      </Column>
+      </Words>
       {numbers ? (
         <Balls label="Drawn" look="drawn" numbers={numbers} />
       ) : (

@@ -8,7 +8,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Button, IconButton } from '../../ui/button';
 import { Callout } from '../../ui/callout';
-import { Card, Row } from '../../ui/layout';
+import { Card, Row, Words } from '../../ui/layout';
 import { Section } from '../../ui/rows';
 import { Text } from '../../ui/text';
 import { Balls } from './balls';
@@ -46,9 +46,13 @@ export function Slip({ draw, entries, onChange }: Props) {
           {formatNaira(draw.priceKobo)} an entry. It wins if all of them are among the {DRAWN_NUMBERS} drawn.
         </Text>
         {room > 0 ? (
-          <Row>
-            <Button compact grow icon={Grid3x3} label="Choose" onPress={() => setSheet('pick')} />
-            <Button compact grow icon={Shuffle} label="Quick pick" onPress={() => setSheet('quickPick')} />
+          <Row wrap>
+            <Words>
+              <Button compact icon={Grid3x3} label="Choose" onPress={() => setSheet('pick')} />
+            </Words>
+            <Words>
+              <Button compact icon={Shuffle} label="Quick pick" onPress={() => setSheet('quickPick')} />
+            </Words>
           </Row>
         ) : (
           <Callout>That is as many entries as one payment takes.</Callout>

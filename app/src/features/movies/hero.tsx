@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useCallback, useId, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { Column, Row } from '../../ui/layout';
+import { Column, Row, Words } from '../../ui/layout';
 import { Picture } from '../../ui/picture';
 import { useColumnWidth } from '../../ui/screen';
 import { Heading, Text } from '../../ui/text';
@@ -18,11 +18,14 @@ import { Trailer } from './trailer';
 
 /** The band of a poster that shows, in poster widths from its top. Its own lettering lies below. */
 const CROP = { top: 0.14, height: 0.96 };
-/** How much of the picture the back button covers at the top, and the title at the bottom. */
-const OVERLAP = 60;
-const FADE_HEIGHT = 130;
+/** A poster's subject stands low, so a shorter band loses more sky than ground. */
+const SHARE_LOST_FROM_TOP = 0.6;
+/** The title starts where the picture has already faded out. */
+const OVERLAP = 20;
+const FADE_HEIGHT = 56;
+const BUTTONS_HEIGHT = 64;
 /** On a short phone the picture gives way, so that the first showtimes are in view. */
-const SHARE_OF_WINDOW = 0.42;
+const SHARE_OF_WINDOW = 0.44;
 const TRAILER_RATIO = 9 / 16;
 
 /** The top of a film's page. It is dark in both themes, like the room that the film is shown in. */
@@ -31,7 +34,9 @@ export function Hero({ movie }: { movie: Movie }) {
   const posterHeight = Math.min(width * CROP.height, useWindowDimensions().height * SHARE_OF_WINDOW);
   const [playing, setPlaying] = useState(false);
   useFocusEffect(useCallback(() => () => setPlaying(false), []));
-  const height = playing ? Math.max(posterHeight, width * TRAILER_RATIO + 2 * OVERLAP) : posterHeight;
+  const height = playing
+    ? Math.max(posterHeight, width * TRAILER_RATIO + BUTTONS_HEIGHT + OVERLAP)
+    : posterHeight;
 
   return (
     <Theme alwaysDark>
@@ -44,18 +49,18 @@ export function Hero({ movie }: { movie: Movie }) {
       >
         <Column style={{ height, marginBottom: -OVERLAP, overflow: 'hidden' }}>
           {playing && movie.trailerUrl ? (
-            <Column grow justify="center" style={{ marginVertical: OVERLAP }}>
+            <Column grow justify="center" style={{ marginTop: BUTTONS_HEIGHT, marginBottom: OVERLAP }}>
               <Trailer url={movie.trailerUrl} />
             </Column>
           ) : (
-            <Poster movie={movie} width={width} />
+            <Poster movie={movie} width={width} height={height} />
           )}
         </Column>
         <Column gap={8} padding={16}>
-          <Row>
-            <Heading level={1} grow>
-              {movie.title}
-            </Heading>
+          <Row wrap>
+            <Words>
+              <Heading level={1}>{movie.title}</Heading>
+            </Words>
             {movie.trailerUrl ? (
               <TrailerButton playing={playing} onPress={() => setPlaying(!playing)} />
             ) : null}
@@ -77,11 +82,12 @@ export function Hero({ movie }: { movie: Movie }) {
   );
 }
 
-function Poster({ movie, width }: { movie: Movie; width: number }) {
+function Poster({ movie, width, height }: { movie: Movie; width: number; height: number }) {
+  const top = width * CROP.top + (width * CROP.height - height) * SHARE_LOST_FROM_TOP;
   const fadeId = useId();
   return (
     <>
-      <Column style={{ marginTop: -width * CROP.top }}>
+      <Column style={{ marginTop: -top }}>
         <Picture
           url={movie.posterUrl}
           label={`Poster of ${movie.title}`}

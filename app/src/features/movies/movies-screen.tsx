@@ -92,9 +92,9 @@ function MovieTile({ movie }: { movie: ListedMovie }) {
         <Text strong numberOfLines={2}>
           {movie.title}
         </Text>
-        <Row>
+        <Row wrap style={{ rowGap: 0 }}>
           <Rating rating={movie.rating} />
-          <Text variant="small" colour="muted" grow>
+          <Text variant="small" colour="muted" style={{ flexShrink: 1 }}>
             {movie.genre}
           </Text>
         </Row>

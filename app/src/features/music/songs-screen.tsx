@@ -91,7 +91,7 @@ function SongCard({ song, queue, now }: { song: Song; queue: Song[]; now: number
             </Text>
             <Text variant="small">{song.artist}</Text>
             <Text variant="caption" colour="muted" style={{ marginTop: 4 }}>
-              {released} · {formatLength(song.durationMs)} long
+              {released} · {formatLength(song.durationMs)}
             </Text>
           </Column>
           <IconDisc

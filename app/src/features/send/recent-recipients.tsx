@@ -22,12 +22,12 @@ export const RecentRecipients = ({
         <Touchable
           key={phone}
           aria-label={[name, formatPhone(phone)].filter(Boolean).join(', ')}
-          style={{ width: 88, gap: 4, alignItems: 'center', justifyContent: 'flex-start' }}
+          style={{ minWidth: 72, maxWidth: 200, gap: 4, alignItems: 'center', justifyContent: 'flex-start' }}
           onPress={() => onPick(formatPhone(phone))}
         >
           <Avatar name={name} />
-          <Text variant="caption" align="center" numberOfLines={2}>
-            {name ?? formatPhone(phone)}
+          <Text variant="caption" align="center" numberOfLines={1}>
+            {name?.split(' ')[0] ?? formatPhone(phone)}
           </Text>
         </Touchable>
       ))}

@@ -13,8 +13,8 @@ export const WalletScreen = () => (
     <Row gap={12}>
       <IconDisc glyph={ShieldCheck} tone="good" />
       <Text variant="small" colour="muted" grow>
-        You type a card on the card gateway’s own page. We never see its number, and every charge takes your
-        PIN.
+        You type a card on our payment partner’s secure page. We never see its number, and every charge takes
+        your PIN.
       </Text>
     </Row>
   </Screen>

@@ -39,8 +39,8 @@ function SeatChip({ name, onRemove }: { name: string; onRemove: (name: string) =
 }
 
 export const Total = ({ count, priceKobo }: { count: number; priceKobo: number }) => (
-  <Row aria-live="polite">
-    <Text variant="small" colour="muted" grow>
+  <Row wrap justify="space-between" aria-live="polite" style={{ rowGap: 0 }}>
+    <Text variant="small" colour="muted">
       {count > 0
         ? `Total · ${count} × ${formatNaira(priceKobo)}`
         : `Each, up to ${LIMITS.seatsPerHold} seats`}

@@ -6,6 +6,7 @@ import { checkOut } from '../../../core/checkout/check-out';
 import { Button } from '../../../ui/button';
 import { Callout } from '../../../ui/callout';
 import { Row } from '../../../ui/layout';
+import { FixedText } from '../../../ui/text';
 import { Auditorium } from './auditorium';
 import { Basket, ChosenSeats, Total } from './basket';
 import { BestSeats } from './best-seats';
@@ -43,7 +44,7 @@ export function SeatPicker({ seating }: { seating: Seating }) {
   }
 
   return (
-    <>
+    <FixedText>
       <HoldStatus hold={hold} />
       <Viewport ref={viewport} width={plan.width} height={plan.height} start={middleOf(plan, seats)}>
         <Auditorium plan={plan} selected={seats} taken={taken} onToggle={toggle} />
@@ -64,6 +65,6 @@ export function SeatPicker({ seating }: { seating: Seating }) {
           onPress={() => hold && checkOut({ kind: 'movie', holdId: hold.id })}
         />
       </Basket>
-    </>
+    </FixedText>
   );
 }
