@@ -1,12 +1,10 @@
 import { formatPhone } from '@faaji/contract/phone';
-import { VENUES } from '@faaji/contract/stores';
 import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
-import { useOnline } from '../../api/connection';
 import { Avatar } from '../../core/avatar';
 import { useMe } from '../../core/session';
 import { Button } from '../../ui/button';
@@ -20,7 +18,7 @@ import { CHEVRON } from './menu-item';
 import { Security } from './security';
 import { YourData } from './your-data';
 
-export function AccountScreen() {
+export function AccountScreen({ signOutWarning }: { signOutWarning?: string }) {
   const { displayName, phone, stores, role: myRole } = useMe();
   const [leaving, setLeaving] = useState(false);
   return (
@@ -28,6 +26,7 @@ export function AccountScreen() {
       <ItemCard>
         <Item
           title={displayName ?? 'Add your name'}
+          wholeTitle
           subtitle="What other people see"
           before={<Avatar name={displayName} />}
           after={CHEVRON}
@@ -67,22 +66,17 @@ export function AccountScreen() {
       <Security />
       <YourData />
       <Button variant="danger" icon={LogOut} label="Sign out" onPress={() => setLeaving(true)} />
-      {leaving && <SignOut onClose={() => setLeaving(false)} />}
+      {leaving && <SignOut warning={signOutWarning} onClose={() => setLeaving(false)} />}
     </Screen>
   );
 }
 
-const KEPT = 'Your money and tickets stay in your account. Signing in again takes a code by SMS.';
-const SCANS_LOST = 'Reconnect first if you have scanned tickets offline, or those scans will be lost.';
-
-function SignOut({ onClose }: { onClose: () => void }) {
-  const online = useOnline();
-  const worksDoor = useMe().stores.some(({ kind }) => VENUES.includes(kind));
+function SignOut({ warning, onClose }: { warning?: string; onClose: () => void }) {
   return (
     <ConfirmSheet
-      title="Sign out?"
-      detail={worksDoor && !online ? `${SCANS_LOST} ${KEPT}` : KEPT}
-      confirmLabel="Yes, sign out"
+      title={warning ? 'Wait before you sign out' : 'Sign out?'}
+      detail={warning ?? 'Your money and tickets stay in your account. Signing in again takes a code by SMS.'}
+      confirmLabel={warning ? 'Sign out anyway' : 'Yes, sign out'}
       onConfirm={useLeave()}
       onClose={onClose}
     />

@@ -8,6 +8,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { useApi, useChange } from '../../api/client';
 import { useOfflineReason } from '../../api/connection';
+import { useFarewell } from '../../core/farewell';
 import { PinForm } from '../../core/pin/pin-form';
 import { Button } from '../../ui/button';
 import { ItemCard, Section } from '../../ui/rows';
@@ -31,7 +32,11 @@ export function CloseScreen() {
   const query = useApi('GET /me/blockers', {}, { staleTime: 0 });
   const [confirming, setConfirming] = useState(false);
   const offlineReason = useOfflineReason();
-  const closing = useChange('POST /me/close', useLeave());
+  const leave = useLeave();
+  const closing = useChange('POST /me/close', () => {
+    useFarewell.setState({ words: 'Your account is closed, and your personal details are erased.' });
+    leave();
+  });
 
   return (
     <Screen

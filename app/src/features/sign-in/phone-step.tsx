@@ -3,9 +3,11 @@ import { formatPhone, parsePhone } from '@faaji/contract/phone';
 import { APP_NAME } from '@faaji/contract/words';
 import { useForm } from '@tanstack/react-form';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useEffect } from 'react';
+import { useFarewell } from '../../core/farewell';
 import { Adire } from '../../ui/adire';
 import { Button } from '../../ui/button';
-import { Failure } from '../../ui/callout';
+import { Callout, Failure } from '../../ui/callout';
 import { PhoneField } from '../../ui/fields';
 import { bind, checkedBy } from '../../ui/form';
 import { IconDisc } from '../../ui/icon';
@@ -19,6 +21,12 @@ interface Props {
   phone?: string;
   sending: { isPending: boolean; error: Error | null };
   onSubmit: (phone: string) => void;
+}
+
+function Farewell() {
+  const { words } = useFarewell();
+  useEffect(() => () => useFarewell.setState({ words: undefined }), []);
+  return words ? <Callout tone="good">{words}</Callout> : null;
 }
 
 export function PhoneStep({ phone = '', sending, onSubmit }: Props) {
@@ -39,6 +47,7 @@ export function PhoneStep({ phone = '', sending, onSubmit }: Props) {
         />
       }
     >
+      <Farewell />
       <Column style={{ borderRadius: radius.sheet, overflow: 'hidden', backgroundColor: brand }}>
         <Adire columns={9} rows={2} cell={52} />
         <Column gap={8} padding={24}>
