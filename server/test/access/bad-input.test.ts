@@ -23,6 +23,17 @@ const takesInput = (route) => endpoints[route].file || fieldsOf(route, endpoints
 const passesSchemas = (call) =>
   schemasOf(call.route, call.endpoint).every(([part, schema]) => schema.safeParse(call[part] ?? {}).success);
 
+/** PostgreSQL fails on these two characters, so whether they are tried is not left to chance. */
+const unstorable = (call) =>
+  pathsOf(call)
+    .filter((path) => typeof valueAt(call, path) === 'string')
+    .flatMap((path) =>
+      ['\0', '\ud800'].map((odd) => ({
+        ...withValue(call, path, `${valueAt(call, path)}${odd}x`),
+        change: `${inspect(odd)} in ${path.join('.')}`,
+      })),
+    );
+
 /** The example with one thing wrong: as many that the schemas stop as that get past them to the handler. */
 function mutationsOf(call) {
   const body =
@@ -43,6 +54,7 @@ function mutationsOf(call) {
   const distinct = [...new Map(drawn.map((mutation) => [mutation.key, mutation])).values()];
   return [
     ...distinct.filter((mutation) => !passesSchemas(mutation)).slice(0, RUNS),
+    ...unstorable(call).filter(passesSchemas),
     ...distinct.filter(passesSchemas).slice(0, RUNS),
   ];
 }
