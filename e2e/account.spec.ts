@@ -97,5 +97,6 @@ test('a customer changes their PIN, signs a device out, takes their data and clo
   await tap(page, 'Close my account');
   await enterPin(page, NEW_PIN);
   await tap(page, 'Close it for good');
+  await expect(text(page, 'Your account is closed')).toBeVisible();
   await expect(button(page, 'Send me a code')).toBeVisible();
 });

@@ -2,7 +2,6 @@
 export { CheckoutScreen } from '../core/checkout/checkout-screen';
 export { ReceiptScreen } from '../core/checkout/receipt/receipt-screen';
 export { NoticesScreen } from '../core/notices/notices-screen';
-export { AccountScreen } from '../features/account/account-screen';
 export { CloseScreen } from '../features/account/close-screen';
 export { DevicesScreen } from '../features/account/devices-screen';
 export { NameScreen } from '../features/account/name-screen';
@@ -35,4 +34,5 @@ export { RewardsScreen } from '../features/rewards/rewards-screen';
 export { SendScreen } from '../features/send/send-screen';
 export { TransferScreen } from '../features/tickets/transfer-screen';
 export { FundScreen } from '../features/wallet/fund-screen';
+export { AccountRoute } from './account';
 export { AirtimeRoute } from './airtime';

@@ -3,6 +3,7 @@ import { type PropsWithChildren, useEffect } from 'react';
 import { useApi } from '../api/client';
 import { ToastHost } from '../ui/toast';
 import { useInterruptedPayment } from './checkout/visits';
+import { useKeepFirstScreen } from './first-screen';
 import { useLiveNotices } from './notices/live';
 import { useReleaseOffer } from './offline/new-release';
 import { useKeepRecentActivity } from './offline/recent';
@@ -18,6 +19,7 @@ export function SignedIn({ me, children }: PropsWithChildren<{ me: Me }>) {
   useInterruptedPayment();
   useKeepRecentActivity();
   useReleaseOffer();
+  useKeepFirstScreen();
 
   return (
     <SignedInAs value={me}>

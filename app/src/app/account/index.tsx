@@ -1,3 +1,3 @@
 import { customerScreen } from '../../bundles';
 
-export default customerScreen('AccountScreen');
+export default customerScreen('AccountRoute');

@@ -10,7 +10,7 @@ import { useOfflineReason } from '../../api/connection';
 import { hasCode } from '../../api/errors';
 import { Button } from '../../ui/button';
 import { Callout } from '../../ui/callout';
-import { Column } from '../../ui/layout';
+import { Card, Column, useIsShort } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { MyPinPad } from '../pin/my-pin-pad';
@@ -21,7 +21,7 @@ import type { CheckoutParams } from './check-out';
 import type { Approval } from './ports';
 import { explain, PinLocked } from './problems';
 import { Sources } from './sources';
-import { Summary } from './summary';
+import { Lines, Summary } from './summary';
 import type { Funds } from './use-funds';
 import { returnToCheckout } from './visits';
 
@@ -50,6 +50,8 @@ export function PayScreen({
   onLapse,
 }: Props) {
   const { source, adding } = funds;
+  // On a short phone, who pays must be in view above the keypad before the total's parts are.
+  const short = useIsShort();
   const now = useNow(SECOND_MS);
   const leftMs = Date.parse(quote.expiresAt) - now;
   useEffect(() => {
@@ -92,6 +94,15 @@ export function PayScreen({
       }
       // After the card form, a browser has no screens left behind this one.
       onClose={topUpFor && !paying && !router.canGoBack() ? () => void returnToCheckout(topUpFor) : undefined}
+      keypad={
+        !locked &&
+        !frozenBy && (
+          <MyPinPad
+            value={paying ? '•'.repeat(PIN_LENGTH) : pin}
+            onChange={(typed) => !paying && form.setFieldValue('pin', typed)}
+          />
+        )
+      }
       footer={
         <>
           {warning && <Callout tone="bad">{warning}</Callout>}
@@ -106,22 +117,18 @@ export function PayScreen({
       }
     >
       <Column gap={12} style={paying && { opacity: 0.6, pointerEvents: 'none' }}>
-        <Summary quote={quote} />
+        <Summary quote={quote} brief={short} />
         <Sources
           quote={quote}
           funds={funds}
           onTopUp={(shortKobo) => router.push({ pathname: '/fund', params: { shortKobo, topUpFor: visit } })}
         />
         <Restrictions />
-        {locked ? (
-          <PinLocked until={lockedUntil} now={now} />
-        ) : (
-          !frozenBy && (
-            <MyPinPad
-              value={paying ? '•'.repeat(PIN_LENGTH) : pin}
-              onChange={(typed) => !paying && form.setFieldValue('pin', typed)}
-            />
-          )
+        {locked && <PinLocked until={lockedUntil} now={now} />}
+        {short && (
+          <Card gap={4}>
+            <Lines payment={quote} />
+          </Card>
         )}
       </Column>
     </Screen>

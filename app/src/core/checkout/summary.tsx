@@ -39,7 +39,8 @@ export function Subject({ payment, children }: PropsWithChildren<{ payment: Paym
   );
 }
 
-export function Summary({ quote }: { quote: Payment }) {
+/** `brief` leaves out the lines, for a screen that shows them further down. */
+export function Summary({ quote, brief }: { quote: Payment; brief?: boolean }) {
   return (
     <Card gap={8} style={{ paddingVertical: 12 }}>
       <Subject payment={quote}>
@@ -49,9 +50,11 @@ export function Summary({ quote }: { quote: Payment }) {
           </Text>
         ))}
       </Subject>
-      <Column>
-        <Lines payment={quote} />
-      </Column>
+      {!brief && (
+        <Column>
+          <Lines payment={quote} />
+        </Column>
+      )}
       <Divider />
       <Row wrap justify="space-between">
         <Column>
@@ -65,7 +68,7 @@ export function Summary({ quote }: { quote: Payment }) {
             </Row>
           )}
         </Column>
-        <Amount variant="title" kobo={quote.totalKobo} />
+        <Amount variant={brief ? 'heading' : 'title'} kobo={quote.totalKobo} />
       </Row>
     </Card>
   );

@@ -48,6 +48,7 @@ function NoticeRow({ notice: { title, body, link, read, createdAt }, now }: { no
   return (
     <Item
       title={title}
+      wholeTitle
       subtitle={`${body}\n${formatWhen(createdAt, now)}`}
       before={<IconDisc glyph={Bell} tone={isNew ? 'link' : 'muted'} />}
       after={isNew && <Badge label="New" />}

@@ -2,7 +2,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { Linking } from 'react-native';
 import { Button } from '../../ui/button';
 import { IconDisc } from '../../ui/icon';
-import { Card, Row } from '../../ui/layout';
+import { Card, Row, Words } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { askToNotify, useNotificationAccess } from './access';
 
@@ -20,11 +20,13 @@ export function NotifyOffer({ reason }: { reason: string }) {
   };
   return (
     <Card padding={12}>
-      <Row gap={12}>
+      <Row wrap gap={12} justify="flex-end">
         <IconDisc glyph={BellRing} tone={access === 'unasked' ? 'link' : 'muted'} />
-        <Text variant="small" grow aria-live="polite">
-          {words[access]}
-        </Text>
+        <Words>
+          <Text variant="small" aria-live="polite">
+            {words[access]}
+          </Text>
+        </Words>
         {(access === 'unasked' || access === 'refused') && (
           <Button
             compact

@@ -16,7 +16,7 @@ export function Outcome({ payment }: { payment: Payment }) {
   const { label, tone, icon } = standing(payment);
   const summary = fellThrough(payment)
     ? `${title} didn’t go through · ${subtitle}`
-    : `${title} · ${paidAt(payment)}`;
+    : `${title}\n${paidAt(payment)}`;
   return (
     <Column gap={4} align="center" aria-live="polite">
       <IconDisc glyph={icon} tone={tone} size={48} solid={tone === 'good'} />

@@ -8,7 +8,7 @@ import { useEffect } from 'react';
 import { pagesQuery, queryClient } from '../../../api/client';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
-import { Card, Column, Row } from '../../../ui/layout';
+import { Card, Column, Row, Words } from '../../../ui/layout';
 import { useColumnWidth } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useColours } from '../../../ui/theme';
@@ -61,9 +61,13 @@ export function Tokens({ tokens, facts }: Pick<Payment, 'tokens' | 'facts'>) {
           ? 'Type them on your meter in this order, and press Enter after each.'
           : 'Type all 20 digits on your meter, then Enter.'}
       </Text>
-      <Row>
-        <Button grow variant="main" icon={Copy} label="Copy" onPress={() => copy(name, digits)} />
-        <Button grow icon={Share} label="Share" onPress={() => share(name, message)} />
+      <Row wrap>
+        <Words>
+          <Button variant="main" icon={Copy} label="Copy" onPress={() => copy(name, digits)} />
+        </Words>
+        <Words>
+          <Button icon={Share} label="Share" onPress={() => share(name, message)} />
+        </Words>
       </Row>
     </Card>
   );
