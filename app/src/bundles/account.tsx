@@ -1,0 +1,4 @@
+import { AccountScreen } from '../features/account/account-screen';
+import { useUnsyncedWarning } from '../features/door/leftover-scans';
+
+export const AccountRoute = () => <AccountScreen signOutWarning={useUnsyncedWarning()} />;
