@@ -49,7 +49,7 @@ export const ItemCard = ({ children }: PropsWithChildren) => (
 /** A label and its value, as on a receipt. */
 export const Fact = ({ label, value, colour }: { label: string; value: string; colour?: Colour }) => (
   <Row wrap gap={16} align="flex-start" style={{ rowGap: 0 }}>
-    <Text variant="small" colour="muted" style={{ maxWidth: '60%' }}>
+    <Text variant="small" colour="muted" style={{ maxWidth: '50%' }}>
       {label}
     </Text>
     <Words>
