@@ -3,7 +3,9 @@ import * as customer from './customer';
 
 export { ConsoleRoute, DoorRoute } from './consoles';
 
-export const customerScreen = (name: keyof typeof customer): ComponentType => customer[name];
+const SCREENS: Record<keyof typeof customer, ComponentType> = customer;
+
+export const customerScreen = (name: keyof typeof SCREENS): ComponentType => SCREENS[name];
 
 /** A phone has every screen from the start. */
 export const fetchCustomerScreens = (): void => undefined;
