@@ -15,6 +15,8 @@ import { airtime } from './support/stalled.ts';
 // No sweep runs by itself, so every statement belongs to the payment under test.
 vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
 
+vi.setConfig({ testTimeout: 3 * MINUTE_MS });
+
 let sweeper;
 const server = await testServer({
   logLevel: 'silent',

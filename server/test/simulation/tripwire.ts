@@ -2,6 +2,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { dropped } from './unreliable-gateway.ts';
 
+/** A new connection's settings, and the fake gateway's own records. */
+const NOT_A_STEP = /^set |"dev"\./;
+
+const textOf = (statement) => statement.text ?? statement;
+
 /** Puts what `wrapper` makes of a method in its place, and returns the way to undo that. */
 function wrap(owner, name, wrapper) {
   const method = owner[name];
@@ -12,9 +17,11 @@ function wrap(owner, name, wrapper) {
 /** Holds some commits back, which stretches a race of microseconds into one that a short run can hit. */
 export function delayCommits(dice) {
   const delayed = (query) =>
-    function (text, ...values) {
-      const run = () => query.call(this, text, ...values);
-      return text === 'commit' && dice.chance(0.2) ? sleep(dice.between(1, 60)).then(run) : run();
+    function (statement, ...values) {
+      const run = () => query.call(this, statement, ...values);
+      return textOf(statement) === 'commit' && dice.chance(0.2)
+        ? sleep(dice.between(1, 60)).then(run)
+        : run();
     };
   wrap(pg.Client.prototype, 'query', delayed);
 }
@@ -39,10 +46,10 @@ export async function failStep(gateway, { position, when }, work) {
   }
 
   const asStatement = (query) =>
-    function (text, ...values) {
-      const run = () => query.call(this, text, ...values);
-      // The fake gateway keeps its records in the `dev` schema.
-      return text.includes('"dev".') ? run() : step(text, run, () => loseConnection(this, query));
+    function (statement, ...values) {
+      const run = () => query.call(this, statement, ...values);
+      const text = textOf(statement);
+      return NOT_A_STEP.test(text) ? run() : step(text, run, () => loseConnection(this, query));
     };
   const asCall =
     (name) =>
