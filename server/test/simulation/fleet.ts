@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-// These servers are killed too soon to repay the optimising compiler's work.
-const NODE_OPTIONS = ['--import', 'tsx', '--no-opt', '--single-threaded-gc'];
+// One server in ten lives long. The others are killed too soon to repay the optimising compiler's work.
+const LASTING_ONE_IN = 10;
 
 const LOST_CONNECTION = /terminating connection|Connection terminated|not queryable|ECONNRESET|EPIPE/;
 
@@ -22,9 +22,10 @@ export function openFleet({ seed, ...options }, complain) {
     ]);
 
   async function start() {
+    const lasting = started % LASTING_ONE_IN === 0;
     const settings = JSON.stringify({ ...options, seed: `${seed} server ${started++}` });
     const child = fork(join(import.meta.dirname, 'server-process.ts'), [settings], {
-      execArgv: NODE_OPTIONS,
+      execArgv: ['--import', 'tsx', '--single-threaded-gc', lasting ? '--opt' : '--no-opt'],
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     });
     children.set(child, once(child, 'close'));
@@ -33,7 +34,8 @@ export function openFleet({ seed, ...options }, complain) {
 
     const url = await nextMessage(child);
     child.send({ order: 'jump', offsetMs });
-    serving.push({ child, url });
+    serving.push({ child, url, lasting });
+    return lasting;
   }
 
   async function kill(child) {
@@ -47,10 +49,11 @@ export function openFleet({ seed, ...options }, complain) {
     now: () => new Date(Date.now() + offsetMs),
     urls: () => serving.map(({ url }) => url),
 
-    /** Kills the oldest server in the middle of its work, once another is there to take its place. */
+    /** Kills a server in the middle of its work, once another is there to take its place. */
     async replaceOne() {
-      await start();
-      await kill(serving.shift().child);
+      const lasting = await start();
+      const place = serving.findIndex((server) => server.lasting === lasting);
+      await kill(serving.splice(place, 1)[0].child);
     },
 
     jump(jumpMs) {
