@@ -1,8 +1,23 @@
 import { defineConfig } from 'vitest/config';
 
+// These replace modules, timers or globals.
+const ALONE = ['contract/test/time.test.ts', 'server/test/{advance-faults,smtp}.test.ts'];
+
 export default defineConfig({
   test: {
-    include: ['{contract,server}/test/**/*.test.ts', 'app/test/*.test.ts'],
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'together',
+          include: ['{contract,server}/test/**/*.test.ts', 'app/test/*.test.ts'],
+          exclude: ALONE,
+          // Loading the server takes longer than most files' tests. Each file still has its own database.
+          isolate: false,
+        },
+      },
+      { extends: true, test: { name: 'alone', include: ALONE } },
+    ],
     globalSetup: 'server/test/support/check-database.ts',
     // Each file holds a server's connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,

@@ -4,6 +4,7 @@ import base from './vitest.config.ts';
 export default {
   test: {
     ...base.test,
+    projects: undefined,
     include: ['server/test/nginx/*.spec.ts'],
     globalSetup: [base.test.globalSetup, 'server/test/nginx/trust.ts'],
   },

@@ -20,12 +20,12 @@ const chargesFor = ({ id }) =>
 const ONE_CHARGE = [{ calls: 1, amountKobo: naira(5000) }];
 
 /** Holds back the gateway's answers to the calls that `held` picks, until `release`. */
-function stall(method, held = (_first) => true) {
+function stall(method, held = (..._call) => true) {
   const answer = server.gateway[method];
   const stalled = { calls: 0 };
   const released = new Promise((resolve) => (stalled.release = resolve));
   server.gateway[method] = async (...call) => {
-    if (held(call[0])) {
+    if (held(...call)) {
       stalled.calls++;
       await released;
     }
@@ -88,7 +88,7 @@ test('"never seen" repeats the call under its reference, even once the card is d
 test('a stalled provider gives "pending", and more such payments than connections slow nobody else', async () => {
   const [user, other] = [await server.user(), await server.user()];
   const count = 3 * POOL_SIZE;
-  const provider = stall('charge', () => provider.calls < count);
+  const provider = stall('charge', (_card, amountKobo) => amountKobo === naira(5000));
   const answers = race(
     count,
     () => fund(user),
@@ -96,7 +96,8 @@ test('a stalled provider gives "pending", and more such payments than connection
   );
   await expect.poll(() => provider.calls).toBe(count);
 
-  expect(await Promise.race([answers, fund(other)])).toMatchObject({ status: 'success' });
+  const quick = other.pay({ kind: 'fund', amountKobo: naira(100) }, other.card);
+  expect(await Promise.race([answers, quick])).toMatchObject({ status: 'success' });
   expect(await answers).toEqual({ pending: count });
 
   provider.release();
@@ -185,10 +186,10 @@ test('a new fee refuses the old quote, and is charged on top in the next', async
   const user = await server.user();
   const quote = await user.post('/payments', FUNDING);
   await server.db
-    .insertInto('fees')
+    .insertInto('services')
     .values({ kind: 'fund', feeKobo: naira(50) })
     .execute();
-  onTestFinished(() => server.db.deleteFrom('fees').execute());
+  onTestFinished(() => server.db.deleteFrom('services').execute());
 
   await expect(user.confirm(quote, user.card)).rejects.toMatchObject({
     code: 'price_changed',
