@@ -127,10 +127,10 @@ test('paying offline is refused at once', async () => {
 test('a changed price is offered, and not paid until it is approved', async () => {
   const { user, pay, reach } = await atCheckout();
   await server.db
-    .insertInto('fees')
+    .insertInto('services')
     .values({ kind: 'fund', feeKobo: naira(50) })
     .execute();
-  onTestFinished(() => server.db.deleteFrom('fees').execute());
+  onTestFinished(() => server.db.deleteFrom('services').execute());
   pay();
   expect(await reach('ready')).toMatchObject({
     problem: { code: 'price_changed' },

@@ -18,7 +18,7 @@ create table card_setups (
 create index on card_setups (created_at);
 
 -- A kind of payment with no row here is free, and on sale.
-create table fees (
+create table services (
   kind text primary key,
   fee_kobo bigint not null check (fee_kobo >= 0),
   switched_off boolean not null default false

@@ -9,7 +9,7 @@ import { race } from './support/client.ts';
 import { testServer } from './support/server.ts';
 
 const server = await testServer();
-await server.db.insertInto('fees').values({ kind: 'send', feeKobo: 1050 }).execute();
+await server.db.insertInto('services').values({ kind: 'send', feeKobo: 1050 }).execute();
 
 const today = () => lagosDate(server.clock.now());
 const send = (user, phone, amountKobo, note?) => user.pay({ kind: 'send', phone, amountKobo, note });

@@ -17,7 +17,7 @@ const empty = await checkBooks(server);
 const admin = await server.user({ admin: true });
 const user = await server.user({ balanceKobo: naira(10_000) });
 await server.db
-  .insertInto('fees')
+  .insertInto('services')
   .values({ kind: 'movie', feeKobo: naira(100) })
   .execute();
 const cinema = await makeCinema(server);

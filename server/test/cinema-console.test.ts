@@ -34,12 +34,12 @@ describe('films', () => {
     await first.saveFilm({ genre: 'Comedy' });
     await second.schedule(undefined, { movieId: first.movieId });
     expect(await outcome(first.saveFilm())).toBe('forbidden');
-    const search = `films?search=${first.film.title}`;
+    const search = `movies?search=${first.film.title}`;
     expect((await first.owner.get(`${first.path}/${search}`)).items).toMatchObject([{ editable: false }]);
 
     const admin = await server.user({ admin: true });
-    expect(await outcome(admin.put(`/admin/films/${first.movieId}`, first.film))).toBe('invalid_request');
-    await admin.put(`/admin/films/${first.movieId}`, {
+    expect(await outcome(admin.put(`/admin/movies/${first.movieId}`, first.film))).toBe('invalid_request');
+    await admin.put(`/admin/movies/${first.movieId}`, {
       ...first.film,
       genre: 'Epic',
       reason: 'Asked by Rex',
@@ -203,5 +203,5 @@ test('another store reaches nothing of a cinema’s', async () => {
   ];
   expect(await race(calls.length, (index) => calls[index])).toEqual({ not_found: calls.length });
   const { storeId, owner } = await makeOrganiser(server);
-  expect(await outcome(owner.put(`/stores/${storeId}/films/${randomUUID()}`, rival.film))).toBe('forbidden');
+  expect(await outcome(owner.put(`/stores/${storeId}/movies/${randomUUID()}`, rival.film))).toBe('forbidden');
 });

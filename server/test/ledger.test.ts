@@ -85,10 +85,10 @@ test('a price that changed after the quote is refused, and says how', async () =
 
 test('a card payment reversed ten times at once goes to the wallet once, fee included', async () => {
   await server.db
-    .insertInto('fees')
+    .insertInto('services')
     .values({ kind: 'movie', feeKobo: naira(150) })
     .execute();
-  onTestFinished(() => server.db.deleteFrom('fees').execute());
+  onTestFinished(() => server.db.deleteFrom('services').execute());
   const [user, show] = [await server.user(), await makeCinema(server)];
   const payment = await buySeats(user, show, ['A1'], user.card);
   expect([payment.points, await heldBy('fees')]).toEqual([21, naira(150)]);

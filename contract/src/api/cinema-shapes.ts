@@ -61,7 +61,7 @@ export const ownShowtime = slot.extend({
   id,
   endsAt: instant,
   cancelled: z.boolean(),
-  filmWithdrawn: z.boolean(),
+  movieWithdrawn: z.boolean(),
   capacity: z.int(),
   sold: z.int(),
   blocked: z.int().describe('Kept for the box office.'),

@@ -13,18 +13,18 @@ const filmList = {
 const scheduleFile = { access: 'owner', query: shapes.importQuery, file: SCHEDULE_FILE } as const;
 
 export const cinemaEndpoints = {
-  'GET /admin/films': { summary: 'Every film, by title', access: 'admin', ...filmList },
-  'PUT /admin/films/:filmId': {
+  'GET /admin/movies': { summary: 'Every film, by title', access: 'admin', ...filmList },
+  'PUT /admin/movies/:movieId': {
     summary: 'List a film under a new UUID, or edit any film',
     access: 'admin',
     body: shapes.filmDraft.extend({ reason }),
   },
-  'GET /stores/:storeId/films': {
+  'GET /stores/:storeId/movies': {
     summary: 'The films that any cinema may schedule, and this cinema’s withdrawn ones, by title',
     access: 'owner',
     ...filmList,
   },
-  'PUT /stores/:storeId/films/:filmId': {
+  'PUT /stores/:storeId/movies/:movieId': {
     summary: 'List a film under a new UUID, or edit one that no other cinema has scheduled',
     access: 'owner',
     rate: 'listingChanges',

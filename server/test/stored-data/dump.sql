@@ -335,12 +335,6 @@ CREATE TABLE public.favourite_stores (
     user_id uuid NOT NULL,
     store_id uuid NOT NULL
 );
-CREATE TABLE public.fees (
-    kind text NOT NULL,
-    fee_kobo bigint NOT NULL,
-    switched_off boolean DEFAULT false NOT NULL,
-    CONSTRAINT fees_fee_kobo_check CHECK ((fee_kobo >= 0))
-);
 CREATE TABLE public.flags (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     payment_id uuid NOT NULL,
@@ -570,6 +564,12 @@ CREATE TABLE public.screens (
     seat_map text[] NOT NULL,
     withdrawn boolean DEFAULT false NOT NULL
 );
+CREATE TABLE public.services (
+    kind text NOT NULL,
+    fee_kobo bigint NOT NULL,
+    switched_off boolean DEFAULT false NOT NULL,
+    CONSTRAINT services_fee_kobo_check CHECK ((fee_kobo >= 0))
+);
 CREATE TABLE public.sessions (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     user_id uuid NOT NULL,
@@ -737,335 +737,338 @@ CREATE TABLE public.wallets (
 WITH (fillfactor='70');
 ALTER TABLE ONLY public.migrations ALTER COLUMN id SET DEFAULT nextval('public.migrations_id_seq'::regclass);
 INSERT INTO dev.acts VALUES
-	('01a2f246-5991-749c-a6e5-10aa4cfe63dc-charge', 'charge', 'card-80ad3530-f01f-4a33-9c0d-56403b60658a', 30000000, 'success', '2027-01-07 22:30:26.582+00', '2027-01-07 22:30:26.582+00', 1),
-	('01a2f246-5a62-74b4-a5ba-475fdd353efe-vend', 'airtime', 'MTN:+2348031234567', 50000, 'success', '2027-01-07 22:30:26.78+00', '2027-01-07 22:30:26.78+00', 1),
-	('01a2f246-5b14-708a-938b-2a0246386fa8-vend', 'data', 'MTN:+2348031110001:mtn-1gb-1d', 50000, 'success', '2027-01-07 22:30:26.947+00', '2027-01-07 22:30:26.947+00', 1),
-	('01a2f246-5bc5-7136-b7aa-08425ff9da5e-vend', 'prepaid', 'power:0100200300', 15000000, 'success', '2027-01-07 22:30:27.169+00', '2027-01-07 22:30:27.169+00', 1),
-	('01a2f246-5cd2-709d-aca6-12e761d49395-vend', 'internet', 'fibre:0400500600:month', 900000, 'success', '2027-01-07 22:30:27.485+00', '2027-01-07 22:30:27.485+00', 1),
-	('01a2f246-605b-72be-ba2f-2defc82a9e5c-vend', 'lottery', '2027-01-08:39-43,1-2-3', 20000, 'success', '2027-01-07 22:30:28.323+00', '2027-01-07 22:30:28.323+00', 1),
-	('01a2f246-6204-740f-b979-e8117a2beb44-charge', 'charge', 'card-80ad3530-f01f-4a33-9c0d-56403b60658a', 400000, 'success', '2027-01-07 22:30:28.831+00', '2027-01-07 22:30:28.831+00', 1),
-	('01a2f246-68d3-762a-8f6f-17d15cc0096d-vend', 'airtime', 'MTN:+2348031110001', 20000, 'success', '2027-01-09 22:30:30.378+00', '2027-01-09 22:30:30.378+00', 1),
-	('01a2f246-71b5-737e-be1b-0d9c45f7fd68-charge', 'charge', '', 400000, 'pending', '2027-01-09 22:30:32.634+00', '2027-01-09 22:30:32.634+00', 2),
-	('01a2f246-742c-7605-bd65-4cff53ecbcc3-vend', 'vend', '', 90000, 'pending', '2027-01-09 22:30:33.284+00', '2027-01-09 22:30:33.284+00', 2);
+	('01a2f262-71ea-75af-9440-60a4c22eac51-charge', 'charge', 'card-b0dc1d21-a9ac-4e10-af4c-40aae59f9b20', 30000000, 'success', '2027-01-07 23:01:07.804+00', '2027-01-07 23:01:07.804+00', 1),
+	('01a2f262-727d-72a1-9831-99872c92c368-vend', 'airtime', 'MTN:+2348031234567', 50000, 'success', '2027-01-07 23:01:07.905+00', '2027-01-07 23:01:07.905+00', 1),
+	('01a2f262-72dd-7609-b494-35f8e362ca3c-vend', 'data', 'MTN:+2348031110001:mtn-1gb-1d', 50000, 'success', '2027-01-07 23:01:08+00', '2027-01-07 23:01:08+00', 1),
+	('01a2f262-733b-770b-9b6f-ed5c68dfb2c2-vend', 'prepaid', 'power:0100200300', 15000000, 'success', '2027-01-07 23:01:08.065+00', '2027-01-07 23:01:08.065+00', 1),
+	('01a2f262-7381-71e9-9f11-d3c97645e6ed-vend', 'internet', 'fibre:0400500600:month', 900000, 'success', '2027-01-07 23:01:08.131+00', '2027-01-07 23:01:08.131+00', 1),
+	('01a2f262-744c-75b8-923a-4b098d1210f1-vend', 'lottery', '2027-01-08:39-43,1-2-3', 20000, 'success', '2027-01-07 23:01:08.342+00', '2027-01-07 23:01:08.342+00', 1),
+	('01a2f262-74b5-708d-8885-0d5fb304ec6f-charge', 'charge', 'card-b0dc1d21-a9ac-4e10-af4c-40aae59f9b20', 400000, 'success', '2027-01-07 23:01:08.44+00', '2027-01-07 23:01:08.44+00', 1),
+	('01a2f262-7690-7271-88c2-d91fca2ed612-vend', 'airtime', 'MTN:+2348031110001', 20000, 'success', '2027-01-09 23:01:08.887+00', '2027-01-09 23:01:08.887+00', 1),
+	('01a2f262-78d1-7308-8168-141d135da932-charge', 'charge', '', 400000, 'pending', '2027-01-09 23:01:09.46+00', '2027-01-09 23:01:09.46+00', 2),
+	('01a2f262-792d-751d-8d3b-a6099b69de03-vend', 'vend', '', 90000, 'pending', '2027-01-09 23:01:09.551+00', '2027-01-09 23:01:09.551+00', 2);
 INSERT INTO dev.card_forms VALUES
-	('3982cbeb-1e44-429f-9408-666571626b36', 'http://127.0.0.1:33925/?cardSetupId=3982cbeb-1e44-429f-9408-666571626b36', false, NULL);
+	('91e3821a-d5bb-4fc8-aae2-42c4ca29757c', 'http://127.0.0.1:36251/?cardSetupId=91e3821a-d5bb-4fc8-aae2-42c4ca29757c', false, NULL);
 INSERT INTO dev.clock VALUES
 	(172800000);
 INSERT INTO public.addresses VALUES
-	('6066e3b9-2196-47a3-82b2-c413be05deec', '92b6f449-e7de-4cdb-9518-733670cc4e99', '14 Bode Thomas Street, Surulere', '2027-01-09 22:30:32.591+00');
+	('eca9e638-e6e5-4f12-8346-b4872dd60bd8', '5ff28927-d530-4184-8a3d-e9e60db46e89', '14 Bode Thomas Street, Surulere', '2027-01-09 23:01:09.436+00');
 INSERT INTO public.age_confirmations VALUES
-	('92b6f449-e7de-4cdb-9518-733670cc4e99', '2027-01-07 22:30:26.429+00');
+	('5ff28927-d530-4184-8a3d-e9e60db46e89', '2027-01-07 23:01:07.67+00');
 INSERT INTO public.airtime_numbers VALUES
-	('4d95617e-af1b-40c9-8b21-2dfa90925405', '92b6f449-e7de-4cdb-9518-733670cc4e99', '+2348031234567', 'MTN', '2027-01-07 22:30:26.768+00'),
-	('b1645944-b03b-4302-98a2-5f5efbadbb97', '92b6f449-e7de-4cdb-9518-733670cc4e99', '+2348031110001', 'MTN', '2027-01-07 22:30:26.944+00');
+	('969e1def-7bc5-49e3-840f-3b83eeebaaf0', '5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348031234567', 'MTN', '2027-01-07 23:01:07.901+00'),
+	('d0c976b3-6a58-4739-8a69-142927e53524', '5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348031110001', 'MTN', '2027-01-07 23:01:07.997+00');
 INSERT INTO public.airtime_rules VALUES
-	('f288cd50-180e-4ace-9490-ad831b6062be', '92b6f449-e7de-4cdb-9518-733670cc4e99', '+2348031110001', 20000, 'weekly', '2027-01-07 22:30:30.195+00', 'active', '2027-01-14 22:30:30.195+00', NULL, '2027-01-07 22:30:30.265+00'),
-	('2fd788ea-c8f4-4b65-b4c4-511a7c35ad7b', '92b6f449-e7de-4cdb-9518-733670cc4e99', '+2348031110001', 20000, 'monthly', '2027-01-09 22:30:32.805+00', 'active', '2027-01-09 22:30:33.151+00', NULL, '2027-01-09 22:30:33.151+00');
+	('8732cde5-3c74-46ef-bc51-3739a8eff28d', '5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348031110001', 20000, 'weekly', '2027-01-07 23:01:08.798+00', 'active', '2027-01-14 23:01:08.798+00', NULL, '2027-01-07 23:01:08.844+00'),
+	('90de1d4c-41b4-465b-a7be-8abed8172a20', '5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348031110001', 20000, 'monthly', '2027-01-09 23:01:09.502+00', 'active', '2027-01-09 23:01:09.534+00', NULL, '2027-01-09 23:01:09.534+00');
 INSERT INTO public.airtime_runs VALUES
-	('a6e96638-96a0-4b55-8c60-d1a265cb18e0', 'f288cd50-180e-4ace-9490-ad831b6062be', '2027-01-07 22:30:30.265+00', '2027-01-09 22:30:30.368+00', 20000, '01a2f246-68d3-762a-8f6f-17d15cc0096d', NULL);
+	('0250d53e-da7d-4ce6-b45a-f1857c90cfd6', '8732cde5-3c74-46ef-bc51-3739a8eff28d', '2027-01-07 23:01:08.844+00', '2027-01-09 23:01:08.883+00', 20000, '01a2f262-7690-7271-88c2-d91fca2ed612', NULL);
 INSERT INTO public.audit_log VALUES
-	('076426dc-d583-4119-8a2a-df3a1b6fd7bb', 'ca089b3a-fb05-43f1-932e-344b48d9c622', 'Added a biller', 'Eko power, prepaid', 'Setting up', '2027-01-07 22:30:25.993+00'),
-	('c3d8083e-e879-4ef6-b74a-fd124126b934', 'ca089b3a-fb05-43f1-932e-344b48d9c622', 'Added a biller', 'Eko fibre', 'Setting up', '2027-01-07 22:30:26.012+00'),
-	('541a270e-528c-4100-8d71-7732b621256b', 'ca089b3a-fb05-43f1-932e-344b48d9c622', 'Added a plan', 'Eko fibre: One month at ₦9,000.00', 'Setting up', '2027-01-07 22:30:26.044+00'),
-	('1f0f8bca-1273-4caa-b885-f6455e890d71', 'ca089b3a-fb05-43f1-932e-344b48d9c622', 'Changed a service', 'On sale: movie, with a fee of ₦100.00', 'Setting up', '2027-01-07 22:30:26.071+00'),
-	('e6bede17-da10-407b-8e47-94d6efdf5b47', 'ca089b3a-fb05-43f1-932e-344b48d9c622', 'Added a song', 'Up NEPA by DJ Changeover', 'Setting up', '2027-01-07 22:30:26.301+00'),
-	('4b4380fa-8ad3-4703-9386-608a96419dcd', 'ca089b3a-fb05-43f1-932e-344b48d9c622', 'Added a store', 'Oja Mart, Yaba, owned by 0815 *** 8457', 'Setting up', '2027-01-07 22:30:26.347+00'),
-	('d44f665d-1a90-44d6-a9b4-4562c2fd89e0', 'ca089b3a-fb05-43f1-932e-344b48d9c622', 'Recorded a payout', '₦1,500.00 to Oja Mart, Yaba, NIP0001', 'Weekly payout', '2027-01-09 22:30:30.52+00');
+	('f33f30a2-fb90-459d-a58a-a43c3a20663f', '705667dc-81a5-4fe9-a469-668069c268ef', 'Added a biller', 'Eko power, prepaid', 'Setting up', '2027-01-07 23:01:07.443+00'),
+	('4697d62e-cbb6-4f44-9c11-0c5867cd6a1c', '705667dc-81a5-4fe9-a469-668069c268ef', 'Added a biller', 'Eko fibre', 'Setting up', '2027-01-07 23:01:07.454+00'),
+	('30651c8c-88a1-4147-b67b-be915832d3bc', '705667dc-81a5-4fe9-a469-668069c268ef', 'Added a plan', 'Eko fibre: One month at ₦9,000.00', 'Setting up', '2027-01-07 23:01:07.462+00'),
+	('8d5fdb75-c276-4d78-91f1-901782453d49', '705667dc-81a5-4fe9-a469-668069c268ef', 'Changed a service', 'On sale: movie, with a fee of ₦100.00', 'Setting up', '2027-01-07 23:01:07.469+00'),
+	('106cc1ba-9900-48d1-a6be-d427dc1ef5df', '705667dc-81a5-4fe9-a469-668069c268ef', 'Added a song', 'Up NEPA by DJ Changeover', 'Setting up', '2027-01-07 23:01:07.592+00'),
+	('26cf6cd2-38dd-444f-9141-2ee0d511ef2e', '705667dc-81a5-4fe9-a469-668069c268ef', 'Added a store', 'Oja Mart, Yaba, owned by 0814 *** 7453', 'Setting up', '2027-01-07 23:01:07.613+00'),
+	('8c8d0e50-8e85-4e8e-980d-3cc700b8723f', '705667dc-81a5-4fe9-a469-668069c268ef', 'Recorded a payout', '₦1,500.00 to Oja Mart, Yaba, NIP0001', 'Weekly payout', '2027-01-09 23:01:08.937+00');
 INSERT INTO public.bill_accounts VALUES
-	('e27ecbba-e7a7-489d-8b0d-16320bf414b1', '92b6f449-e7de-4cdb-9518-733670cc4e99', '524b2298-258e-4362-bec9-352d1850bb83', '0100200300', 'Tamuno Ezeani', '2027-01-07 22:30:26.996+00', '2027-01-07 22:30:27.219+00', 15000000, NULL),
-	('8c0d9c75-b228-4f25-9bed-1e6c8eaa99db', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'adf427e1-6298-405a-a463-dfe26e078acb', '0400500600', 'Danjuma Ezeani', '2027-01-07 22:30:27.257+00', '2027-01-07 22:30:27.511+00', 900000, 'month');
+	('92c37cd8-d6c7-4dcb-8eea-769ac8377b1c', '5ff28927-d530-4184-8a3d-e9e60db46e89', '60930223-d819-4fe6-bce1-03e872bc9272', '0100200300', 'Tamuno Ezeani', '2027-01-07 23:01:08.024+00', '2027-01-07 23:01:08.071+00', 15000000, NULL),
+	('0ece61a6-2ffc-416a-98e1-3bc6aceb8ad9', '5ff28927-d530-4184-8a3d-e9e60db46e89', '63f699d1-0ed1-498c-9b3e-0e2812f494ef', '0400500600', 'Danjuma Ezeani', '2027-01-07 23:01:08.093+00', '2027-01-07 23:01:08.135+00', 900000, 'month');
 INSERT INTO public.biller_plans VALUES
-	('66991242-8244-41d0-a25a-8b9d24dfc226', 'adf427e1-6298-405a-a463-dfe26e078acb', 'month', 'One month', 900000, true);
+	('41e598ff-5ed4-4bab-8a9b-e61e59eccdee', '63f699d1-0ed1-498c-9b3e-0e2812f494ef', 'month', 'One month', 900000, true);
 INSERT INTO public.billers VALUES
-	('524b2298-258e-4362-bec9-352d1850bb83', 'power', 'Eko power', 'Lagos', 'prepaid', DEFAULT, 10000, 20000000, true),
-	('adf427e1-6298-405a-a463-dfe26e078acb', 'fibre', 'Eko fibre', 'Lagos', 'internet', DEFAULT, 10000, 20000000, true);
+	('60930223-d819-4fe6-bce1-03e872bc9272', 'power', 'Eko power', 'Lagos', 'prepaid', DEFAULT, 10000, 20000000, true),
+	('63f699d1-0ed1-498c-9b3e-0e2812f494ef', 'fibre', 'Eko fibre', 'Lagos', 'internet', DEFAULT, 10000, 20000000, true);
 INSERT INTO public.card_setups VALUES
-	('3982cbeb-1e44-429f-9408-666571626b36', '92b6f449-e7de-4cdb-9518-733670cc4e99', '2027-01-09 22:30:32.294+00');
+	('91e3821a-d5bb-4fc8-aae2-42c4ca29757c', '5ff28927-d530-4184-8a3d-e9e60db46e89', '2027-01-09 23:01:09.372+00');
 INSERT INTO public.cards VALUES
-	('a1554a5e-cffd-40a4-97bb-6c3ce0c4a0ad', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'card-80ad3530-f01f-4a33-9c0d-56403b60658a', 'a40a7534-8a60-483a-bae1-0825cf0d4421', 'Verve', '4417', '12/35', '2027-01-07 22:30:25.354+00'),
-	('85511111-0cf1-4c76-831c-cca8dae3ffca', '6be5aa70-295a-4f3a-ad4a-252601c0a676', 'card-262d611b-8d40-4258-88c3-eaf900f02c58', '47adb805-b766-46c9-99f9-cf13c7c408db', 'Verve', '4417', '12/35', '2027-01-07 22:30:25.466+00'),
-	('3f2c3a47-866a-435f-ac46-95e38566dafe', 'ca089b3a-fb05-43f1-932e-344b48d9c622', 'card-e574bfb9-356e-42eb-af69-356789b3cb04', 'e411e68f-8977-43c2-b7c9-864909b33ceb', 'Verve', '4417', '12/35', '2027-01-07 22:30:25.587+00'),
-	('d054249f-9033-4657-854a-91698e2105b5', 'e70448df-8419-4a89-b50a-1fafd6d1d866', 'card-b69c93df-a942-4d72-ae26-5f6dd2d3b777', 'f0ce5476-109f-4462-bf37-1d135b3bfbcd', 'Verve', '4417', '12/35', '2027-01-07 22:30:25.772+00'),
-	('c89ae906-1c45-4b7f-a17d-51f42e75bce2', '014f13f4-eb3d-4726-9593-8d28a226c0e6', 'card-e5a327e7-3143-4b8c-9df9-3e5704b6a39c', '639d1cf8-5c64-406a-9a57-d76390d0f8dc', 'Verve', '4417', '12/35', '2027-01-07 22:30:25.811+00'),
-	('46b29f03-6fce-4278-8954-b5b0818769fc', 'f994da74-82cb-4c83-9ab4-088e29e7ceb3', 'card-a226bdf4-373a-400b-93ae-f9011d6cae37', '892ff4b9-aa49-41a0-938a-a84c873432cc', 'Verve', '4417', '12/35', '2027-01-07 22:30:26.394+00'),
-	('5d69b5c9-a586-4e17-a7c8-10559129e865', 'f802cd81-efe6-4ec0-b2fd-9a32defbbce1', 'card-c561eeae-fa28-4f01-8fd8-8bb9cad716c1', 'ca59d5d5-2645-4dae-90fa-73d7521622d3', 'Verve', '4417', '12/35', '2027-01-07 22:30:28.434+00'),
-	('320d8d1a-66c2-44e4-b20b-a73667e78d8d', '690d621c-12df-45d8-8fa4-61f0bdfa3911', 'card-2bfc17de-194c-4b68-bdca-565378542dd9', '4816ea71-e210-4343-ad2e-da6591313031', 'Verve', '4417', '12/35', '2027-01-09 22:30:30.824+00');
+	('d58b8fce-58c0-466b-9970-7a799bb9f9a8', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'card-b0dc1d21-a9ac-4e10-af4c-40aae59f9b20', 'baf31ea4-538b-486d-8353-73085d340d1e', 'Verve', '4417', '12/35', '2027-01-07 23:01:07.223+00'),
+	('9978ce48-b27c-4333-9ddc-7044f5227d20', '2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'card-5ff64c72-13c9-4832-b853-cc9a76b3b75d', '6f8f647f-bf0b-4731-b985-4221100f2303', 'Verve', '4417', '12/35', '2027-01-07 23:01:07.267+00'),
+	('af592586-305c-484b-afe4-774c8a970ba0', '705667dc-81a5-4fe9-a469-668069c268ef', 'card-3d81e5a9-3860-4391-bdc9-b3329269b399', '028c5984-a9d2-4b05-97c3-3f8415298ca2', 'Verve', '4417', '12/35', '2027-01-07 23:01:07.292+00'),
+	('c3714aad-164e-421b-8a65-591d56465935', '20ec2774-be97-414c-a29d-7b72628b6c12', 'card-f261c016-d5c2-4c43-9ad7-10546f05a8dc', '700b5df4-4be7-43cf-941e-4b8a4bcb8d59', 'Verve', '4417', '12/35', '2027-01-07 23:01:07.329+00'),
+	('8633575c-213b-4edf-b9a2-e59bc286ddba', '871fe16f-dc9a-4e5a-a2b2-3fb417b3f6af', 'card-a2a0fcc0-b9e0-4750-b73b-f9864d5bfb3a', 'b05d11b6-c98c-458b-8b70-7e20f4dad452', 'Verve', '4417', '12/35', '2027-01-07 23:01:07.364+00'),
+	('9a41b764-b113-4228-a663-961f039c183d', '4b5c3366-c8b8-4d38-926f-b32e49087a79', 'card-0c952f9e-cbd2-48bf-b1b6-75e2cd61e0a7', '142ebd92-0f2c-44a9-bca3-4636ad3a87e3', 'Verve', '4417', '12/35', '2027-01-07 23:01:07.637+00'),
+	('282ff6c3-1033-4ac8-bb63-46e39d049e47', 'd3f612c2-38d6-4d9d-9e47-50bee375d972', 'card-d594d583-d7aa-445b-b35e-770022e32c10', 'ecc766a0-493f-4783-aac3-e471fe87f549', 'Verve', '4417', '12/35', '2027-01-07 23:01:08.37+00'),
+	('1a5efb11-be1d-43a5-b4a6-bc11244b4c51', '3d7052e7-5938-489a-8d4c-bac8e879ab90', 'card-fbc58c9b-7b53-41f4-a2ab-991d2e7ddd69', 'af756d84-45ba-44a0-b893-ae48f23e847d', 'Verve', '4417', '12/35', '2027-01-09 23:01:09.01+00');
 INSERT INTO public.codes OVERRIDING SYSTEM VALUE VALUES
-	(1, '+2348156268457', 'WW-Mg8s8oj9OjP6-KgZQiil4OfH7Bi0rOnQQAPbiXiM', 1, true, '2027-01-09 22:30:30.573+00');
+	(1, '+2348148707453', 'ZZmhaVqQ1fqorB965ojmnt3Y24wrjYMe1tcaetB-dTU', 1, true, '2027-01-09 23:01:08.943+00');
 INSERT INTO public.data_plans VALUES
-	('33008855-8d3c-42d6-939d-7803c6cbf78c', 'MTN', 'mtn-100mb-1d', '100 MB for 1 day', 10000, true),
-	('d991b533-3cb2-46bf-9663-b70419e24e42', 'MTN', 'mtn-1gb-1d', '1 GB for 1 day', 50000, true),
-	('09057aaf-dcdd-467f-aea5-09dba46f7cc2', 'MTN', 'mtn-1_5gb-7d', '1.5 GB for 7 days', 100000, true),
-	('cce9b558-32b5-41d8-b06c-7230fbf7d17d', 'MTN', 'mtn-2gb-30d', '2 GB for 30 days', 150000, true),
-	('49d18c98-34ed-4b75-a3d8-0550e40071ce', 'MTN', 'mtn-7gb-30d', '7 GB for 30 days', 350000, true),
-	('19ceb923-49f5-49e3-b7e3-4dd629ff0041', 'MTN', 'mtn-20gb-30d', '20 GB for 30 days', 750000, true),
-	('3014976d-134c-414f-8db5-ea6e40e2a7ec', 'Airtel', 'airtel-100mb-1d', '100 MB for 1 day', 10000, true),
-	('3a297f79-11ac-4a75-8fb1-1644f5e8849f', 'Airtel', 'airtel-1gb-1d', '1 GB for 1 day', 50000, true),
-	('3510e3e7-7eaa-4fe3-a43d-4a8134a39273', 'Airtel', 'airtel-1_5gb-7d', '1.5 GB for 7 days', 100000, true),
-	('531551ef-99f8-4746-9a6d-dca18fb1413d', 'Airtel', 'airtel-3gb-30d', '3 GB for 30 days', 200000, true),
-	('1fa7a02b-621f-4f6a-b2ea-2170b0e45b15', 'Airtel', 'airtel-10gb-30d', '10 GB for 30 days', 400000, true),
-	('e0ab4d76-24b8-4112-891a-71de68cc1d28', 'Airtel', 'airtel-25gb-30d', '25 GB for 30 days', 800000, true),
-	('d247456a-47b5-4bda-a81c-549195391aa4', 'Glo', 'glo-125mb-1d', '125 MB for 1 day', 10000, true),
-	('e3a4aff5-b285-45ca-a630-345b938b370e', 'Glo', 'glo-1_5gb-2d', '1.5 GB for 2 days', 50000, true),
-	('04756d2b-600f-459e-975e-d0bf63e3600c', 'Glo', 'glo-2_5gb-30d', '2.5 GB for 30 days', 100000, true),
-	('aea6c644-ab24-49b7-af26-29d2d4b25e24', 'Glo', 'glo-6gb-7d', '6 GB for 7 days', 150000, true),
-	('fb6235f9-225f-44e5-ba11-583f0ec51bfb', 'Glo', 'glo-10gb-30d', '10 GB for 30 days', 300000, true),
-	('5a75e398-2589-4df3-9d70-cb7ea616d14e', 'Glo', 'glo-28gb-30d', '28 GB for 30 days', 800000, true),
-	('d2d6f1c9-af2e-4730-ad16-43c678e2202a', '9mobile', '9mobile-100mb-1d', '100 MB for 1 day', 10000, true),
-	('b37e33cd-3b09-4d89-bb5b-9616a08a6519', '9mobile', '9mobile-650mb-3d', '650 MB for 3 days', 50000, true),
-	('96a6aed0-2cd6-4226-8c42-8bca0cfbe37a', '9mobile', '9mobile-2gb-30d', '2 GB for 30 days', 100000, true),
-	('5953deee-a577-4c02-b654-c95eb989cbb0', '9mobile', '9mobile-4_5gb-30d', '4.5 GB for 30 days', 250000, true),
-	('984f002f-2ef3-4df4-a08f-cdaa5ed5a3f5', '9mobile', '9mobile-8gb-30d', '8 GB for 30 days', 400000, true),
-	('bcb9d90c-dd42-4e37-a732-b3c6d09463d8', '9mobile', '9mobile-11gb-30d', '11 GB for 30 days', 500000, true);
+	('90cb29fa-7678-4573-9d10-a5d68460ac0c', 'MTN', 'mtn-100mb-1d', '100 MB for 1 day', 10000, true),
+	('6ab87d62-6f4c-4650-a2f6-d9fc2caf1788', 'MTN', 'mtn-1gb-1d', '1 GB for 1 day', 50000, true),
+	('908ae595-5b09-41a7-aac4-b13ba338bcf9', 'MTN', 'mtn-1_5gb-7d', '1.5 GB for 7 days', 100000, true),
+	('a9b6c2cb-b20f-4cb1-ad95-35056149e321', 'MTN', 'mtn-2gb-30d', '2 GB for 30 days', 150000, true),
+	('534f0556-c3c4-4144-baaf-25e0982341ee', 'MTN', 'mtn-7gb-30d', '7 GB for 30 days', 350000, true),
+	('5dbfc6d0-e1b3-4a8d-86c5-2cbe0c1e9486', 'MTN', 'mtn-20gb-30d', '20 GB for 30 days', 750000, true),
+	('104a58fe-7b59-4d52-b608-42b43d90ee7f', 'Airtel', 'airtel-100mb-1d', '100 MB for 1 day', 10000, true),
+	('aea95b5d-55e9-48af-80c2-2742b8e76215', 'Airtel', 'airtel-1gb-1d', '1 GB for 1 day', 50000, true),
+	('727a6d51-d8b7-4851-95d9-5774861a3148', 'Airtel', 'airtel-1_5gb-7d', '1.5 GB for 7 days', 100000, true),
+	('f5e7def6-246a-48b3-ad24-5ca88b2428ad', 'Airtel', 'airtel-3gb-30d', '3 GB for 30 days', 200000, true),
+	('219c194d-0991-484b-913a-6b49e1caa8af', 'Airtel', 'airtel-10gb-30d', '10 GB for 30 days', 400000, true),
+	('6146761e-e1a8-4cd1-9154-6189043dcda1', 'Airtel', 'airtel-25gb-30d', '25 GB for 30 days', 800000, true),
+	('8dd16547-2dac-4e61-8a4f-de18f1841fff', 'Glo', 'glo-125mb-1d', '125 MB for 1 day', 10000, true),
+	('700d680c-57d0-40dc-aeba-fb6a59b2f1a8', 'Glo', 'glo-1_5gb-2d', '1.5 GB for 2 days', 50000, true),
+	('d6e54f15-e79d-476a-b4cf-db4f0f340ae1', 'Glo', 'glo-2_5gb-30d', '2.5 GB for 30 days', 100000, true),
+	('f82297da-80b9-4a3f-b174-364c2f4d5809', 'Glo', 'glo-6gb-7d', '6 GB for 7 days', 150000, true),
+	('ea46609c-715b-444b-ada4-76146bacf34a', 'Glo', 'glo-10gb-30d', '10 GB for 30 days', 300000, true),
+	('ab3edea0-a054-4ad3-b4ab-324602a7eaf7', 'Glo', 'glo-28gb-30d', '28 GB for 30 days', 800000, true),
+	('e6d0e36e-3c42-47f3-8ce3-e13a7789690c', '9mobile', '9mobile-100mb-1d', '100 MB for 1 day', 10000, true),
+	('6df2ad47-0dc2-4a63-9261-c1aa013029b0', '9mobile', '9mobile-650mb-3d', '650 MB for 3 days', 50000, true),
+	('e6bfbe7b-33fe-4a2c-8030-7cdc53f20de0', '9mobile', '9mobile-2gb-30d', '2 GB for 30 days', 100000, true),
+	('4f160ef9-6313-49c7-9398-e29fc575e383', '9mobile', '9mobile-4_5gb-30d', '4.5 GB for 30 days', 250000, true),
+	('790a50a4-aeb8-4de9-903a-9f7672f9798d', '9mobile', '9mobile-8gb-30d', '8 GB for 30 days', 400000, true),
+	('477226fd-3a8b-4af6-b7b7-b8f677d65e0e', '9mobile', '9mobile-11gb-30d', '11 GB for 30 days', 500000, true);
 INSERT INTO public.database_mark VALUES
 	('dev');
 INSERT INTO public.delivery_settings VALUES
-	('dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 50000, '[{"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}]');
+	('0c6e18b6-bae0-40c6-a072-5d38382edddc', 50000, '[{"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}]');
 INSERT INTO public.device_tokens VALUES
-	('b5d4a100-6009-4a57-9331-11d557563897', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'android', 'a-push-token');
+	('d9947b30-36a5-402e-b643-207824b3a44b', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'android', 'a-push-token');
 INSERT INTO public.events VALUES
-	('3d245cce-ceb5-4ad9-bc4a-9d3442988366', 'Lagos', '', false);
+	('5c5cab32-a94f-4ef9-bf09-7c507444573d', 'Lagos', '', false);
 INSERT INTO public.favourite_stores VALUES
-	('92b6f449-e7de-4cdb-9518-733670cc4e99', 'dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9');
-INSERT INTO public.fees VALUES
-	('movie', 10000, false);
+	('5ff28927-d530-4184-8a3d-e9e60db46e89', '0c6e18b6-bae0-40c6-a072-5d38382edddc');
 INSERT INTO public.flags VALUES
-	('713b5c92-c77b-4534-9c1e-0090a6dcab4e', '01a2f246-5bc5-7136-b7aa-08425ff9da5e', 'large_debit', '₦150,000.00 or more at once', '2027-01-07 22:30:27.157+00', NULL, NULL);
+	('a50132f1-ff48-45d4-a46a-d37ac3563312', '01a2f262-733b-770b-9b6f-ed5c68dfb2c2', 'large_debit', '₦150,000.00 or more at once', '2027-01-07 23:01:08.062+00', NULL, NULL);
 INSERT INTO public.food_orders VALUES
-	('01a2f246-645a-755e-91c0-4b75e565f905', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', '[{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "bce139b7-24ae-4209-b3a2-591a035f364c"}]', 50000, '14 Bode Thomas Street, Surulere', '', 'delivered', DEFAULT, '[{"at": "2027-01-07T22:30:29.321Z", "status": "placed"}, {"at": "2027-01-07T22:30:29.357Z", "status": "delivered"}]', '2027-01-07 22:30:29.321+00'),
-	('01a2f246-6506-7739-9791-dec568aea251', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', '[{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "bce139b7-24ae-4209-b3a2-591a035f364c"}]', 50000, '14 Bode Thomas Street, Surulere', '', 'cancelled', DEFAULT, '[{"at": "2027-01-07T22:30:29.565Z", "status": "placed"}, {"at": "2027-01-07T22:30:29.647Z", "status": "cancelled"}]', '2027-01-07 22:30:29.565+00'),
-	('01a2f246-70d4-7538-a5d3-b510ad368524', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', '[{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "bce139b7-24ae-4209-b3a2-591a035f364c"}]', 50000, '14 Bode Thomas Street, Surulere', '', 'placed', DEFAULT, '[{"at": "2027-01-09T22:30:32.586Z", "status": "placed"}]', '2027-01-09 22:30:32.586+00');
+	('01a2f262-752d-75e8-839a-3f409552d7e1', '5ff28927-d530-4184-8a3d-e9e60db46e89', '0c6e18b6-bae0-40c6-a072-5d38382edddc', '[{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}]', 50000, '14 Bode Thomas Street, Surulere', '', 'delivered', DEFAULT, '[{"at": "2027-01-07T23:01:08.568Z", "status": "placed"}, {"at": "2027-01-07T23:01:08.582Z", "status": "delivered"}]', '2027-01-07 23:01:08.568+00'),
+	('01a2f262-7575-750a-b59c-be9180fc3adc', '5ff28927-d530-4184-8a3d-e9e60db46e89', '0c6e18b6-bae0-40c6-a072-5d38382edddc', '[{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}]', 50000, '14 Bode Thomas Street, Surulere', '', 'cancelled', DEFAULT, '[{"at": "2027-01-07T23:01:08.650Z", "status": "placed"}, {"at": "2027-01-07T23:01:08.660Z", "status": "cancelled"}]', '2027-01-07 23:01:08.65+00'),
+	('01a2f262-788b-70fd-95c4-2bcb56dc80b7', '5ff28927-d530-4184-8a3d-e9e60db46e89', '0c6e18b6-bae0-40c6-a072-5d38382edddc', '[{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}]', 50000, '14 Bode Thomas Street, Surulere', '', 'placed', DEFAULT, '[{"at": "2027-01-09T23:01:09.435Z", "status": "placed"}]', '2027-01-09 23:01:09.435+00');
 INSERT INTO public.holds VALUES
-	('e25d1336-f935-4406-8384-17416e30495b', '92b6f449-e7de-4cdb-9518-733670cc4e99', '01a2f246-6b4a-768d-bd09-508ca077398a', '01a2f246-6bae-7681-ac4f-700e5325f3e5', '2027-01-09 22:30:31.049+00', '2027-01-09 22:30:31.049+00'),
-	('8cdaf16a-0c8e-4e39-92a1-57a438a06056', '92b6f449-e7de-4cdb-9518-733670cc4e99', '01a2f246-6b4a-768d-bd09-508ca077398a', NULL, '2027-01-09 22:30:32.163+00', '2027-01-09 22:40:32.163+00');
+	('1ee185c5-0faa-4596-9d68-afcd8acf200c', '5ff28927-d530-4184-8a3d-e9e60db46e89', '01a2f262-7748-7267-8bc3-a67c63bc7852', '01a2f262-778c-75a8-b7b5-693e95acc578', '2027-01-09 23:01:09.109+00', '2027-01-09 23:01:09.109+00'),
+	('383b3320-4f31-4aee-9e78-8cee08f9cf2d', '5ff28927-d530-4184-8a3d-e9e60db46e89', '01a2f262-7748-7267-8bc3-a67c63bc7852', NULL, '2027-01-09 23:01:09.358+00', '2027-01-09 23:11:09.358+00');
 INSERT INTO public.last_book_check VALUES
-	(true, '{"exact": true, "faults": [], "cashKobo": 30430000, "feesKobo": 0, "heldKobo": 0, "totalKobo": 30430000, "pointsKobo": 160900, "storesKobo": 1039500, "rewardsKobo": -160400, "walletsKobo": 15630000, "clearingKobo": 0, "providersKobo": 13760000}', '2027-01-09 22:30:30.454+00');
+	(true, '{"exact": true, "faults": [], "cashKobo": 30430000, "feesKobo": 0, "heldKobo": 0, "totalKobo": 30430000, "pointsKobo": 160900, "storesKobo": 1039500, "rewardsKobo": -160400, "walletsKobo": 15630000, "clearingKobo": 0, "providersKobo": 13760000}', '2027-01-09 23:01:08.91+00');
 INSERT INTO public.ledger VALUES
-	('01a2f246-5991-749c-a6e5-10aa4cfe63dc', 'intake', 'cards', 'clearing', 30000000, '2027-01-07 22:30:26.611+00'),
-	('01a2f246-5991-749c-a6e5-10aa4cfe63dc', 'sale', 'clearing', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 30000000, '2027-01-07 22:30:26.623+00'),
-	('01a2f246-5a62-74b4-a5ba-475fdd353efe', 'intake', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'clearing', 50000, '2027-01-07 22:30:26.768+00'),
-	('01a2f246-5a62-74b4-a5ba-475fdd353efe', 'sale', 'clearing', 'providers', 50000, '2027-01-07 22:30:26.792+00'),
-	('01a2f246-5a62-74b4-a5ba-475fdd353efe', 'points', 'rewards', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 500, '2027-01-07 22:30:26.792+00'),
-	('01a2f246-5b14-708a-938b-2a0246386fa8', 'intake', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'clearing', 50000, '2027-01-07 22:30:26.944+00'),
-	('01a2f246-5b14-708a-938b-2a0246386fa8', 'sale', 'clearing', 'providers', 50000, '2027-01-07 22:30:26.956+00'),
-	('01a2f246-5b14-708a-938b-2a0246386fa8', 'points', 'rewards', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 500, '2027-01-07 22:30:26.956+00'),
-	('01a2f246-5bc5-7136-b7aa-08425ff9da5e', 'intake', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'clearing', 15000000, '2027-01-07 22:30:27.145+00'),
-	('01a2f246-5bc5-7136-b7aa-08425ff9da5e', 'sale', 'clearing', 'providers', 15000000, '2027-01-07 22:30:27.224+00'),
-	('01a2f246-5bc5-7136-b7aa-08425ff9da5e', 'points', 'rewards', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 150000, '2027-01-07 22:30:27.224+00'),
-	('01a2f246-5cd2-709d-aca6-12e761d49395', 'intake', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'clearing', 900000, '2027-01-07 22:30:27.467+00'),
-	('01a2f246-5cd2-709d-aca6-12e761d49395', 'sale', 'clearing', 'providers', 900000, '2027-01-07 22:30:27.513+00'),
-	('01a2f246-5cd2-709d-aca6-12e761d49395', 'points', 'rewards', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 9000, '2027-01-07 22:30:27.513+00'),
-	('01a2f246-5e02-761d-8cb8-bacd9f8ab7a7', 'sale', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'wallet:6be5aa70-295a-4f3a-ad4a-252601c0a676', 250000, '2027-01-07 22:30:27.734+00'),
-	('01a2f246-5ee2-756c-adfe-f5880ef2feaf', 'sale', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'store:e11f0d59-8311-4048-bd55-336586f377ef', 100000, '2027-01-07 22:30:27.996+00'),
-	('01a2f246-5ee2-756c-adfe-f5880ef2feaf', 'points', 'store:e11f0d59-8311-4048-bd55-336586f377ef', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 1000, '2027-01-07 22:30:27.996+00'),
-	('01a2f246-5fb6-732d-8b02-bcb0fbc62dbe', 'sale', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'store:957292a3-28e7-4c07-bd43-438292bbdf50', 200000, '2027-01-07 22:30:28.151+00'),
-	('01a2f246-5fb6-732d-8b02-bcb0fbc62dbe', 'points', 'store:957292a3-28e7-4c07-bd43-438292bbdf50', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 2000, '2027-01-07 22:30:28.151+00'),
-	('01a2f246-605b-72be-ba2f-2defc82a9e5c', 'intake', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'clearing', 20000, '2027-01-07 22:30:28.307+00'),
-	('01a2f246-605b-72be-ba2f-2defc82a9e5c', 'sale', 'clearing', 'providers', 20000, '2027-01-07 22:30:28.351+00'),
-	('01a2f246-605b-72be-ba2f-2defc82a9e5c', 'points', 'rewards', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 200, '2027-01-07 22:30:28.351+00'),
-	('be001482-bbc7-44bc-a733-bc281d299c7a', 'points_redeemed', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 10000, '2027-01-07 22:30:28.382+00'),
-	('01a2f246-6204-740f-b979-e8117a2beb44', 'intake', 'cards', 'clearing', 400000, '2027-01-07 22:30:28.842+00'),
-	('01a2f246-6204-740f-b979-e8117a2beb44', 'sale', 'clearing', 'store:7122138e-a5be-45e2-9ede-a02523124917', 400000, '2027-01-07 22:30:28.857+00'),
-	('01a2f246-6204-740f-b979-e8117a2beb44', 'points', 'store:7122138e-a5be-45e2-9ede-a02523124917', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 4000, '2027-01-07 22:30:28.857+00'),
-	('01a2f246-645a-755e-91c0-4b75e565f905', 'sale', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'store:dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 350000, '2027-01-07 22:30:29.312+00'),
-	('01a2f246-645a-755e-91c0-4b75e565f905', 'points', 'store:dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 3500, '2027-01-07 22:30:29.312+00'),
-	('01a2f246-6506-7739-9791-dec568aea251', 'sale', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'store:dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 350000, '2027-01-07 22:30:29.548+00'),
-	('01a2f246-6506-7739-9791-dec568aea251', 'points', 'store:dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 3500, '2027-01-07 22:30:29.548+00'),
-	('01a2f246-6506-7739-9791-dec568aea251', 'refund', 'store:dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 350000, '2027-01-07 22:30:29.647+00'),
-	('01a2f246-6506-7739-9791-dec568aea251', 'points_back', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 'store:dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 3500, '2027-01-07 22:30:29.647+00'),
-	('01a2f246-6670-7613-a4a7-d1555682e05d', 'opening', 'cards', 'wallet:5c635c60-d489-4da5-a583-952d1e13f392', 30000, '2027-01-07 22:30:29.748+00'),
-	('01a2f246-66b9-755b-b2e4-60ec1927be50', 'sale', 'wallet:5c635c60-d489-4da5-a583-952d1e13f392', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 30000, '2027-01-07 22:30:29.948+00'),
-	('01a2f246-68d3-762a-8f6f-17d15cc0096d', 'intake', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'clearing', 20000, '2027-01-09 22:30:30.366+00'),
-	('01a2f246-68d3-762a-8f6f-17d15cc0096d', 'sale', 'clearing', 'providers', 20000, '2027-01-09 22:30:30.394+00'),
-	('01a2f246-68d3-762a-8f6f-17d15cc0096d', 'points', 'rewards', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 200, '2027-01-09 22:30:30.394+00'),
-	('01a2f246-691b-73d2-8b0a-628546c4177d', 'prize', 'providers', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 2280000, '2027-01-09 22:30:30.431+00'),
-	('30bdd3d9-e1a4-4ebe-929b-1bd6036d9dda', 'payout', 'store:957292a3-28e7-4c07-bd43-438292bbdf50', 'banks', 150000, '2027-01-09 22:30:30.519+00'),
-	('01a2f246-6bae-7681-ac4f-700e5325f3e5', 'sale', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'store:77e75566-3743-42ad-ab8f-f4189a00b5e4', 200000, '2027-01-09 22:30:31.292+00'),
-	('01a2f246-6bae-7681-ac4f-700e5325f3e5', 'fee', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'fees', 10000, '2027-01-09 22:30:31.292+00'),
-	('01a2f246-6bae-7681-ac4f-700e5325f3e5', 'points', 'store:77e75566-3743-42ad-ab8f-f4189a00b5e4', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 2100, '2027-01-09 22:30:31.292+00'),
-	('01a2f246-6d96-70bc-bf4f-be7af594e9e4', 'sale', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'held', 70000, '2027-01-09 22:30:31.786+00'),
-	('01a2f246-70d4-7538-a5d3-b510ad368524', 'sale', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'store:dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 350000, '2027-01-09 22:30:32.574+00'),
-	('01a2f246-70d4-7538-a5d3-b510ad368524', 'points', 'store:dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'points:92b6f449-e7de-4cdb-9518-733670cc4e99', 3500, '2027-01-09 22:30:32.574+00'),
-	('01a2f246-742c-7605-bd65-4cff53ecbcc3', 'intake', 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'clearing', 90000, '2027-01-09 22:30:33.464+00');
+	('01a2f262-71ea-75af-9440-60a4c22eac51', 'intake', 'cards', 'clearing', 30000000, '2027-01-07 23:01:07.811+00'),
+	('01a2f262-71ea-75af-9440-60a4c22eac51', 'sale', 'clearing', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 30000000, '2027-01-07 23:01:07.817+00'),
+	('01a2f262-727d-72a1-9831-99872c92c368', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 50000, '2027-01-07 23:01:07.901+00'),
+	('01a2f262-727d-72a1-9831-99872c92c368', 'sale', 'clearing', 'providers', 50000, '2027-01-07 23:01:07.917+00'),
+	('01a2f262-727d-72a1-9831-99872c92c368', 'points', 'rewards', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 500, '2027-01-07 23:01:07.917+00'),
+	('01a2f262-72dd-7609-b494-35f8e362ca3c', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 50000, '2027-01-07 23:01:07.997+00'),
+	('01a2f262-72dd-7609-b494-35f8e362ca3c', 'sale', 'clearing', 'providers', 50000, '2027-01-07 23:01:08.011+00'),
+	('01a2f262-72dd-7609-b494-35f8e362ca3c', 'points', 'rewards', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 500, '2027-01-07 23:01:08.011+00'),
+	('01a2f262-733b-770b-9b6f-ed5c68dfb2c2', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 15000000, '2027-01-07 23:01:08.057+00'),
+	('01a2f262-733b-770b-9b6f-ed5c68dfb2c2', 'sale', 'clearing', 'providers', 15000000, '2027-01-07 23:01:08.072+00'),
+	('01a2f262-733b-770b-9b6f-ed5c68dfb2c2', 'points', 'rewards', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 150000, '2027-01-07 23:01:08.072+00'),
+	('01a2f262-7381-71e9-9f11-d3c97645e6ed', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 900000, '2027-01-07 23:01:08.128+00'),
+	('01a2f262-7381-71e9-9f11-d3c97645e6ed', 'sale', 'clearing', 'providers', 900000, '2027-01-07 23:01:08.136+00'),
+	('01a2f262-7381-71e9-9f11-d3c97645e6ed', 'points', 'rewards', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 9000, '2027-01-07 23:01:08.136+00'),
+	('01a2f262-73b5-707d-ba85-e346d8dadaa1', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'wallet:2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 250000, '2027-01-07 23:01:08.187+00'),
+	('01a2f262-73ea-7418-aa6b-bc945f6133f6', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:3cba2b7a-51f3-4a1e-827d-c8f93332e03a', 100000, '2027-01-07 23:01:08.234+00'),
+	('01a2f262-73ea-7418-aa6b-bc945f6133f6', 'points', 'store:3cba2b7a-51f3-4a1e-827d-c8f93332e03a', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 1000, '2027-01-07 23:01:08.234+00'),
+	('01a2f262-741c-757a-afc1-aa1a976b4507', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:0886c0f8-c545-4712-b0b1-8056195d6a0e', 200000, '2027-01-07 23:01:08.282+00'),
+	('01a2f262-741c-757a-afc1-aa1a976b4507', 'points', 'store:0886c0f8-c545-4712-b0b1-8056195d6a0e', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 2000, '2027-01-07 23:01:08.282+00'),
+	('01a2f262-744c-75b8-923a-4b098d1210f1', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 20000, '2027-01-07 23:01:08.34+00'),
+	('01a2f262-744c-75b8-923a-4b098d1210f1', 'sale', 'clearing', 'providers', 20000, '2027-01-07 23:01:08.347+00'),
+	('01a2f262-744c-75b8-923a-4b098d1210f1', 'points', 'rewards', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 200, '2027-01-07 23:01:08.347+00'),
+	('403bd270-a138-4400-9ac4-7181a203993c', 'points_redeemed', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 10000, '2027-01-07 23:01:08.356+00'),
+	('01a2f262-74b5-708d-8885-0d5fb304ec6f', 'intake', 'cards', 'clearing', 400000, '2027-01-07 23:01:08.443+00'),
+	('01a2f262-74b5-708d-8885-0d5fb304ec6f', 'sale', 'clearing', 'store:50391521-cca8-477a-8ca6-aeb26387c4d1', 400000, '2027-01-07 23:01:08.45+00'),
+	('01a2f262-74b5-708d-8885-0d5fb304ec6f', 'points', 'store:50391521-cca8-477a-8ca6-aeb26387c4d1', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 4000, '2027-01-07 23:01:08.45+00'),
+	('01a2f262-752d-75e8-839a-3f409552d7e1', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 350000, '2027-01-07 23:01:08.565+00'),
+	('01a2f262-752d-75e8-839a-3f409552d7e1', 'points', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 3500, '2027-01-07 23:01:08.565+00'),
+	('01a2f262-7575-750a-b59c-be9180fc3adc', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 350000, '2027-01-07 23:01:08.647+00'),
+	('01a2f262-7575-750a-b59c-be9180fc3adc', 'points', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 3500, '2027-01-07 23:01:08.647+00'),
+	('01a2f262-7575-750a-b59c-be9180fc3adc', 'refund', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 350000, '2027-01-07 23:01:08.661+00'),
+	('01a2f262-7575-750a-b59c-be9180fc3adc', 'points_back', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 3500, '2027-01-07 23:01:08.661+00'),
+	('01a2f262-75c3-774d-bbea-21b7e401f43e', 'opening', 'cards', 'wallet:f708bc8e-c61e-49a6-a3e1-add90471a0ad', 30000, '2027-01-07 23:01:08.676+00'),
+	('01a2f262-75d2-750c-8935-ce2bb6822a8d', 'sale', 'wallet:f708bc8e-c61e-49a6-a3e1-add90471a0ad', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 30000, '2027-01-07 23:01:08.72+00'),
+	('01a2f262-7690-7271-88c2-d91fca2ed612', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 20000, '2027-01-09 23:01:08.882+00'),
+	('01a2f262-7690-7271-88c2-d91fca2ed612', 'sale', 'clearing', 'providers', 20000, '2027-01-09 23:01:08.891+00'),
+	('01a2f262-7690-7271-88c2-d91fca2ed612', 'points', 'rewards', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 200, '2027-01-09 23:01:08.891+00'),
+	('01a2f262-76a7-756e-abd7-30b84e6008eb', 'prize', 'providers', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 2280000, '2027-01-09 23:01:08.904+00'),
+	('5d5c221b-8a78-4320-98d9-46aec2cbee03', 'payout', 'store:0886c0f8-c545-4712-b0b1-8056195d6a0e', 'banks', 150000, '2027-01-09 23:01:08.937+00'),
+	('01a2f262-778c-75a8-b7b5-693e95acc578', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:516cb645-f671-48ae-a496-d81e50f6d9b1', 200000, '2027-01-09 23:01:09.168+00'),
+	('01a2f262-778c-75a8-b7b5-693e95acc578', 'fee', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'fees', 10000, '2027-01-09 23:01:09.168+00'),
+	('01a2f262-778c-75a8-b7b5-693e95acc578', 'points', 'store:516cb645-f671-48ae-a496-d81e50f6d9b1', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 2100, '2027-01-09 23:01:09.168+00'),
+	('01a2f262-7800-73ef-80f6-4e69d7f19d9a', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'held', 70000, '2027-01-09 23:01:09.274+00'),
+	('01a2f262-788b-70fd-95c4-2bcb56dc80b7', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 350000, '2027-01-09 23:01:09.43+00'),
+	('01a2f262-788b-70fd-95c4-2bcb56dc80b7', 'points', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 3500, '2027-01-09 23:01:09.43+00'),
+	('01a2f262-792d-751d-8d3b-a6099b69de03', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 90000, '2027-01-09 23:01:09.574+00');
 INSERT INTO public.lottery_draws VALUES
-	('590488a3-a865-4cd6-8182-3943c629ffd7', '2027-01-01', 'Lagos Sundown', '2027-01-01 19:00:00+00', '2027-01-01 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{40,62,66,72,85}'),
-	('00974f94-4bde-4077-8180-37b4842a6c03', '2027-01-02', 'Lagos Sundown', '2027-01-02 19:00:00+00', '2027-01-02 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{1,4,20,60,76}'),
-	('4fad5560-dac0-4bc0-9ca3-25cb1439386d', '2027-01-03', 'Lagos Sundown', '2027-01-03 19:00:00+00', '2027-01-03 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{20,23,26,58,63}'),
-	('e503db5b-07e0-43a4-a692-58e0b3eb8d37', '2027-01-04', 'Lagos Sundown', '2027-01-04 19:00:00+00', '2027-01-04 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{4,6,14,30,56}'),
-	('9107343e-cf04-4cb1-9c77-7040449c5d94', '2027-01-05', 'Lagos Sundown', '2027-01-05 19:00:00+00', '2027-01-05 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{18,49,58,70,88}'),
-	('1f759c16-c234-4a7a-b83e-fb62de1a696f', '2027-01-06', 'Lagos Sundown', '2027-01-06 19:00:00+00', '2027-01-06 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{11,12,14,27,62}'),
-	('5d2a2eaa-41d8-431e-938a-d5a90aa3ab90', '2027-01-07', 'Lagos Sundown', '2027-01-07 19:00:00+00', '2027-01-07 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{3,13,29,49,83}'),
-	('4356fe5d-d820-40a5-9704-786acacee7ae', '2027-01-08', 'Lagos Sundown', '2027-01-08 19:00:00+00', '2027-01-08 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{39,43,48,52,82}'),
-	('45681bc7-22ae-4900-9882-be497226e334', '2027-01-09', 'Lagos Sundown', '2027-01-09 19:00:00+00', '2027-01-09 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{15,59,61,68,75}'),
-	('84278d0a-e2df-4fc8-a715-9f7dbb7f1b1e', '2027-01-10', 'Lagos Sundown', '2027-01-10 19:00:00+00', '2027-01-10 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, NULL),
-	('997d9bab-e981-480c-91f9-ede7b8ffa72e', '2027-01-11', 'Lagos Sundown', '2027-01-11 19:00:00+00', '2027-01-11 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, NULL);
+	('808e3e77-d152-41ee-bbb4-d39ed64367ef', '2027-01-01', 'Lagos Sundown', '2027-01-01 19:00:00+00', '2027-01-01 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{40,62,66,72,85}'),
+	('54bb51bd-470d-4942-b034-c747d76cc063', '2027-01-02', 'Lagos Sundown', '2027-01-02 19:00:00+00', '2027-01-02 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{1,4,20,60,76}'),
+	('46b016a7-6dff-4ff6-a133-f80a50175bff', '2027-01-03', 'Lagos Sundown', '2027-01-03 19:00:00+00', '2027-01-03 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{20,23,26,58,63}'),
+	('7bfccbfb-29b1-49fa-bbd8-1e8199515307', '2027-01-04', 'Lagos Sundown', '2027-01-04 19:00:00+00', '2027-01-04 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{4,6,14,30,56}'),
+	('bc643fd8-d1da-4181-9764-c93a8196b794', '2027-01-05', 'Lagos Sundown', '2027-01-05 19:00:00+00', '2027-01-05 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{18,49,58,70,88}'),
+	('3d6ba93a-4f18-4f19-a0fe-27fd2e3c307e', '2027-01-06', 'Lagos Sundown', '2027-01-06 19:00:00+00', '2027-01-06 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{11,12,14,27,62}'),
+	('485bcc9f-1f1a-405a-ba96-c56cadd098c4', '2027-01-07', 'Lagos Sundown', '2027-01-07 19:00:00+00', '2027-01-07 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{3,13,29,49,83}'),
+	('ba951085-251b-4cb7-bdeb-2f06b986198e', '2027-01-08', 'Lagos Sundown', '2027-01-08 19:00:00+00', '2027-01-08 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{39,43,48,52,82}'),
+	('1e16ce8a-2b0b-4c47-9d44-a85c7564bca5', '2027-01-09', 'Lagos Sundown', '2027-01-09 19:00:00+00', '2027-01-09 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{15,59,61,68,75}'),
+	('e340fa16-fb8d-4197-a210-d7f1f91c4ab6', '2027-01-10', 'Lagos Sundown', '2027-01-10 19:00:00+00', '2027-01-10 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, NULL),
+	('fd814260-db39-491b-abab-ffab6d3ab982', '2027-01-11', 'Lagos Sundown', '2027-01-11 19:00:00+00', '2027-01-11 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, NULL);
 INSERT INTO public.lottery_entries VALUES
-	('01a2f246-60f2-701f-8ff9-9c08716a91af', '92b6f449-e7de-4cdb-9518-733670cc4e99', '4356fe5d-d820-40a5-9704-786acacee7ae', '01a2f246-605b-72be-ba2f-2defc82a9e5c', '{39,43}', 2400000, 120000, 'won'),
-	('01a2f246-60f2-701f-8ff9-a33b031ec19d', '92b6f449-e7de-4cdb-9518-733670cc4e99', '4356fe5d-d820-40a5-9704-786acacee7ae', '01a2f246-605b-72be-ba2f-2defc82a9e5c', '{1,2,3}', 21000000, 1050000, 'lost');
+	('01a2f262-7479-7103-88b0-e04e6534f36f', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'ba951085-251b-4cb7-bdeb-2f06b986198e', '01a2f262-744c-75b8-923a-4b098d1210f1', '{39,43}', 2400000, 120000, 'won'),
+	('01a2f262-7479-7103-88b0-e4fbff329045', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'ba951085-251b-4cb7-bdeb-2f06b986198e', '01a2f262-744c-75b8-923a-4b098d1210f1', '{1,2,3}', 21000000, 1050000, 'lost');
 INSERT INTO public.menu_items OVERRIDING SYSTEM VALUE VALUES
-	('bce139b7-24ae-4209-b3a2-591a035f364c', 'dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'e7c06397-a5bd-4924-92c7-5135c421fa38', 1, 'Jollof', '', 300000, NULL, false, false),
-	('49e87da6-5b1f-446d-8f25-cc2028a5e329', 'dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', '4413c28f-4cbc-4621-9534-2daa1ce0e65f', 2, 'Zobo', '', 50000, NULL, false, false);
+	('cd5dabcd-b3c0-46c2-838a-86d65dde8ce6', '0c6e18b6-bae0-40c6-a072-5d38382edddc', '393509a9-4802-420d-823e-72feab68aae1', 1, 'Jollof', '', 300000, NULL, false, false),
+	('296f67af-c717-44b3-9670-94e7db0036e3', '0c6e18b6-bae0-40c6-a072-5d38382edddc', '6c55ed85-2802-4548-984e-6eb04111f62d', 2, 'Zobo', '', 50000, NULL, false, false);
 INSERT INTO public.menu_sections VALUES
-	('e7c06397-a5bd-4924-92c7-5135c421fa38', 'dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'Rice', 0),
-	('4413c28f-4cbc-4621-9534-2daa1ce0e65f', 'dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'Drinks', 1);
+	('393509a9-4802-420d-823e-72feab68aae1', '0c6e18b6-bae0-40c6-a072-5d38382edddc', 'Rice', 0),
+	('6c55ed85-2802-4548-984e-6eb04111f62d', '0c6e18b6-bae0-40c6-a072-5d38382edddc', 'Drinks', 1);
 INSERT INTO public.migrations VALUES
-	(1, '001_identity', '2027-01-07 22:30:22.322523'),
-	(2, '002_stores', '2027-01-07 22:30:22.322523'),
-	(3, '003_ledger', '2027-01-07 22:30:22.322523'),
-	(4, '004_checkout', '2027-01-07 22:30:22.322523'),
-	(5, '005_notices', '2027-01-07 22:30:22.322523'),
-	(6, '006_tickets', '2027-01-07 22:30:22.322523'),
-	(7, '007_movies', '2027-01-07 22:30:22.322523'),
-	(8, '008_door', '2027-01-07 22:30:22.322523'),
-	(9, '009_audit', '2027-01-07 22:30:22.322523'),
-	(10, '010_airtime', '2027-01-07 22:30:22.322523'),
-	(11, '011_bills', '2027-01-07 22:30:22.322523'),
-	(12, '012_send', '2027-01-07 22:30:22.322523'),
-	(13, '013_food', '2027-01-07 22:30:22.322523'),
-	(14, '014_events', '2027-01-07 22:30:22.322523'),
-	(15, '015_sales', '2027-01-07 22:30:22.322523'),
-	(16, '016_music', '2027-01-07 22:30:22.322523'),
-	(17, '017_lottery', '2027-01-07 22:30:22.322523'),
-	(18, '018_payouts', '2027-01-07 22:30:22.322523'),
-	(19, '019_flags', '2027-01-07 22:30:22.322523'),
-	(20, '020_data', '2027-01-07 22:30:22.322523');
+	(1, '001_identity', '2027-01-07 23:01:06.26784'),
+	(2, '002_stores', '2027-01-07 23:01:06.26784'),
+	(3, '003_ledger', '2027-01-07 23:01:06.26784'),
+	(4, '004_checkout', '2027-01-07 23:01:06.26784'),
+	(5, '005_notices', '2027-01-07 23:01:06.26784'),
+	(6, '006_tickets', '2027-01-07 23:01:06.26784'),
+	(7, '007_movies', '2027-01-07 23:01:06.26784'),
+	(8, '008_door', '2027-01-07 23:01:06.26784'),
+	(9, '009_audit', '2027-01-07 23:01:06.26784'),
+	(10, '010_airtime', '2027-01-07 23:01:06.26784'),
+	(11, '011_bills', '2027-01-07 23:01:06.26784'),
+	(12, '012_send', '2027-01-07 23:01:06.26784'),
+	(13, '013_food', '2027-01-07 23:01:06.26784'),
+	(14, '014_events', '2027-01-07 23:01:06.26784'),
+	(15, '015_sales', '2027-01-07 23:01:06.26784'),
+	(16, '016_music', '2027-01-07 23:01:06.26784'),
+	(17, '017_lottery', '2027-01-07 23:01:06.26784'),
+	(18, '018_payouts', '2027-01-07 23:01:06.26784'),
+	(19, '019_flags', '2027-01-07 23:01:06.26784'),
+	(20, '020_data', '2027-01-07 23:01:06.26784');
 INSERT INTO public.movies VALUES
-	('a379e704-68c1-4cee-bc68-d5b7a3e87c9e', 'Film a379e704', '', 'Drama', 'PG', 120, NULL, NULL, NULL, NULL, false, false, '77e75566-3743-42ad-ab8f-f4189a00b5e4');
+	('87c53e65-ed62-4452-8208-190a07f46b90', 'Film 87c53e65', '', 'Drama', 'PG', 120, NULL, NULL, NULL, NULL, false, false, '516cb645-f671-48ae-a496-d81e50f6d9b1');
 INSERT INTO public.notices OVERRIDING SYSTEM VALUE VALUES
-	('d042135b-66c0-429b-9cc8-3e51541fb53a', 1, '6be5aa70-295a-4f3a-ad4a-252601c0a676', 'money_received', 'Bọ́lá Akinlade sent you ₦2,500.00', 'For Ṣadé’s cake', '/payments/01a2f246-5e9b-738d-9c0e-e20206d5aca0', false, '2027-01-07 22:30:27.748+00'),
-	('d0f00005-d758-40f8-aae4-d3eb7e41069b', 2, '6be5aa70-295a-4f3a-ad4a-252601c0a676', 'ticket_received', 'Bọ́lá Akinlade sent you a ticket', 'Rooftop Jazz, Tue 12 Jan, 11:30 pm', '/tickets/7fd979ff-c350-4c54-9ac7-fd1bec7cd7ca', false, '2027-01-07 22:30:28.986+00'),
-	('df69a679-fd84-4b4d-82c8-17adf1e9ae38', 3, '92b6f449-e7de-4cdb-9518-733670cc4e99', 'order_status', 'Order delivered', 'Mama Tobi has delivered your order.', '/orders/01a2f246-645a-755e-91c0-4b75e565f905', false, '2027-01-07 22:30:29.364+00'),
-	('446c39d7-352e-4184-933a-b38af16ca0ea', 4, '92b6f449-e7de-4cdb-9518-733670cc4e99', 'order_status', 'Order cancelled', 'Mama Tobi: The gas has finished', '/orders/01a2f246-6506-7739-9791-dec568aea251', false, '2027-01-07 22:30:29.674+00'),
-	('db828208-1466-4287-a537-babaf5086d7c', 5, '92b6f449-e7de-4cdb-9518-733670cc4e99', 'payment_settled', 'Mama Tobi', 'Refunded in full: ₦3,500.00 to your wallet', '/payments/01a2f246-6506-7739-9791-dec568aea251', false, '2027-01-07 22:30:29.69+00'),
-	('de518e50-5c38-4a8b-a817-e9f5b0fbbfb6', 7, '92b6f449-e7de-4cdb-9518-733670cc4e99', 'lottery_result', 'You won ₦22,800.00', 'Lagos Sundown, Fri 8 Jan drew 39, 43, 48, 52, 82. The money is in your wallet.', '/lottery/entries', false, '2027-01-09 22:30:30.434+00');
+	('504290c9-e81d-49b1-a1c3-32eb87c64a16', 1, '2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'money_received', 'Bọ́lá Akinlade sent you ₦2,500.00', 'For Ṣadé’s cake', '/payments/01a2f262-73dc-76b3-953b-6a2af52500fc', false, '2027-01-07 23:01:08.191+00'),
+	('c4b905f4-00a2-4a9b-b8e0-ec11444b661a', 2, '2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'ticket_received', 'Bọ́lá Akinlade sent you a ticket', 'Rooftop Jazz, Wed 13 Jan, 12:01 am', '/tickets/97cd3dcf-8851-4416-b4ee-0b7bb2fa0ee2', false, '2027-01-07 23:01:08.485+00'),
+	('73b37111-1dc9-44e0-8e21-c1827033f512', 3, '5ff28927-d530-4184-8a3d-e9e60db46e89', 'order_status', 'Order delivered', 'Mama Tobi has delivered your order.', '/orders/01a2f262-752d-75e8-839a-3f409552d7e1', false, '2027-01-07 23:01:08.583+00'),
+	('5eeae386-5dec-4928-bda7-5e7ace5e39f0', 4, '5ff28927-d530-4184-8a3d-e9e60db46e89', 'order_status', 'Order cancelled', 'Refunded ₦3,500.00 to your wallet. Mama Tobi: The gas has finished', '/orders/01a2f262-7575-750a-b59c-be9180fc3adc', false, '2027-01-07 23:01:08.666+00'),
+	('db4a8b3f-1007-4297-9e71-d9edbeae5b95', 6, '5ff28927-d530-4184-8a3d-e9e60db46e89', 'lottery_result', 'You won ₦22,800.00', 'Lagos Sundown, Fri 8 Jan drew 39, 43, 48, 52, 82. The money is in your wallet.', '/lottery/entries', false, '2027-01-09 23:01:08.905+00');
 INSERT INTO public.payments VALUES
-	('01a2f246-5991-749c-a6e5-10aa4cfe63dc', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'fund', 'success', 'in', '{"kind": "fund", "amountKobo": 30000000}', 'null', 'Wallet funding', 'From your debit card', NULL, '[{"label": "Added to your wallet", "amountKobo": 30000000}]', '[]', 30000000, 0, DEFAULT, 0, 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'your wallet', '{card}', 'Verve ending 4417', NULL, NULL, 0, NULL, 'fake-01a2f246-5991-749c-a6e5-10aa4cfe63dc-charge', '{}', '[{"at": "2027-01-07T22:30:26.561Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-07T22:30:26.614Z", "step": "charged", "title": "Card charged", "detail": "₦300,000.00 from Verve ending 4417"}, {"at": "2027-01-07T22:30:26.629Z", "step": "delivered", "title": "Wallet funded", "detail": "₦300,000.00 to your wallet"}]', NULL, '2027-01-07 22:30:26.557+00', '2027-01-07 22:40:26.449+00', '2027-01-07 23:00:00+00'),
-	('01a2f246-5a62-74b4-a5ba-475fdd353efe', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'airtime', 'success', 'out', '{"kind": "airtime", "phone": "+2348031234567", "amountKobo": 50000}', '{"asked": {"phone": "+2348031234567"}, "network": "MTN"}', 'MTN airtime', '0803 123 4567', NULL, '[{"label": "Airtime", "amountKobo": 50000}]', '[{"label": "Network", "value": "MTN"}]', 50000, 0, DEFAULT, 5, 'providers', '0803 123 4567', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f246-5a62-74b4-a5ba-475fdd353efe-vend', '{}', '[{"at": "2027-01-07T22:30:26.770Z", "step": "debited", "title": "Wallet debited", "detail": "₦300,000.00 to ₦299,500.00"}, {"at": "2027-01-07T22:30:26.795Z", "step": "delivered", "title": "Airtime delivered", "detail": "₦500.00 to 0803 123 4567"}]', NULL, '2027-01-07 22:30:26.768+00', '2027-01-07 22:40:26.658+00', '2027-01-07 23:00:00+00'),
-	('01a2f246-5b14-708a-938b-2a0246386fa8', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'data', 'success', 'out', '{"kind": "data", "phone": "+2348031110001", "planCode": "mtn-1gb-1d"}', '{"asked": {"phone": "+2348031110001"}, "network": "MTN", "planCode": "mtn-1gb-1d"}', 'MTN data', '0803 111 0001', NULL, '[{"label": "Data", "amountKobo": 50000}]', '[{"label": "Plan", "value": "1 GB for 1 day"}]', 50000, 0, DEFAULT, 5, 'providers', '0803 111 0001', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f246-5b14-708a-938b-2a0246386fa8-vend', '{}', '[{"at": "2027-01-07T22:30:26.946Z", "step": "debited", "title": "Wallet debited", "detail": "₦299,500.00 to ₦299,000.00"}, {"at": "2027-01-07T22:30:26.957Z", "step": "delivered", "title": "Data delivered", "detail": "₦500.00 to 0803 111 0001"}]', NULL, '2027-01-07 22:30:26.944+00', '2027-01-07 22:40:26.836+00', '2027-01-07 23:00:00+00'),
-	('01a2f246-5bc5-7136-b7aa-08425ff9da5e', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'bill', 'success', 'out', '{"kind": "bill", "amountKobo": 15000000, "billerCode": "power", "accountNumber": "0100200300"}', '{"service": "prepaid", "billerId": "524b2298-258e-4362-bec9-352d1850bb83", "billerCode": "power", "customerName": "Tamuno Ezeani", "accountNumber": "0100200300"}', 'Electricity token', 'Eko power, prepaid', NULL, '[{"label": "Electricity", "amountKobo": 15000000}]', '[{"label": "Customer", "value": "Tamuno Ezeani"}, {"label": "Meter", "value": "0100 2003 00"}, {"label": "Units", "value": "666.7 kWh"}]', 15000000, 0, DEFAULT, 1500, 'providers', 'Eko power', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f246-5bc5-7136-b7aa-08425ff9da5e-vend', '{97169721523107336646,56226267274939096652,81741690959920635987}', '[{"at": "2027-01-07T22:30:27.152Z", "step": "debited", "title": "Wallet debited", "detail": "₦299,000.00 to ₦149,000.00"}, {"at": "2027-01-07T22:30:27.226Z", "step": "delivered", "title": "Biller paid", "detail": "₦150,000.00 to Eko power"}]', NULL, '2027-01-07 22:30:27.145+00', '2027-01-07 22:40:27.013+00', '2027-01-07 23:00:00+00'),
-	('01a2f246-66b9-755b-b2e4-60ec1927be50', '5c635c60-d489-4da5-a583-952d1e13f392', 'send', 'success', 'out', '{"kind": "send"}', '{"note": null, "phone": "", "senderName": "a closed account", "recipientId": "92b6f449-e7de-4cdb-9518-733670cc4e99"}', 'Money sent', '', NULL, '[{"label": "Amount", "amountKobo": 30000}]', '[]', 30000, 0, DEFAULT, 0, 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'someone', '{wallet}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T22:30:29.962Z", "step": "debited", "title": "Wallet debited", "detail": "₦300.00 to ₦0.00"}, {"at": "2027-01-07T22:30:29.962Z", "step": "delivered", "title": "Money delivered", "detail": ""}]', NULL, '2027-01-07 22:30:29.946+00', '2027-01-07 22:40:29.817+00', '2027-01-07 23:00:00+00'),
-	('01a2f246-673e-76ea-9b6b-d1d4ed26997f', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'receive', 'success', 'in', NULL, NULL, 'From a closed account', '', NULL, '[]', '[{"label": "Sender’s reference", "value": "60EC-1927-BE50"}]', 30000, 0, DEFAULT, 0, 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T22:30:29.950Z", "step": "credited", "title": "Wallet credited", "detail": "₦300.00 to your wallet"}]', NULL, '2027-01-07 22:30:29.95+00', '2027-01-07 22:30:29.95+00', NULL),
-	('01a2f246-68d3-762a-8f6f-17d15cc0096d', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'airtime', 'success', 'out', '{"kind": "airtime", "phone": "+2348031110001", "amountKobo": 20000}', '{"asked": {"phone": "+2348031110001"}, "network": "MTN"}', 'MTN airtime', '0803 111 0001', NULL, '[{"label": "Airtime", "amountKobo": 20000}]', '[{"label": "Network", "value": "MTN"}]', 20000, 0, DEFAULT, 2, 'providers', '0803 111 0001', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f246-68d3-762a-8f6f-17d15cc0096d-vend', '{}', '[{"at": "2027-01-09T22:30:30.367Z", "step": "debited", "title": "Wallet debited", "detail": "₦131,200.00 to ₦131,000.00"}, {"at": "2027-01-09T22:30:30.395Z", "step": "delivered", "title": "Airtime delivered", "detail": "₦200.00 to 0803 111 0001"}]', NULL, '2027-01-09 22:30:30.366+00', '2027-01-09 22:40:30.355+00', '2027-01-09 23:00:00+00'),
-	('01a2f246-5cd2-709d-aca6-12e761d49395', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'bill', 'success', 'out', '{"kind": "bill", "planCode": "month", "billerCode": "fibre", "accountNumber": "0400500600"}', '{"service": "internet", "billerId": "adf427e1-6298-405a-a463-dfe26e078acb", "planCode": "month", "billerCode": "fibre", "customerName": "Danjuma Ezeani", "accountNumber": "0400500600"}', 'Internet plan', 'Eko fibre', NULL, '[{"label": "One month", "amountKobo": 900000}]', '[{"label": "Customer", "value": "Danjuma Ezeani"}, {"label": "Account", "value": "0400 5006 00"}]', 900000, 0, DEFAULT, 90, 'providers', 'Eko fibre', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f246-5cd2-709d-aca6-12e761d49395-vend', '{}', '[{"at": "2027-01-07T22:30:27.473Z", "step": "debited", "title": "Wallet debited", "detail": "₦149,000.00 to ₦140,000.00"}, {"at": "2027-01-07T22:30:27.516Z", "step": "delivered", "title": "Biller paid", "detail": "₦9,000.00 to Eko fibre"}]', NULL, '2027-01-07 22:30:27.467+00', '2027-01-07 22:40:27.282+00', '2027-01-07 23:00:00+00'),
-	('01a2f246-5e9b-738d-9c0e-e20206d5aca0', '6be5aa70-295a-4f3a-ad4a-252601c0a676', 'receive', 'success', 'in', NULL, NULL, 'From Bọ́lá Akinlade', 'To your wallet', NULL, '[]', '[{"label": "Note", "value": "For Ṣadé’s cake"}, {"label": "Sender’s reference", "value": "BACD-9F8A-B7A7"}]', 250000, 0, DEFAULT, 0, 'wallet:6be5aa70-295a-4f3a-ad4a-252601c0a676', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T22:30:27.739Z", "step": "credited", "title": "Wallet credited", "detail": "₦2,500.00 to your wallet"}]', NULL, '2027-01-07 22:30:27.739+00', '2027-01-07 22:30:27.739+00', NULL),
-	('01a2f246-5e02-761d-8cb8-bacd9f8ab7a7', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'send', 'success', 'out', '{"kind": "send", "note": "For Ṣadé’s cake", "phone": "+2348156268457", "amountKobo": 250000}', '{"note": "For Ṣadé’s cake", "phone": "+2348156268457", "senderName": "Bọ́lá Akinlade", "recipientId": "6be5aa70-295a-4f3a-ad4a-252601c0a676"}', 'To Efosa Idahosa', '0815 626 8457', NULL, '[{"label": "Amount", "amountKobo": 250000}]', '[{"label": "Note", "value": "For Ṣadé’s cake"}]', 250000, 0, DEFAULT, 0, 'wallet:6be5aa70-295a-4f3a-ad4a-252601c0a676', 'Efosa Idahosa', '{wallet}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T22:30:27.750Z", "step": "debited", "title": "Wallet debited", "detail": "₦140,000.00 to ₦137,500.00"}, {"at": "2027-01-07T22:30:27.750Z", "step": "delivered", "title": "Money delivered", "detail": "₦2,500.00 to Efosa Idahosa"}]', NULL, '2027-01-07 22:30:27.718+00', '2027-01-07 22:40:27.586+00', '2027-01-07 23:00:00+00'),
-	('01a2f246-5ee2-756c-adfe-f5880ef2feaf', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'donate', 'success', 'out', '{"kind": "donate", "storeId": "e11f0d59-8311-4048-bd55-336586f377ef", "amountKobo": 100000}', 'null', 'School Shoes Fund', 'Donation', NULL, '[{"label": "Your gift", "amountKobo": 100000}]', '[]', 100000, 0, DEFAULT, 10, 'store:e11f0d59-8311-4048-bd55-336586f377ef', 'School Shoes Fund', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T22:30:27.998Z", "step": "debited", "title": "Wallet debited", "detail": "₦137,500.00 to ₦136,500.00"}, {"at": "2027-01-07T22:30:27.998Z", "step": "delivered", "title": "Donation received", "detail": "₦1,000.00 to School Shoes Fund"}]', NULL, '2027-01-07 22:30:27.996+00', '2027-01-07 22:40:27.81+00', '2027-01-07 23:00:00+00'),
-	('01a2f246-5fb6-732d-8b02-bcb0fbc62dbe', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'instore', 'success', 'out', '{"kind": "instore", "storeCode": "D2DEFM", "amountKobo": 200000}', 'null', 'Oja Mart', 'Bill of ₦2,000.00', NULL, '[{"label": "Bill", "amountKobo": 200000}]', '[{"label": "Branch", "value": "Yaba, Lagos"}]', 200000, 0, DEFAULT, 20, 'store:957292a3-28e7-4c07-bd43-438292bbdf50', 'Oja Mart', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T22:30:28.163Z", "step": "debited", "title": "Wallet debited", "detail": "₦136,500.00 to ₦134,500.00"}, {"at": "2027-01-07T22:30:28.163Z", "step": "delivered", "title": "Store paid", "detail": "₦2,000.00 to Oja Mart"}]', NULL, '2027-01-07 22:30:28.15+00', '2027-01-07 22:40:28.022+00', '2027-01-07 23:00:00+00'),
-	('01a2f246-605b-72be-ba2f-2defc82a9e5c', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'lottery', 'success', 'out', '{"kind": "lottery", "drawId": "4356fe5d-d820-40a5-9704-786acacee7ae", "entries": [[39, 43], [1, 2, 3]]}', '{"drawId": "4356fe5d-d820-40a5-9704-786acacee7ae", "stakes": [{"numbers": [39, 43], "taxKobo": 120000, "prizeKobo": 2400000}, {"numbers": [1, 2, 3], "taxKobo": 1050000, "prizeKobo": 21000000}], "drawRef": "2027-01-08"}', 'Lottery, 2 entries', 'Lagos Sundown · Fri 8 Jan, 8:15 pm', NULL, '[{"label": "2 entries × ₦100.00", "amountKobo": 20000}]', '[{"label": "Numbers", "value": "39, 43 · 1, 2, 3"}]', 20000, 0, DEFAULT, 2, 'providers', 'Lagos Sundown', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f246-605b-72be-ba2f-2defc82a9e5c-vend', '{}', '[{"at": "2027-01-07T22:30:28.310Z", "step": "debited", "title": "Wallet debited", "detail": "₦134,500.00 to ₦134,300.00"}, {"at": "2027-01-07T22:30:28.356Z", "step": "delivered", "title": "Entered in the draw", "detail": "₦200.00 to Lagos Sundown"}]', NULL, '2027-01-07 22:30:28.307+00', '2027-01-07 22:40:28.187+00', '2027-01-07 23:00:00+00'),
-	('be001482-bbc7-44bc-a733-bc281d299c7a', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'reward', 'success', 'in', NULL, NULL, 'Points redeemed', '100 points', NULL, '[]', '[]', 10000, 0, DEFAULT, 0, 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T22:30:28.381Z", "step": "credited", "title": "Wallet credited", "detail": "₦100.00 to your wallet"}]', NULL, '2027-01-07 22:30:28.381+00', '2027-01-07 22:30:28.381+00', NULL),
-	('01a2f246-6204-740f-b979-e8117a2beb44', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'event', 'success', 'out', '{"kind": "event", "tierId": "1203a79b-47eb-4cd2-96ad-8fd19bd83979", "quantity": 2}', '{"tier": "Regular", "tierId": "1203a79b-47eb-4cd2-96ad-8fd19bd83979", "eventId": "3d245cce-ceb5-4ad9-bc4a-9d3442988366", "quantity": 2, "startsAt": "2027-01-12T22:30:28.444Z"}', 'Rooftop Jazz', 'Tue 12 Jan, 11:30 pm · 2 × Regular', NULL, '[{"label": "2 tickets × ₦2,000.00", "amountKobo": 400000}]', '[{"label": "Venue", "value": "The Roof, Yaba"}]', 400000, 0, DEFAULT, 40, 'store:7122138e-a5be-45e2-9ede-a02523124917', 'Yaba Nights', '{wallet,card}', 'Verve ending 4417', NULL, NULL, 0, NULL, 'fake-01a2f246-6204-740f-b979-e8117a2beb44-charge', '{}', '[{"at": "2027-01-07T22:30:28.822Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-07T22:30:28.843Z", "step": "charged", "title": "Card charged", "detail": "₦4,000.00 from Verve ending 4417"}, {"at": "2027-01-07T22:30:28.859Z", "step": "delivered", "title": "Tickets issued", "detail": "₦4,000.00 to Yaba Nights"}]', NULL, '2027-01-07 22:30:28.78+00', '2027-01-07 22:40:28.612+00', '2027-01-12 23:00:00+00'),
-	('01a2f246-645a-755e-91c0-4b75e565f905', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'food', 'success', 'out', '{"kind": "food", "items": [{"qty": 1, "menuItemId": "bce139b7-24ae-4209-b3a2-591a035f364c"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9"}', '{"note": "", "items": [{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "bce139b7-24ae-4209-b3a2-591a035f364c"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9", "deliveryFeeKobo": 50000}', 'Mama Tobi', '1 item for delivery', NULL, '[{"label": "1 × Jollof", "amountKobo": 300000}, {"label": "Delivery", "amountKobo": 50000}]', '[{"label": "Deliver to", "value": "14 Bode Thomas Street, Surulere"}]', 350000, 0, DEFAULT, 35, 'store:dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'Mama Tobi', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T22:30:29.328Z", "step": "debited", "title": "Wallet debited", "detail": "₦134,400.00 to ₦130,900.00"}, {"at": "2027-01-07T22:30:29.328Z", "step": "delivered", "title": "Order placed", "detail": "₦3,500.00 to Mama Tobi"}]', NULL, '2027-01-07 22:30:29.311+00', '2027-01-07 22:40:29.21+00', '2027-01-07 23:00:00+00'),
-	('01a2f246-6619-777e-9fd2-587e22f7421e', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'reversal', 'success', 'in', NULL, NULL, 'Refund: Mama Tobi', '1 item for delivery', NULL, '[]', '[]', 350000, 0, DEFAULT, 0, 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T22:30:29.657Z", "step": "failed", "title": "Cancelled by the store", "detail": "The gas has finished"}, {"at": "2027-01-07T22:30:29.657Z", "step": "refunded", "title": "Refunded in full", "detail": "₦3,500.00 to your wallet"}]', '01a2f246-6506-7739-9791-dec568aea251', '2027-01-07 22:30:29.657+00', '2027-01-07 22:30:29.657+00', NULL),
-	('01a2f246-6506-7739-9791-dec568aea251', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'food', 'reversed', 'out', '{"kind": "food", "items": [{"qty": 1, "menuItemId": "bce139b7-24ae-4209-b3a2-591a035f364c"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9"}', '{"note": "", "items": [{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "bce139b7-24ae-4209-b3a2-591a035f364c"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9", "deliveryFeeKobo": 50000}', 'Mama Tobi', '1 item for delivery', NULL, '[{"label": "1 × Jollof", "amountKobo": 300000}, {"label": "Delivery", "amountKobo": 50000}]', '[{"label": "Deliver to", "value": "14 Bode Thomas Street, Surulere"}]', 350000, 0, DEFAULT, 35, 'store:dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'Mama Tobi', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T22:30:29.575Z", "step": "debited", "title": "Wallet debited", "detail": "₦130,900.00 to ₦127,400.00"}, {"at": "2027-01-07T22:30:29.575Z", "step": "delivered", "title": "Order placed", "detail": "₦3,500.00 to Mama Tobi"}, {"at": "2027-01-07T22:30:29.670Z", "step": "failed", "title": "Cancelled by the store", "detail": "The gas has finished"}, {"at": "2027-01-07T22:30:29.670Z", "step": "refunded", "title": "Refunded in full", "detail": "₦3,500.00 to your wallet"}]', NULL, '2027-01-07 22:30:29.548+00', '2027-01-07 22:40:29.382+00', '2027-01-07 23:00:00+00'),
-	('01a2f246-6670-7613-a4a7-d1555682e05d', '5c635c60-d489-4da5-a583-952d1e13f392', 'fund', 'success', 'in', NULL, NULL, 'Wallet funding', '', NULL, '[]', '[]', 30000, 0, DEFAULT, 0, 'wallet:5c635c60-d489-4da5-a583-952d1e13f392', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T22:30:29.744Z", "step": "credited", "title": "Wallet credited", "detail": "₦300.00 to your wallet"}]', NULL, '2027-01-07 22:30:29.744+00', '2027-01-07 22:30:29.744+00', NULL),
-	('01a2f246-691b-73d2-8b0a-628546c4177d', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'lottery', 'success', 'in', NULL, NULL, 'Lottery prize', 'Lagos Sundown, Fri 8 Jan', NULL, '[]', '[{"label": "Won with", "value": "39, 43"}, {"label": "Prize", "value": "₦24,000.00"}, {"label": "Tax withheld", "value": "−₦1,200.00"}]', 2280000, 0, DEFAULT, 0, 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-09T22:30:30.427Z", "step": "credited", "title": "Wallet credited", "detail": "₦22,800.00 to your wallet"}]', '01a2f246-605b-72be-ba2f-2defc82a9e5c', '2027-01-09 22:30:30.427+00', '2027-01-09 22:30:30.427+00', NULL),
-	('01a2f246-6bae-7681-ac4f-700e5325f3e5', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'movie', 'success', 'out', '{"kind": "movie", "holdId": "e25d1336-f935-4406-8384-17416e30495b"}', '{"seats": ["A1"], "format": "2D", "holdId": "e25d1336-f935-4406-8384-17416e30495b", "startsAt": "2027-01-10T18:00:00.000Z", "showtimeId": "01a2f246-6b4a-768d-bd09-508ca077398a"}', 'Film a379e704', 'Sun 10 Jan, 7:00 pm · Seat A1', NULL, '[{"label": "1 seat × ₦2,000.00", "amountKobo": 200000}]', '[{"label": "Cinema", "value": "Rex, Dugbe"}, {"label": "Showing in", "value": "Screen 1 · 2D"}]', 200000, 10000, DEFAULT, 21, 'store:77e75566-3743-42ad-ab8f-f4189a00b5e4', 'Rex, Dugbe', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-09T22:30:31.317Z", "step": "debited", "title": "Wallet debited", "detail": "₦153,800.00 to ₦151,700.00"}, {"at": "2027-01-09T22:30:31.317Z", "step": "delivered", "title": "Tickets issued", "detail": "₦2,000.00 to Rex, Dugbe"}]', NULL, '2027-01-09 22:30:31.286+00', '2027-01-09 22:40:31.049+00', '2027-01-10 23:00:00+00'),
-	('01a2f246-6d96-70bc-bf4f-be7af594e9e4', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'send', 'success', 'out', '{"kind": "send", "phone": "+2348051110002", "amountKobo": 70000}', '{"note": null, "phone": "+2348051110002", "senderName": "Bọ́lá Akinlade", "recipientId": null}', 'To 0805 111 0002', 'No account yet, so invited by SMS', NULL, '[{"label": "Amount", "amountKobo": 70000}]', '[]', 70000, 0, DEFAULT, 0, 'held', '0805 111 0002', '{wallet}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-09T22:30:31.824Z", "step": "debited", "title": "Wallet debited", "detail": "₦151,700.00 to ₦151,000.00"}, {"at": "2027-01-09T22:30:31.824Z", "step": "held", "title": "Held for 0805 111 0002", "detail": "They get ₦700.00 when they sign in. Unclaimed, it comes back to you after 14 days."}]', NULL, '2027-01-09 22:30:31.769+00', '2027-01-09 22:40:31.574+00', '2027-01-09 23:00:00+00'),
-	('01a2f246-70d4-7538-a5d3-b510ad368524', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'food', 'success', 'out', '{"kind": "food", "items": [{"qty": 1, "menuItemId": "bce139b7-24ae-4209-b3a2-591a035f364c"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9"}', '{"note": "", "items": [{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "bce139b7-24ae-4209-b3a2-591a035f364c"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9", "deliveryFeeKobo": 50000}', 'Mama Tobi', '1 item for delivery', NULL, '[{"label": "1 × Jollof", "amountKobo": 300000}, {"label": "Delivery", "amountKobo": 50000}]', '[{"label": "Deliver to", "value": "14 Bode Thomas Street, Surulere"}]', 350000, 0, DEFAULT, 35, 'store:dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'Mama Tobi', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-09T22:30:32.598Z", "step": "debited", "title": "Wallet debited", "detail": "₦151,000.00 to ₦147,500.00"}, {"at": "2027-01-09T22:30:32.598Z", "step": "delivered", "title": "Order placed", "detail": "₦3,500.00 to Mama Tobi"}]', NULL, '2027-01-09 22:30:32.574+00', '2027-01-09 22:40:32.404+00', '2027-01-09 23:00:00+00'),
-	('01a2f246-71b5-737e-be1b-0d9c45f7fd68', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'fund', 'pending', 'in', '{"kind": "fund", "amountKobo": 400000}', 'null', 'Wallet funding', 'From your debit card', NULL, '[{"label": "Added to your wallet", "amountKobo": 400000}]', '[]', 400000, 0, DEFAULT, 0, 'wallet:92b6f449-e7de-4cdb-9518-733670cc4e99', 'your wallet', '{card}', 'Verve ending 4417', 'card-80ad3530-f01f-4a33-9c0d-56403b60658a', 'charge', 0, '2027-01-09 22:30:34.802+00', NULL, '{}', '[{"at": "2027-01-09T22:30:32.797Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-09T22:30:32.802Z", "step": "waiting", "title": "Your bank has not answered yet", "detail": "If it charges you, you get your order or the money in your wallet."}]', NULL, '2027-01-09 22:30:32.797+00', '2027-01-09 22:40:32.629+00', '2027-01-09 23:00:00+00'),
-	('01a2f246-742c-7605-bd65-4cff53ecbcc3', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'airtime', 'pending', 'out', '{"kind": "airtime", "phone": "+2348031234567", "amountKobo": 90000}', '{"asked": {"phone": "+2348031234567"}, "network": "MTN"}', 'MTN airtime', '0803 123 4567', NULL, '[{"label": "Airtime", "amountKobo": 90000}]', '[{"label": "Network", "value": "MTN"}]', 90000, 0, DEFAULT, 9, 'providers', '0803 123 4567', '{wallet,card}', 'Wallet', NULL, 'vend', 0, '2027-01-09 22:30:35.491+00', NULL, '{}', '[{"at": "2027-01-09T22:30:33.470Z", "step": "debited", "title": "Wallet debited", "detail": "₦147,500.00 to ₦146,600.00"}, {"at": "2027-01-09T22:30:33.491Z", "step": "waiting", "title": "The provider has not answered yet", "detail": "We are holding your money. It comes back if this fails."}]', NULL, '2027-01-09 22:30:33.463+00', '2027-01-09 22:40:33.26+00', '2027-01-09 23:00:00+00');
+	('01a2f262-72dd-7609-b494-35f8e362ca3c', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'data', 'success', 'out', '{"kind": "data", "phone": "+2348031110001", "planCode": "mtn-1gb-1d"}', '{"asked": {"phone": "+2348031110001"}, "network": "MTN", "planCode": "mtn-1gb-1d"}', 'MTN data', '0803 111 0001', NULL, '[{"label": "Data", "amountKobo": 50000}]', '[{"label": "Plan", "value": "1 GB for 1 day"}]', 50000, 0, DEFAULT, 5, 'providers', '0803 111 0001', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f262-72dd-7609-b494-35f8e362ca3c-vend', '{}', '[{"at": "2027-01-07T23:01:07.998Z", "step": "debited", "title": "Wallet debited", "detail": "₦299,500.00 to ₦299,000.00"}, {"at": "2027-01-07T23:01:08.012Z", "step": "delivered", "title": "Data delivered", "detail": "₦500.00 to 0803 111 0001"}]', NULL, '2027-01-07 23:01:07.997+00', '2027-01-07 23:11:07.933+00', '2027-01-08 23:00:00+00'),
+	('01a2f262-71ea-75af-9440-60a4c22eac51', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'fund', 'success', 'in', '{"kind": "fund", "amountKobo": 30000000}', 'null', 'Wallet funding', 'From your debit card', NULL, '[{"label": "Added to your wallet", "amountKobo": 30000000}]', '[]', 30000000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'your wallet', '{card}', 'Verve ending 4417', NULL, NULL, 0, NULL, 'fake-01a2f262-71ea-75af-9440-60a4c22eac51-charge', '{}', '[{"at": "2027-01-07T23:01:07.797Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-07T23:01:07.814Z", "step": "charged", "title": "Card charged", "detail": "₦300,000.00 from Verve ending 4417"}, {"at": "2027-01-07T23:01:07.819Z", "step": "delivered", "title": "Wallet funded", "detail": "₦300,000.00 to your wallet"}]', NULL, '2027-01-07 23:01:07.794+00', '2027-01-07 23:11:07.69+00', '2027-01-08 23:00:00+00'),
+	('01a2f262-727d-72a1-9831-99872c92c368', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'airtime', 'success', 'out', '{"kind": "airtime", "phone": "+2348031234567", "amountKobo": 50000}', '{"asked": {"phone": "+2348031234567"}, "network": "MTN"}', 'MTN airtime', '0803 123 4567', NULL, '[{"label": "Airtime", "amountKobo": 50000}]', '[{"label": "Network", "value": "MTN"}]', 50000, 0, DEFAULT, 5, 'providers', '0803 123 4567', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f262-727d-72a1-9831-99872c92c368-vend', '{}', '[{"at": "2027-01-07T23:01:07.902Z", "step": "debited", "title": "Wallet debited", "detail": "₦300,000.00 to ₦299,500.00"}, {"at": "2027-01-07T23:01:07.918Z", "step": "delivered", "title": "Airtime delivered", "detail": "₦500.00 to 0803 123 4567"}]', NULL, '2027-01-07 23:01:07.901+00', '2027-01-07 23:11:07.837+00', '2027-01-08 23:00:00+00'),
+	('01a2f262-741c-757a-afc1-aa1a976b4507', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'instore', 'success', 'out', '{"kind": "instore", "storeCode": "RQ7VYX", "amountKobo": 200000}', 'null', 'Oja Mart', 'Bill of ₦2,000.00', NULL, '[{"label": "Bill", "amountKobo": 200000}]', '[{"label": "Branch", "value": "Yaba, Lagos"}]', 200000, 0, DEFAULT, 20, 'store:0886c0f8-c545-4712-b0b1-8056195d6a0e', 'Oja Mart', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.287Z", "step": "debited", "title": "Wallet debited", "detail": "₦136,500.00 to ₦134,500.00"}, {"at": "2027-01-07T23:01:08.287Z", "step": "delivered", "title": "Store paid", "detail": "₦2,000.00 to Oja Mart"}]', NULL, '2027-01-07 23:01:08.282+00', '2027-01-07 23:11:08.252+00', '2027-01-08 23:00:00+00'),
+	('01a2f262-733b-770b-9b6f-ed5c68dfb2c2', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'bill', 'success', 'out', '{"kind": "bill", "amountKobo": 15000000, "billerCode": "power", "accountNumber": "0100200300"}', '{"service": "prepaid", "billerId": "60930223-d819-4fe6-bce1-03e872bc9272", "billerCode": "power", "customerName": "Tamuno Ezeani", "accountNumber": "0100200300"}', 'Electricity token', 'Eko power, prepaid', NULL, '[{"label": "Electricity", "amountKobo": 15000000}]', '[{"label": "Customer", "value": "Tamuno Ezeani"}, {"label": "Meter", "value": "0100 2003 00"}, {"label": "Units", "value": "666.7 kWh"}]', 15000000, 0, DEFAULT, 1500, 'providers', 'Eko power', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f262-733b-770b-9b6f-ed5c68dfb2c2-vend', '{90517010242602028542}', '[{"at": "2027-01-07T23:01:08.061Z", "step": "debited", "title": "Wallet debited", "detail": "₦299,000.00 to ₦149,000.00"}, {"at": "2027-01-07T23:01:08.073Z", "step": "delivered", "title": "Biller paid", "detail": "₦150,000.00 to Eko power"}]', NULL, '2027-01-07 23:01:08.057+00', '2027-01-07 23:11:08.027+00', '2027-01-08 23:00:00+00'),
+	('01a2f262-7381-71e9-9f11-d3c97645e6ed', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'bill', 'success', 'out', '{"kind": "bill", "planCode": "month", "billerCode": "fibre", "accountNumber": "0400500600"}', '{"service": "internet", "billerId": "63f699d1-0ed1-498c-9b3e-0e2812f494ef", "planCode": "month", "billerCode": "fibre", "customerName": "Danjuma Ezeani", "accountNumber": "0400500600"}', 'Internet plan', 'Eko fibre', NULL, '[{"label": "One month", "amountKobo": 900000}]', '[{"label": "Customer", "value": "Danjuma Ezeani"}, {"label": "Account", "value": "0400 5006 00"}]', 900000, 0, DEFAULT, 90, 'providers', 'Eko fibre', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f262-7381-71e9-9f11-d3c97645e6ed-vend', '{}', '[{"at": "2027-01-07T23:01:08.129Z", "step": "debited", "title": "Wallet debited", "detail": "₦149,000.00 to ₦140,000.00"}, {"at": "2027-01-07T23:01:08.138Z", "step": "delivered", "title": "Biller paid", "detail": "₦9,000.00 to Eko fibre"}]', NULL, '2027-01-07 23:01:08.128+00', '2027-01-07 23:11:08.097+00', '2027-01-08 23:00:00+00'),
+	('01a2f262-73dc-76b3-953b-6a2af52500fc', '2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'receive', 'success', 'in', NULL, NULL, 'From Bọ́lá Akinlade', 'To your wallet', NULL, '[]', '[{"label": "Note", "value": "For Ṣadé’s cake"}, {"label": "Sender’s reference", "value": "E346-D8DA-DAA1"}]', 250000, 0, DEFAULT, 0, 'wallet:2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.188Z", "step": "credited", "title": "Wallet credited", "detail": "₦2,500.00 to your wallet"}]', NULL, '2027-01-07 23:01:08.188+00', '2027-01-07 23:01:08.188+00', NULL),
+	('01a2f262-73b5-707d-ba85-e346d8dadaa1', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'send', 'success', 'out', '{"kind": "send", "note": "For Ṣadé’s cake", "phone": "+2348148707453", "amountKobo": 250000}', '{"note": "For Ṣadé’s cake", "phone": "+2348148707453", "senderName": "Bọ́lá Akinlade", "recipientId": "2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421"}', 'To Efosa Idahosa', '0814 870 7453', NULL, '[{"label": "Amount", "amountKobo": 250000}]', '[{"label": "Note", "value": "For Ṣadé’s cake"}]', 250000, 0, DEFAULT, 0, 'wallet:2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'Efosa Idahosa', '{wallet}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.194Z", "step": "debited", "title": "Wallet debited", "detail": "₦140,000.00 to ₦137,500.00"}, {"at": "2027-01-07T23:01:08.194Z", "step": "delivered", "title": "Money delivered", "detail": "₦2,500.00 to Efosa Idahosa"}]', NULL, '2027-01-07 23:01:08.185+00', '2027-01-07 23:11:08.149+00', '2027-01-08 23:00:00+00'),
+	('01a2f262-73ea-7418-aa6b-bc945f6133f6', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'donate', 'success', 'out', '{"kind": "donate", "storeId": "3cba2b7a-51f3-4a1e-827d-c8f93332e03a", "amountKobo": 100000}', 'null', 'School Shoes Fund', 'Donation', NULL, '[{"label": "Your gift", "amountKobo": 100000}]', '[]', 100000, 0, DEFAULT, 10, 'store:3cba2b7a-51f3-4a1e-827d-c8f93332e03a', 'School Shoes Fund', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.236Z", "step": "debited", "title": "Wallet debited", "detail": "₦137,500.00 to ₦136,500.00"}, {"at": "2027-01-07T23:01:08.236Z", "step": "delivered", "title": "Donation received", "detail": "₦1,000.00 to School Shoes Fund"}]', NULL, '2027-01-07 23:01:08.234+00', '2027-01-07 23:11:08.202+00', '2027-01-08 23:00:00+00'),
+	('01a2f262-744c-75b8-923a-4b098d1210f1', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'lottery', 'success', 'out', '{"kind": "lottery", "drawId": "ba951085-251b-4cb7-bdeb-2f06b986198e", "entries": [[39, 43], [1, 2, 3]]}', '{"drawId": "ba951085-251b-4cb7-bdeb-2f06b986198e", "stakes": [{"numbers": [39, 43], "taxKobo": 120000, "prizeKobo": 2400000}, {"numbers": [1, 2, 3], "taxKobo": 1050000, "prizeKobo": 21000000}], "drawRef": "2027-01-08"}', 'Lottery, 2 entries', 'Lagos Sundown · Fri 8 Jan, 8:15 pm', NULL, '[{"label": "2 entries × ₦100.00", "amountKobo": 20000}]', '[{"label": "Numbers", "value": "39, 43 · 1, 2, 3"}]', 20000, 0, DEFAULT, 2, 'providers', 'Lagos Sundown', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f262-744c-75b8-923a-4b098d1210f1-vend', '{}', '[{"at": "2027-01-07T23:01:08.340Z", "step": "debited", "title": "Wallet debited", "detail": "₦134,500.00 to ₦134,300.00"}, {"at": "2027-01-07T23:01:08.348Z", "step": "delivered", "title": "Entered in the draw", "detail": "₦200.00 to Lagos Sundown"}]', NULL, '2027-01-07 23:01:08.339+00', '2027-01-07 23:11:08.3+00', '2027-01-08 23:00:00+00'),
+	('403bd270-a138-4400-9ac4-7181a203993c', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'reward', 'success', 'in', NULL, NULL, 'Points redeemed', '100 points', NULL, '[]', '[]', 10000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.356Z", "step": "credited", "title": "Wallet credited", "detail": "₦100.00 to your wallet"}]', NULL, '2027-01-07 23:01:08.356+00', '2027-01-07 23:01:08.356+00', NULL),
+	('01a2f262-752d-75e8-839a-3f409552d7e1', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'food', 'success', 'out', '{"kind": "food", "items": [{"qty": 1, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "0c6e18b6-bae0-40c6-a072-5d38382edddc"}', '{"note": "", "items": [{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "0c6e18b6-bae0-40c6-a072-5d38382edddc", "deliveryFeeKobo": 50000}', 'Mama Tobi', '1 item for delivery', NULL, '[{"label": "1 × Jollof", "amountKobo": 300000}, {"label": "Delivery", "amountKobo": 50000}]', '[{"label": "Deliver to", "value": "14 Bode Thomas Street, Surulere"}]', 350000, 0, DEFAULT, 35, 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'Mama Tobi', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.573Z", "step": "debited", "title": "Wallet debited", "detail": "₦134,400.00 to ₦130,900.00"}, {"at": "2027-01-07T23:01:08.573Z", "step": "delivered", "title": "Order placed", "detail": "₦3,500.00 to Mama Tobi"}]', NULL, '2027-01-07 23:01:08.565+00', '2027-01-07 23:11:08.525+00', '2027-01-08 23:00:00+00'),
+	('01a2f262-74b5-708d-8885-0d5fb304ec6f', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'event', 'success', 'out', '{"kind": "event", "tierId": "7cff11d5-9c75-4a33-9b7e-e7212de1a706", "quantity": 2}', '{"tier": "Regular", "tierId": "7cff11d5-9c75-4a33-9b7e-e7212de1a706", "eventId": "5c5cab32-a94f-4ef9-bf09-7c507444573d", "quantity": 2, "startsAt": "2027-01-12T23:01:08.372Z"}', 'Rooftop Jazz', 'Wed 13 Jan, 12:01 am · 2 × Regular', NULL, '[{"label": "2 tickets × ₦2,000.00", "amountKobo": 400000}]', '[{"label": "Venue", "value": "The Roof, Yaba"}]', 400000, 0, DEFAULT, 40, 'store:50391521-cca8-477a-8ca6-aeb26387c4d1', 'Yaba Nights', '{wallet,card}', 'Verve ending 4417', NULL, NULL, 0, NULL, 'fake-01a2f262-74b5-708d-8885-0d5fb304ec6f-charge', '{}', '[{"at": "2027-01-07T23:01:08.439Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-07T23:01:08.443Z", "step": "charged", "title": "Card charged", "detail": "₦4,000.00 from Verve ending 4417"}, {"at": "2027-01-07T23:01:08.451Z", "step": "delivered", "title": "Tickets issued", "detail": "₦4,000.00 to Yaba Nights"}]', NULL, '2027-01-07 23:01:08.434+00', '2027-01-07 23:11:08.405+00', '2027-01-13 23:00:00+00'),
+	('01a2f262-75b6-771f-b532-91c83468ad9a', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'reversal', 'success', 'in', NULL, NULL, 'Refund: Mama Tobi', '1 item for delivery', NULL, '[]', '[]', 350000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.662Z", "step": "failed", "title": "Cancelled by the store", "detail": "The gas has finished"}, {"at": "2027-01-07T23:01:08.662Z", "step": "refunded", "title": "Refunded in full", "detail": "₦3,500.00 to your wallet"}]', '01a2f262-7575-750a-b59c-be9180fc3adc', '2027-01-07 23:01:08.662+00', '2027-01-07 23:01:08.662+00', NULL),
+	('01a2f262-778c-75a8-b7b5-693e95acc578', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'movie', 'success', 'out', '{"kind": "movie", "holdId": "1ee185c5-0faa-4596-9d68-afcd8acf200c"}', '{"seats": ["A1"], "format": "2D", "holdId": "1ee185c5-0faa-4596-9d68-afcd8acf200c", "startsAt": "2027-01-11T18:00:00.000Z", "showtimeId": "01a2f262-7748-7267-8bc3-a67c63bc7852"}', 'Film 87c53e65', 'Mon 11 Jan, 7:00 pm · Seat A1', NULL, '[{"label": "1 seat × ₦2,000.00", "amountKobo": 200000}]', '[{"label": "Cinema", "value": "Rex, Dugbe"}, {"label": "Showing in", "value": "Screen 1 · 2D"}]', 200000, 10000, DEFAULT, 21, 'store:516cb645-f671-48ae-a496-d81e50f6d9b1', 'Rex, Dugbe', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-09T23:01:09.174Z", "step": "debited", "title": "Wallet debited", "detail": "₦153,800.00 to ₦151,700.00"}, {"at": "2027-01-09T23:01:09.174Z", "step": "delivered", "title": "Tickets issued", "detail": "₦2,000.00 to Rex, Dugbe"}]', NULL, '2027-01-09 23:01:09.167+00', '2027-01-09 23:11:09.109+00', '2027-01-11 23:00:00+00'),
+	('01a2f262-7800-73ef-80f6-4e69d7f19d9a', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'send', 'success', 'out', '{"kind": "send", "phone": "+2348051110002", "amountKobo": 70000}', '{"note": null, "phone": "+2348051110002", "senderName": "Bọ́lá Akinlade", "recipientId": null}', 'To 0805 111 0002', 'No account yet, so invited by SMS', NULL, '[{"label": "Amount", "amountKobo": 70000}]', '[]', 70000, 0, DEFAULT, 0, 'held', '0805 111 0002', '{wallet}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-09T23:01:09.276Z", "step": "debited", "title": "Wallet debited", "detail": "₦151,700.00 to ₦151,000.00"}, {"at": "2027-01-09T23:01:09.276Z", "step": "held", "title": "Held for 0805 111 0002", "detail": "They get ₦700.00 when they sign in. Unclaimed, it comes back to you after 14 days."}]', NULL, '2027-01-09 23:01:09.274+00', '2027-01-09 23:11:09.248+00', '2027-01-10 23:00:00+00'),
+	('01a2f262-7575-750a-b59c-be9180fc3adc', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'food', 'reversed', 'out', '{"kind": "food", "items": [{"qty": 1, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "0c6e18b6-bae0-40c6-a072-5d38382edddc"}', '{"note": "", "items": [{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "0c6e18b6-bae0-40c6-a072-5d38382edddc", "deliveryFeeKobo": 50000}', 'Mama Tobi', '1 item for delivery', NULL, '[{"label": "1 × Jollof", "amountKobo": 300000}, {"label": "Delivery", "amountKobo": 50000}]', '[{"label": "Deliver to", "value": "14 Bode Thomas Street, Surulere"}]', 350000, 0, DEFAULT, 35, 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'Mama Tobi', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.651Z", "step": "debited", "title": "Wallet debited", "detail": "₦130,900.00 to ₦127,400.00"}, {"at": "2027-01-07T23:01:08.651Z", "step": "delivered", "title": "Order placed", "detail": "₦3,500.00 to Mama Tobi"}, {"at": "2027-01-07T23:01:08.663Z", "step": "failed", "title": "Cancelled by the store", "detail": "The gas has finished"}, {"at": "2027-01-07T23:01:08.663Z", "step": "refunded", "title": "Refunded in full", "detail": "₦3,500.00 to your wallet"}]', NULL, '2027-01-07 23:01:08.647+00', '2027-01-07 23:11:08.597+00', '2027-01-08 23:00:00+00'),
+	('01a2f262-75c3-774d-bbea-21b7e401f43e', 'f708bc8e-c61e-49a6-a3e1-add90471a0ad', 'fund', 'success', 'in', NULL, NULL, 'Wallet funding', '', NULL, '[]', '[]', 30000, 0, DEFAULT, 0, 'wallet:f708bc8e-c61e-49a6-a3e1-add90471a0ad', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.675Z", "step": "credited", "title": "Wallet credited", "detail": "₦300.00 to your wallet"}]', NULL, '2027-01-07 23:01:08.675+00', '2027-01-07 23:01:08.675+00', NULL),
+	('01a2f262-75d2-750c-8935-ce2bb6822a8d', 'f708bc8e-c61e-49a6-a3e1-add90471a0ad', 'send', 'success', 'out', '{"kind": "send"}', '{"note": null, "phone": "", "senderName": "a closed account", "recipientId": "5ff28927-d530-4184-8a3d-e9e60db46e89"}', 'Money sent', '', NULL, '[{"label": "Amount", "amountKobo": 30000}]', '[]', 30000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'someone', '{wallet}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.726Z", "step": "debited", "title": "Wallet debited", "detail": "₦300.00 to ₦0.00"}, {"at": "2027-01-07T23:01:08.726Z", "step": "delivered", "title": "Money delivered", "detail": ""}]', NULL, '2027-01-07 23:01:08.72+00', '2027-01-07 23:11:08.69+00', '2027-01-08 23:00:00+00'),
+	('01a2f262-75f1-7056-b9fb-ae01361751cb', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'receive', 'success', 'in', NULL, NULL, 'From a closed account', '', NULL, '[]', '[{"label": "Sender’s reference", "value": "CE2B-B682-2A8D"}]', 30000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.721Z", "step": "credited", "title": "Wallet credited", "detail": "₦300.00 to your wallet"}]', NULL, '2027-01-07 23:01:08.721+00', '2027-01-07 23:01:08.721+00', NULL),
+	('01a2f262-7690-7271-88c2-d91fca2ed612', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'airtime', 'success', 'out', '{"kind": "airtime", "phone": "+2348031110001", "amountKobo": 20000}', '{"asked": {"phone": "+2348031110001"}, "network": "MTN"}', 'MTN airtime', '0803 111 0001', NULL, '[{"label": "Airtime", "amountKobo": 20000}]', '[{"label": "Network", "value": "MTN"}]', 20000, 0, DEFAULT, 2, 'providers', '0803 111 0001', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f262-7690-7271-88c2-d91fca2ed612-vend', '{}', '[{"at": "2027-01-09T23:01:08.883Z", "step": "debited", "title": "Wallet debited", "detail": "₦131,200.00 to ₦131,000.00"}, {"at": "2027-01-09T23:01:08.892Z", "step": "delivered", "title": "Airtime delivered", "detail": "₦200.00 to 0803 111 0001"}]', NULL, '2027-01-09 23:01:08.882+00', '2027-01-09 23:11:08.88+00', '2027-01-10 23:00:00+00'),
+	('01a2f262-76a7-756e-abd7-30b84e6008eb', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'lottery', 'success', 'in', NULL, NULL, 'Lottery prize', 'Lagos Sundown, Fri 8 Jan', NULL, '[]', '[{"label": "Won with", "value": "39, 43"}, {"label": "Prize", "value": "₦24,000.00"}, {"label": "Tax withheld", "value": "−₦1,200.00"}]', 2280000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-09T23:01:08.903Z", "step": "credited", "title": "Wallet credited", "detail": "₦22,800.00 to your wallet"}]', '01a2f262-744c-75b8-923a-4b098d1210f1', '2027-01-09 23:01:08.903+00', '2027-01-09 23:01:08.903+00', NULL),
+	('01a2f262-788b-70fd-95c4-2bcb56dc80b7', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'food', 'success', 'out', '{"kind": "food", "items": [{"qty": 1, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "0c6e18b6-bae0-40c6-a072-5d38382edddc"}', '{"note": "", "items": [{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "0c6e18b6-bae0-40c6-a072-5d38382edddc", "deliveryFeeKobo": 50000}', 'Mama Tobi', '1 item for delivery', NULL, '[{"label": "1 × Jollof", "amountKobo": 300000}, {"label": "Delivery", "amountKobo": 50000}]', '[{"label": "Deliver to", "value": "14 Bode Thomas Street, Surulere"}]', 350000, 0, DEFAULT, 35, 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'Mama Tobi', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-09T23:01:09.439Z", "step": "debited", "title": "Wallet debited", "detail": "₦151,000.00 to ₦147,500.00"}, {"at": "2027-01-09T23:01:09.439Z", "step": "delivered", "title": "Order placed", "detail": "₦3,500.00 to Mama Tobi"}]', NULL, '2027-01-09 23:01:09.43+00', '2027-01-09 23:11:09.387+00', '2027-01-10 23:00:00+00'),
+	('01a2f262-78d1-7308-8168-141d135da932', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'fund', 'pending', 'in', '{"kind": "fund", "amountKobo": 400000}', 'null', 'Wallet funding', 'From your debit card', NULL, '[{"label": "Added to your wallet", "amountKobo": 400000}]', '[]', 400000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'your wallet', '{card}', 'Verve ending 4417', 'card-b0dc1d21-a9ac-4e10-af4c-40aae59f9b20', 'charge', 0, '2027-01-09 23:01:11.498+00', NULL, '{}', '[{"at": "2027-01-09T23:01:09.492Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-09T23:01:09.498Z", "step": "waiting", "title": "Your bank has not answered yet", "detail": "If it charges you, you get your order or the money in your wallet."}]', NULL, '2027-01-09 23:01:09.492+00', '2027-01-09 23:11:09.457+00', '2027-01-10 23:00:00+00'),
+	('01a2f262-792d-751d-8d3b-a6099b69de03', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'airtime', 'pending', 'out', '{"kind": "airtime", "phone": "+2348031234567", "amountKobo": 90000}', '{"asked": {"phone": "+2348031234567"}, "network": "MTN"}', 'MTN airtime', '0803 123 4567', NULL, '[{"label": "Airtime", "amountKobo": 90000}]', '[{"label": "Network", "value": "MTN"}]', 90000, 0, DEFAULT, 9, 'providers', '0803 123 4567', '{wallet,card}', 'Wallet', NULL, 'vend', 0, '2027-01-09 23:01:11.578+00', NULL, '{}', '[{"at": "2027-01-09T23:01:09.575Z", "step": "debited", "title": "Wallet debited", "detail": "₦147,500.00 to ₦146,600.00"}, {"at": "2027-01-09T23:01:09.578Z", "step": "waiting", "title": "The provider has not answered yet", "detail": "We are holding your money. It comes back if this fails."}]', NULL, '2027-01-09 23:01:09.574+00', '2027-01-09 23:11:09.549+00', '2027-01-10 23:00:00+00');
 INSERT INTO public.payouts VALUES
-	('30bdd3d9-e1a4-4ebe-929b-1bd6036d9dda', '957292a3-28e7-4c07-bd43-438292bbdf50', 150000, 'NIP0001', '2027-01-09 22:30:30.515+00');
+	('5d5c221b-8a78-4320-98d9-46aec2cbee03', '0886c0f8-c545-4712-b0b1-8056195d6a0e', 150000, 'NIP0001', '2027-01-09 23:01:08.936+00');
 INSERT INTO public.places VALUES
-	('1203a79b-47eb-4cd2-96ad-8fd19bd83979', 3, NULL, NULL),
-	('1203a79b-47eb-4cd2-96ad-8fd19bd83979', 4, NULL, NULL),
-	('1203a79b-47eb-4cd2-96ad-8fd19bd83979', 1, '01a2f246-6204-740f-b979-e8117a2beb44', NULL),
-	('1203a79b-47eb-4cd2-96ad-8fd19bd83979', 2, '01a2f246-6204-740f-b979-e8117a2beb44', NULL);
+	('7cff11d5-9c75-4a33-9b7e-e7212de1a706', 3, NULL, NULL),
+	('7cff11d5-9c75-4a33-9b7e-e7212de1a706', 4, NULL, NULL),
+	('7cff11d5-9c75-4a33-9b7e-e7212de1a706', 1, '01a2f262-74b5-708d-8885-0d5fb304ec6f', NULL),
+	('7cff11d5-9c75-4a33-9b7e-e7212de1a706', 2, '01a2f262-74b5-708d-8885-0d5fb304ec6f', NULL);
 INSERT INTO public.rate_counts VALUES
-	('codesPerAddress:127.0.0.1', 1, '2027-01-09 23:30:30.571+00'),
-	('codesOverall:everyone', 1, '2027-01-09 23:30:30.572+00'),
-	('recipientLookUps:92b6f449-e7de-4cdb-9518-733670cc4e99:+2348051110002', 1, '2027-01-09 22:40:31.558+00'),
-	('recipientLookUps:92b6f449-e7de-4cdb-9518-733670cc4e99', 1, '2027-01-09 22:40:31.56+00'),
-	('invitations:92b6f449-e7de-4cdb-9518-733670cc4e99', 2, '2027-01-09 23:30:31.492+00'),
-	('recipientLookUps:690d621c-12df-45d8-8fa4-61f0bdfa3911', 1, '2027-01-09 22:40:31.907+00'),
-	('invitations:690d621c-12df-45d8-8fa4-61f0bdfa3911', 1, '2027-01-09 23:30:31.993+00'),
-	('cardSetups:92b6f449-e7de-4cdb-9518-733670cc4e99', 1, '2027-01-09 23:30:32.274+00'),
-	('quotes:92b6f449-e7de-4cdb-9518-733670cc4e99', 5, '2027-01-09 22:40:31.079+00');
+	('codesPerAddress:127.0.0.1', 1, '2027-01-10 00:01:08.942+00'),
+	('codesOverall:everyone', 1, '2027-01-10 00:01:08.942+00'),
+	('listingChanges:3d7052e7-5938-489a-8d4c-bac8e879ab90', 2, '2027-01-10 00:01:09.021+00'),
+	('ticketTransfers:5ff28927-d530-4184-8a3d-e9e60db46e89', 1, '2027-01-10 00:01:09.198+00'),
+	('recipientLookUps:5ff28927-d530-4184-8a3d-e9e60db46e89:+2348051110002', 1, '2027-01-09 23:11:09.246+00'),
+	('recipientLookUps:5ff28927-d530-4184-8a3d-e9e60db46e89', 1, '2027-01-09 23:11:09.246+00'),
+	('invitations:5ff28927-d530-4184-8a3d-e9e60db46e89', 2, '2027-01-10 00:01:09.237+00'),
+	('recipientLookUps:3d7052e7-5938-489a-8d4c-bac8e879ab90', 1, '2027-01-09 23:11:09.301+00'),
+	('invitations:3d7052e7-5938-489a-8d4c-bac8e879ab90', 1, '2027-01-10 00:01:09.338+00'),
+	('holds:5ff28927-d530-4184-8a3d-e9e60db46e89', 2, '2027-01-09 23:11:09.099+00'),
+	('cardSetups:5ff28927-d530-4184-8a3d-e9e60db46e89', 1, '2027-01-10 00:01:09.371+00'),
+	('ruleChanges:5ff28927-d530-4184-8a3d-e9e60db46e89', 1, '2027-01-10 00:01:09.505+00'),
+	('quotes:5ff28927-d530-4184-8a3d-e9e60db46e89', 5, '2027-01-09 23:11:09.125+00');
 INSERT INTO public.scan_conflicts VALUES
-	('3612bea3-3344-467f-a30a-8fd90b5c25fc', '7122138e-a5be-45e2-9ede-a02523124917', '6485b301-a6e3-442e-9ec4-e8407c05cdc8', '3d245cce-ceb5-4ad9-bc4a-9d3442988366', '930e2509-a926-47f4-a8b9-9cd095cdc8e8', 'already_used', 'f802cd81-efe6-4ec0-b2fd-9a32defbbce1', '2027-01-07 22:30:29.033+00');
+	('e8ab2a7c-963c-4173-962e-a607723a6e6f', '50391521-cca8-477a-8ca6-aeb26387c4d1', 'f4955f1e-8853-4424-9ebf-5199a9a0e711', '5c5cab32-a94f-4ef9-bf09-7c507444573d', 'fd91d157-0288-491b-ae6b-f1f5e1eac336', 'already_used', 'd3f612c2-38d6-4d9d-9e47-50bee375d972', '2027-01-07 23:01:08.497+00');
 INSERT INTO public.scans VALUES
-	('930e2509-a926-47f4-a8b9-9cd095cdc8e8', '2c33e627-977f-4d99-85c9-875a8714d6e6', 'f802cd81-efe6-4ec0-b2fd-9a32defbbce1', '2027-01-07 22:30:29.015+00');
+	('fd91d157-0288-491b-ae6b-f1f5e1eac336', 'e9f61f3d-a434-41d9-9196-f65606f0eb95', 'd3f612c2-38d6-4d9d-9e47-50bee375d972', '2027-01-07 23:01:08.494+00');
 INSERT INTO public.screens VALUES
-	('111f5795-1cea-47ac-a67d-b6f2a079fe24', '77e75566-3743-42ad-ab8f-f4189a00b5e4', 'Screen 1', '{oo|oo,wo|oo}', false);
+	('0bbe5b1b-4a63-48b6-9eeb-7dcb6ea2ec0f', '516cb645-f671-48ae-a496-d81e50f6d9b1', 'Screen 1', '{oo|oo,wo|oo}', false);
+INSERT INTO public.services VALUES
+	('movie', 10000, false);
 INSERT INTO public.sessions VALUES
-	('cb393391-4735-4177-b66b-6954d1bd17f6', 'e70448df-8419-4a89-b50a-1fafd6d1d866', 'Dev panel', '-glJxcmyGpr5TnP0Mz2fzczAlYunOUrSGEAtVn67B24', '_2cAt50vV-byoz_uIM7DxmOHIU8qA5rkR1qEwbk0bPc', '2027-01-07 22:30:25.79+00', '2027-01-07 22:30:25.79+00'),
-	('824b19c2-f063-48de-b049-a8177bcddfbb', '014f13f4-eb3d-4726-9593-8d28a226c0e6', 'Dev panel', 'NLsx5eF1bOtav7HfogkKnnaMxwsgrLLiW_zV2jVv0nQ', 'GjkRhzHKoWAh8i8Js1mKk4PURuNhVXze3NmqERa3SuU', '2027-01-07 22:30:25.814+00', '2027-01-07 22:30:25.814+00'),
-	('b6ba18ea-1d47-41b8-b23e-e6dfb23729ff', 'f994da74-82cb-4c83-9ab4-088e29e7ceb3', 'Dev panel', 'O1WohKdgqmpzf7AVS0uzJ6jPbpuCuLTvtDy1Dj3eoFs', 'MkBh6Fi8mtWPaJBNI504UxQ-muj1bFp7uOER2tkjVmE', '2027-01-07 22:30:26.395+00', '2027-01-07 22:30:26.395+00'),
-	('8b54d5eb-6cdc-4d7b-8055-2ec70c6db118', 'f802cd81-efe6-4ec0-b2fd-9a32defbbce1', 'Dev panel', 'xwWexZ48VAGYc-judHx3EIgAakqqrWajIO0dlNf31Uo', 'K9-UeO_zx7cUHTMWv_d7qM1EHtNlojXC3-OOeNWVSx8', '2027-01-07 22:30:28.435+00', '2027-01-07 22:30:28.435+00'),
-	('93c4943f-ae2d-48c2-9a7a-094724b7d468', 'ca089b3a-fb05-43f1-932e-344b48d9c622', 'Dev panel', 'iARNW6887UKX51B0y945JKUcIZH8CjvZ3p6t_Q-kw_w', 'atf5AdIbwH2NO4Twj5L6LyBVJ1ABPiQO0KVkveUlEOg', '2027-01-07 22:30:25.589+00', '2027-01-09 22:30:30.491+00'),
-	('4e8595e1-58bd-4bda-b1a9-96bdec54f125', '6be5aa70-295a-4f3a-ad4a-252601c0a676', 'Dev panel', '4sN3cHNLXMcrEGLvtGpO4xdTOR-l-3FIVdkijWAbkVA', 'oWo_s4zdYKZPwjY7Thr5a3UBKpSAXj4kEk7nb2xTLeI', '2027-01-07 22:30:25.47+00', '2027-01-09 22:30:30.606+00'),
-	('cd1732ef-5bb5-418f-aed9-fee03ea3c21f', '690d621c-12df-45d8-8fa4-61f0bdfa3911', 'Dev panel', 'Tx4NQp-pMbUlKS9dULjPT1p2yRC-9ZecRCqnQloN5kU', '2v5fa2jLLdyHNyWYP0iDEnPOX4anhGrnyR_K3XRzKSo', '2027-01-09 22:30:30.834+00', '2027-01-09 22:30:30.834+00'),
-	('b5d4a100-6009-4a57-9331-11d557563897', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'Dev panel', 'LOVR1hKqVgsIH6vk1Uw808bpOs5FUF3BrnMGROyBJsY', 'LasuwtiCfHggt45jGzLTEMQDBW22I5kDZtrrfW14Qgk', '2027-01-07 22:30:25.367+00', '2027-01-09 22:30:31.009+00');
+	('6944e9ab-4808-4bd6-b152-6fe6133fcadc', '20ec2774-be97-414c-a29d-7b72628b6c12', 'Dev panel', 'Hn6Ib4Xk5wF4VmRHLnfPlqd3Qmm6XdM_sdScsrxd4ZI', '3hDfr27-icN8NTF1SpGCtBmw0jBaqMb-OHNbsINFQ4U', '2027-01-07 23:01:07.33+00', '2027-01-07 23:01:07.33+00'),
+	('4592f0ac-295d-4001-ba60-8b9968f9231c', '871fe16f-dc9a-4e5a-a2b2-3fb417b3f6af', 'Dev panel', 'scSHoP2ohLXx8UHsvX5A9DMqSwMDgFpq_npumIjRHbE', '85edWnDWwilhgmE0HoKvOXc4A7cAvrMbgOXLqxmNcIw', '2027-01-07 23:01:07.365+00', '2027-01-07 23:01:07.365+00'),
+	('a44b9795-a8cb-4252-808a-7f1c1cde0c82', '4b5c3366-c8b8-4d38-926f-b32e49087a79', 'Dev panel', 'ehdPnEIiq_kt_EkANJTIr_behifsP_XoAeQj99tqtLM', 'SAb4rrQRvawSMhD6wG-ddO3977t1ln-WEzcK28dwaTM', '2027-01-07 23:01:07.639+00', '2027-01-07 23:01:07.639+00'),
+	('e98c002d-ffd2-4781-990d-d0a013f47f9a', 'd3f612c2-38d6-4d9d-9e47-50bee375d972', 'Dev panel', 'ymI4c80412-z0j5pfxPqKq59RRxRfXxb60Z7KFRCY0o', '3goRaTkyxZrrl_jvbScIBmSVZrZX_CG3fv3KxTP1Uzc', '2027-01-07 23:01:08.37+00', '2027-01-07 23:01:08.37+00'),
+	('70b971cd-d521-4ffe-bdc8-c0370a0d6d7e', '705667dc-81a5-4fe9-a469-668069c268ef', 'Dev panel', 'abej5hYaOro7oKRZfVmtSSaRIis_rQBloygFNO24eNA', 'ukIVBrphXMhpc2oqJriFSnO22vAwZ7gHI4XqX1Y-2L4', '2027-01-07 23:01:07.294+00', '2027-01-09 23:01:08.928+00'),
+	('51f400b8-5547-4e5c-a46d-f655fb184a19', '2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'Dev panel', 'ViWpuBd217c7k8C5JEr7KvpnWkH7_LZh33xnLdZHgoI', 'XEatFP3Kzafy2LmfiYqkl40t4tRih5CfE51J8KFomt4', '2027-01-07 23:01:07.268+00', '2027-01-09 23:01:08.951+00'),
+	('2d1b2446-c5fd-4163-85de-b382cdf99f46', '3d7052e7-5938-489a-8d4c-bac8e879ab90', 'Dev panel', 's7l1UeG4DONuB0xvJrWnNcjImNIioe_x3Gt0Mvp0HjQ', 'W_KoY6Mri4QKcYq44dXWD26p_vmiAhnXS17HdQ_QGRI', '2027-01-09 23:01:09.011+00', '2027-01-09 23:01:09.011+00'),
+	('d9947b30-36a5-402e-b643-207824b3a44b', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'Dev panel', 'c7NTLRTAPrgGZt_WDesLRjTL5EqEF4KkSAIGxZpl8TQ', '472lPj0koy0V1zff-pvlUioOEAB4dvScCXR7UuX0x8s', '2027-01-07 23:01:07.225+00', '2027-01-09 23:01:09.089+00');
 INSERT INTO public.shows VALUES
-	('3d245cce-ceb5-4ad9-bc4a-9d3442988366', 'event', '7122138e-a5be-45e2-9ede-a02523124917', 'Rooftop Jazz', 'The Roof, Yaba', NULL, NULL, 4, '2027-01-12 22:30:28.444+00', '2027-01-13 01:30:28.444+00', false, '', false, 436890),
-	('01a2f246-6b4a-768d-bd09-508ca077398a', 'movie', '77e75566-3743-42ad-ab8f-f4189a00b5e4', 'Film a379e704', 'Rex, Dugbe', 'Screen 1', NULL, 8, '2027-01-10 18:00:00+00', '2027-01-10 20:00:00+00', false, '', false, 437377);
+	('5c5cab32-a94f-4ef9-bf09-7c507444573d', 'event', '50391521-cca8-477a-8ca6-aeb26387c4d1', 'Rooftop Jazz', 'The Roof, Yaba', NULL, NULL, 4, '2027-01-12 23:01:08.372+00', '2027-01-13 02:01:08.372+00', false, '', false, 608563),
+	('01a2f262-7748-7267-8bc3-a67c63bc7852', 'movie', '516cb645-f671-48ae-a496-d81e50f6d9b1', 'Film 87c53e65', 'Rex, Dugbe', 'Screen 1', NULL, 8, '2027-01-11 18:00:00+00', '2027-01-11 20:00:00+00', false, '', false, 608982);
 INSERT INTO public.showtimes VALUES
-	('01a2f246-6b4a-768d-bd09-508ca077398a', 'a379e704-68c1-4cee-bc68-d5b7a3e87c9e', '111f5795-1cea-47ac-a67d-b6f2a079fe24', '2D', 200000, '2027-01-10 18:00:00+00', '2027-01-10 20:00:00+00', false);
+	('01a2f262-7748-7267-8bc3-a67c63bc7852', '87c53e65-ed62-4452-8208-190a07f46b90', '0bbe5b1b-4a63-48b6-9eeb-7dcb6ea2ec0f', '2D', 200000, '2027-01-11 18:00:00+00', '2027-01-11 20:00:00+00', false);
 INSERT INTO public.songs VALUES
-	('90f562c6-d408-439b-ab99-edf67d0f63c6', 'Up NEPA', 'DJ Changeover', '', '2027-01-07 22:30:26.258+00', '77064124a1ccce7d41d6/audio.m4a', 24591, NULL, false, 'ca089b3a-fb05-43f1-932e-344b48d9c622');
+	('1b57f9b5-28fc-4b7c-8129-6f51c80b99f7', 'Up NEPA', 'DJ Changeover', '', '2027-01-07 23:01:07.563+00', '77064124a1ccce7d41d6/audio.m4a', 24591, NULL, false, '705667dc-81a5-4fe9-a469-668069c268ef');
 INSERT INTO public.store_days VALUES
-	('7122138e-a5be-45e2-9ede-a02523124917', '2027-01-06 23:00:00+00', 1, 0, 400000, 0, 4000, 0, 396000),
-	('957292a3-28e7-4c07-bd43-438292bbdf50', '2027-01-06 23:00:00+00', 1, 0, 200000, 0, 2000, 0, 198000),
-	('dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', '2027-01-06 23:00:00+00', 2, 1, 700000, 350000, 3500, 0, 346500),
-	('e11f0d59-8311-4048-bd55-336586f377ef', '2027-01-06 23:00:00+00', 1, 0, 100000, 0, 1000, 0, 99000);
+	('0886c0f8-c545-4712-b0b1-8056195d6a0e', '2027-01-07 23:00:00+00', 1, 0, 200000, 0, 2000, 0, 198000),
+	('0c6e18b6-bae0-40c6-a072-5d38382edddc', '2027-01-07 23:00:00+00', 2, 1, 700000, 350000, 3500, 0, 346500),
+	('3cba2b7a-51f3-4a1e-827d-c8f93332e03a', '2027-01-07 23:00:00+00', 1, 0, 100000, 0, 1000, 0, 99000),
+	('50391521-cca8-477a-8ca6-aeb26387c4d1', '2027-01-07 23:00:00+00', 1, 0, 400000, 0, 4000, 0, 396000);
 INSERT INTO public.store_invitations VALUES
-	('+2348051110002', '77e75566-3743-42ad-ab8f-f4189a00b5e4', 'staff');
+	('+2348051110002', '516cb645-f671-48ae-a496-d81e50f6d9b1', 'staff');
 INSERT INTO public.store_members VALUES
-	('014f13f4-eb3d-4726-9593-8d28a226c0e6', 'dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'staff'),
-	('e70448df-8419-4a89-b50a-1fafd6d1d866', 'dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'owner'),
-	('6be5aa70-295a-4f3a-ad4a-252601c0a676', '957292a3-28e7-4c07-bd43-438292bbdf50', 'owner'),
-	('f994da74-82cb-4c83-9ab4-088e29e7ceb3', 'e11f0d59-8311-4048-bd55-336586f377ef', 'owner'),
-	('f802cd81-efe6-4ec0-b2fd-9a32defbbce1', '7122138e-a5be-45e2-9ede-a02523124917', 'owner'),
-	('690d621c-12df-45d8-8fa4-61f0bdfa3911', '77e75566-3743-42ad-ab8f-f4189a00b5e4', 'owner');
+	('871fe16f-dc9a-4e5a-a2b2-3fb417b3f6af', '0c6e18b6-bae0-40c6-a072-5d38382edddc', 'staff'),
+	('20ec2774-be97-414c-a29d-7b72628b6c12', '0c6e18b6-bae0-40c6-a072-5d38382edddc', 'owner'),
+	('2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', '0886c0f8-c545-4712-b0b1-8056195d6a0e', 'owner'),
+	('4b5c3366-c8b8-4d38-926f-b32e49087a79', '3cba2b7a-51f3-4a1e-827d-c8f93332e03a', 'owner'),
+	('d3f612c2-38d6-4d9d-9e47-50bee375d972', '50391521-cca8-477a-8ca6-aeb26387c4d1', 'owner'),
+	('3d7052e7-5938-489a-8d4c-bac8e879ab90', '516cb645-f671-48ae-a496-d81e50f6d9b1', 'owner');
 INSERT INTO public.stores VALUES
-	('dae239e2-ac8d-46fc-abf3-6f8e3bf5bad9', 'restaurant', 'Mama Tobi', 'Lagos', 'Obalende', '', NULL, 0, NULL, false),
-	('957292a3-28e7-4c07-bd43-438292bbdf50', 'retail', 'Oja Mart', 'Lagos', 'Yaba', '', NULL, 0, 'D2DEFM', false),
-	('e11f0d59-8311-4048-bd55-336586f377ef', 'charity', 'School Shoes Fund', 'Lagos', 'Yaba', '', NULL, 0, NULL, false),
-	('7122138e-a5be-45e2-9ede-a02523124917', 'organiser', 'Yaba Nights', 'Lagos', 'Yaba', '', NULL, 0, NULL, false),
-	('77e75566-3743-42ad-ab8f-f4189a00b5e4', 'cinema', 'Rex', 'Ibadan', 'Dugbe', '', NULL, 0, NULL, false);
+	('0c6e18b6-bae0-40c6-a072-5d38382edddc', 'restaurant', 'Mama Tobi', 'Lagos', 'Obalende', '', NULL, 0, NULL, false),
+	('0886c0f8-c545-4712-b0b1-8056195d6a0e', 'retail', 'Oja Mart', 'Lagos', 'Yaba', '', NULL, 0, 'RQ7VYX', false),
+	('3cba2b7a-51f3-4a1e-827d-c8f93332e03a', 'charity', 'School Shoes Fund', 'Lagos', 'Yaba', '', NULL, 0, NULL, false),
+	('50391521-cca8-477a-8ca6-aeb26387c4d1', 'organiser', 'Yaba Nights', 'Lagos', 'Yaba', '', NULL, 0, NULL, false),
+	('516cb645-f671-48ae-a496-d81e50f6d9b1', 'cinema', 'Rex', 'Ibadan', 'Dugbe', '', NULL, 0, NULL, false);
 INSERT INTO public.taken_seats VALUES
-	('01a2f246-6b4a-768d-bd09-508ca077398a', 'A1', NULL, NULL, '01a2f246-6bae-7681-ac4f-700e5325f3e5'),
-	('01a2f246-6b4a-768d-bd09-508ca077398a', 'B2', '8cdaf16a-0c8e-4e39-92a1-57a438a06056', '2027-01-09 22:40:32.163+00', NULL);
+	('01a2f262-7748-7267-8bc3-a67c63bc7852', 'A1', NULL, NULL, '01a2f262-778c-75a8-b7b5-693e95acc578'),
+	('01a2f262-7748-7267-8bc3-a67c63bc7852', 'B2', '383b3320-4f31-4aee-9e78-8cee08f9cf2d', '2027-01-09 23:11:09.358+00', NULL);
 INSERT INTO public.texts VALUES
-	('9e2c2cef-d63b-47c4-bdbf-50ef0d449e1a', '+2348051110002', 'Bola Akinlade sent you a ticket. Sign in to Faaji with this number to get it. Film a379e704, Sun 10 Jan, 7:00 pm', '2027-01-09 22:30:31.501+00', '2027-01-10 22:30:31.501+00'),
-	('9c3b59b3-dcd9-40e1-ae9e-33cab436ed53', '+2348051110002', 'Bola Akinlade sent you N700.00. Sign in to Faaji with this number within 14 days to get it.', '2027-01-09 22:30:31.794+00', '2027-01-10 22:30:31.794+00'),
-	('586b3b5b-3425-4479-ac88-a8555cab892b', '+2348051110002', 'You have been added to Rex. Sign in to Faaji with this number, then open Account.', '2027-01-09 22:30:32.004+00', '2027-01-10 22:30:32.004+00');
+	('01ec770b-83c5-42f0-a467-8650ef31e2f9', '+2348051110002', 'Bola Akinlade sent you a ticket. Sign in to Faaji with this number to get it. Film 87c53e65, Mon 11 Jan, 7:00 pm', '2027-01-09 23:01:09.238+00', '2027-01-10 23:01:09.238+00'),
+	('f174d126-27ee-4ba7-bb98-e6fbec8de3c0', '+2348051110002', 'Bola Akinlade sent you N700.00. Sign in to Faaji with this number within 14 days to get it.', '2027-01-09 23:01:09.275+00', '2027-01-10 23:01:09.275+00'),
+	('ecb197fa-7e79-4208-9c25-77fd09f612e7', '+2348051110002', 'You have been added to Rex. Sign in to Faaji with this number, then open Account.', '2027-01-09 23:01:09.345+00', '2027-01-10 23:01:09.345+00');
 INSERT INTO public.tickets VALUES
-	('2551f749-997f-492c-9488-51b4c5afa52c', '3d245cce-ceb5-4ad9-bc4a-9d3442988366', '01a2f246-6204-740f-b979-e8117a2beb44', '92b6f449-e7de-4cdb-9518-733670cc4e99', NULL, 'Regular', 'transferred', 'XEQJ63A6AVY5K6X6K1AXB7ZZ9Z3BN55P', 'QDP5BCBD2ST4', NULL, NULL, '2027-01-07 22:30:28.851+00', 436965),
-	('7fd979ff-c350-4c54-9ac7-fd1bec7cd7ca', '3d245cce-ceb5-4ad9-bc4a-9d3442988366', '01a2f246-6204-740f-b979-e8117a2beb44', '6be5aa70-295a-4f3a-ad4a-252601c0a676', NULL, 'Regular', 'active', '3FQ11R9JHGE079GXH0HMG4QNBSH779NJ', 'YSYC86HDSDYE', '2551f749-997f-492c-9488-51b4c5afa52c', '+2348156268457', '2027-01-07 22:30:28.979+00', 436965),
-	('930e2509-a926-47f4-a8b9-9cd095cdc8e8', '3d245cce-ceb5-4ad9-bc4a-9d3442988366', '01a2f246-6204-740f-b979-e8117a2beb44', '92b6f449-e7de-4cdb-9518-733670cc4e99', NULL, 'Regular', 'used', 'DCJ9N7HBT6MSV73M7MHP200DE6X6P8JH', '30QWK8NMYAZG', NULL, NULL, '2027-01-07 22:30:28.851+00', 436973),
-	('86bcbc63-ccfd-4c10-b930-27fabdae0197', '01a2f246-6b4a-768d-bd09-508ca077398a', '01a2f246-6bae-7681-ac4f-700e5325f3e5', '92b6f449-e7de-4cdb-9518-733670cc4e99', 'A1', '2D', 'transferred', '84S0N50VZQ2B9P02PNNE438QCC9SYDNV', '2F92C58C1EDY', NULL, NULL, '2027-01-09 22:30:31.313+00', 437476),
-	('5a73be9c-1757-4cc4-989b-aa164df495b9', '01a2f246-6b4a-768d-bd09-508ca077398a', '01a2f246-6bae-7681-ac4f-700e5325f3e5', NULL, 'A1', '2D', 'active', '8EN9A00GGFMRKNQV4VFTBATS5WQ57JRR', 'G2QGNSW63TNR', '86bcbc63-ccfd-4c10-b930-27fabdae0197', '+2348051110002', '2027-01-09 22:30:31.487+00', 437476);
+	('5c63cbb2-b1a6-4c8e-a710-3c40897d1158', '5c5cab32-a94f-4ef9-bf09-7c507444573d', '01a2f262-74b5-708d-8885-0d5fb304ec6f', '5ff28927-d530-4184-8a3d-e9e60db46e89', NULL, 'Regular', 'transferred', '7KTVER1B1FCS45NY7FMBM2XBB7ZQ3PX3', 'W545Q4QKDMA1', NULL, NULL, '2027-01-07 23:01:08.447+00', 608637),
+	('97cd3dcf-8851-4416-b4ee-0b7bb2fa0ee2', '5c5cab32-a94f-4ef9-bf09-7c507444573d', '01a2f262-74b5-708d-8885-0d5fb304ec6f', '2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', NULL, 'Regular', 'active', '0X0SMA6TNFA9ATEJTSAG6W6S5106A3KT', 'N6HHZE0RXDKZ', '5c63cbb2-b1a6-4c8e-a710-3c40897d1158', '+2348148707453', '2027-01-07 23:01:08.483+00', 608637),
+	('fd91d157-0288-491b-ae6b-f1f5e1eac336', '5c5cab32-a94f-4ef9-bf09-7c507444573d', '01a2f262-74b5-708d-8885-0d5fb304ec6f', '5ff28927-d530-4184-8a3d-e9e60db46e89', NULL, 'Regular', 'used', '22V4NPPGR1E5KY2S73XHVPEWHVZHWSCF', 'FBYD1DNY01W5', NULL, NULL, '2027-01-07 23:01:08.447+00', 608645),
+	('c459fd2c-3dd0-45d0-8242-ae365347897b', '01a2f262-7748-7267-8bc3-a67c63bc7852', '01a2f262-778c-75a8-b7b5-693e95acc578', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'A1', '2D', 'transferred', '31JWKT3JC6WMCPXZS1312NWZRCJD5MC3', 'HSS1RGT1TC4Y', NULL, NULL, '2027-01-09 23:01:09.17+00', 609065),
+	('891d2995-4e90-4c2d-93ef-455a2246ff9e', '01a2f262-7748-7267-8bc3-a67c63bc7852', '01a2f262-778c-75a8-b7b5-693e95acc578', NULL, 'A1', '2D', 'active', 'NCPQDFQM3R6CJXKEG8VE388NXHYE1QSB', 'XM8QV3Z4J8T2', 'c459fd2c-3dd0-45d0-8242-ae365347897b', '+2348051110002', '2027-01-09 23:01:09.235+00', 609065);
 INSERT INTO public.tiers VALUES
-	('1203a79b-47eb-4cd2-96ad-8fd19bd83979', '3d245cce-ceb5-4ad9-bc4a-9d3442988366', 'Regular', '', 200000, 4, false);
+	('7cff11d5-9c75-4a33-9b7e-e7212de1a706', '5c5cab32-a94f-4ef9-bf09-7c507444573d', 'Regular', '', 200000, 4, false);
 INSERT INTO public.transfers VALUES
-	('01a2f246-5e02-761d-8cb8-bacd9f8ab7a7', '92b6f449-e7de-4cdb-9518-733670cc4e99', '+2348156268457', 250000, 'claimed', '01a2f246-5e9b-738d-9c0e-e20206d5aca0', '2027-01-07 22:30:27.718+00', '2027-01-21 22:30:27.718+00'),
-	('01a2f246-66b9-755b-b2e4-60ec1927be50', '5c635c60-d489-4da5-a583-952d1e13f392', '', 30000, 'claimed', '01a2f246-673e-76ea-9b6b-d1d4ed26997f', '2027-01-07 22:30:29.946+00', '2027-01-21 22:30:29.946+00'),
-	('01a2f246-6d96-70bc-bf4f-be7af594e9e4', '92b6f449-e7de-4cdb-9518-733670cc4e99', '+2348051110002', 70000, 'held', NULL, '2027-01-09 22:30:31.769+00', '2027-01-23 22:30:31.769+00');
+	('01a2f262-73b5-707d-ba85-e346d8dadaa1', '5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348148707453', 250000, 'claimed', '01a2f262-73dc-76b3-953b-6a2af52500fc', '2027-01-07 23:01:08.185+00', '2027-01-21 23:01:08.185+00'),
+	('01a2f262-75d2-750c-8935-ce2bb6822a8d', 'f708bc8e-c61e-49a6-a3e1-add90471a0ad', '', 30000, 'claimed', '01a2f262-75f1-7056-b9fb-ae01361751cb', '2027-01-07 23:01:08.72+00', '2027-01-21 23:01:08.72+00'),
+	('01a2f262-7800-73ef-80f6-4e69d7f19d9a', '5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348051110002', 70000, 'held', NULL, '2027-01-09 23:01:09.274+00', '2027-01-23 23:01:09.274+00');
 INSERT INTO public.users VALUES
-	('92b6f449-e7de-4cdb-9518-733670cc4e99', '+2348031110001', 'Bọ́lá Akinlade', false, '$argon2id$v=19$m=19456,t=2,p=1$SJNOYViI2Z062XSTRZ0GxQ$3Y1mdhJG7PtacxejN4uy/tPJr4DZl4P35iuLIVfyPt8', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 22:30:25.257+00', NULL),
-	('ca089b3a-fb05-43f1-932e-344b48d9c622', '+2348192460315', NULL, true, '$argon2id$v=19$m=19456,t=2,p=1$SJNOYViI2Z062XSTRZ0GxQ$3Y1mdhJG7PtacxejN4uy/tPJr4DZl4P35iuLIVfyPt8', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 22:30:25.516+00', NULL),
-	('e70448df-8419-4a89-b50a-1fafd6d1d866', '+2348169966686', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$SJNOYViI2Z062XSTRZ0GxQ$3Y1mdhJG7PtacxejN4uy/tPJr4DZl4P35iuLIVfyPt8', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 22:30:25.676+00', NULL),
-	('014f13f4-eb3d-4726-9593-8d28a226c0e6', '+2348159016025', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$SJNOYViI2Z062XSTRZ0GxQ$3Y1mdhJG7PtacxejN4uy/tPJr4DZl4P35iuLIVfyPt8', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 22:30:25.701+00', NULL),
-	('f994da74-82cb-4c83-9ab4-088e29e7ceb3', '+2348166865660', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$SJNOYViI2Z062XSTRZ0GxQ$3Y1mdhJG7PtacxejN4uy/tPJr4DZl4P35iuLIVfyPt8', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 22:30:26.387+00', NULL),
-	('f802cd81-efe6-4ec0-b2fd-9a32defbbce1', '+2348131022019', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$SJNOYViI2Z062XSTRZ0GxQ$3Y1mdhJG7PtacxejN4uy/tPJr4DZl4P35iuLIVfyPt8', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 22:30:28.409+00', NULL),
-	('5c635c60-d489-4da5-a583-952d1e13f392', '', 'Closed account', false, NULL, 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 22:30:29.727+00', '2027-01-07 22:30:30.126+00'),
-	('6be5aa70-295a-4f3a-ad4a-252601c0a676', '+2348156268457', 'Efosa Idahosa', false, '$argon2id$v=19$m=19456,t=2,p=1$8fVdGKLA9un1QMQs+A2Tog$lRzQlLF4xN65Xe3hXi8uW/dUvps9z82ZqE7pQ2W6BXw', 0, NULL, '2027-01-09 22:30:30.72+00', '2027-01-09 22:30:30.72+00', false, false, DEFAULT, '2027-01-07 22:30:25.443+00', NULL),
-	('690d621c-12df-45d8-8fa4-61f0bdfa3911', '+2348139128032', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$SJNOYViI2Z062XSTRZ0GxQ$3Y1mdhJG7PtacxejN4uy/tPJr4DZl4P35iuLIVfyPt8', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-09 22:30:30.748+00', NULL);
+	('5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348031110001', 'Bọ́lá Akinlade', false, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:07.206+00', NULL),
+	('705667dc-81a5-4fe9-a469-668069c268ef', '+2348176621207', NULL, true, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:07.283+00', NULL),
+	('20ec2774-be97-414c-a29d-7b72628b6c12', '+2348155035816', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:07.318+00', NULL),
+	('871fe16f-dc9a-4e5a-a2b2-3fb417b3f6af', '+2348118812967', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:07.346+00', NULL),
+	('4b5c3366-c8b8-4d38-926f-b32e49087a79', '+2348148026139', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:07.62+00', NULL),
+	('d3f612c2-38d6-4d9d-9e47-50bee375d972', '+2348179842552', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:08.363+00', NULL),
+	('f708bc8e-c61e-49a6-a3e1-add90471a0ad', '', 'Closed account', false, NULL, 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:08.671+00', '2027-01-07 23:01:08.768+00'),
+	('2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', '+2348148707453', 'Efosa Idahosa', false, '$argon2id$v=19$m=19456,t=2,p=1$MoI9vfxhi+6KMsfz4aF2pA$VUzoqTlhNjtpfJDB+T1QN68zY/nASHBRJZtZ3T3xa/w', 0, NULL, '2027-01-09 23:01:08.997+00', '2027-01-09 23:01:08.997+00', false, false, DEFAULT, '2027-01-07 23:01:07.254+00', NULL),
+	('3d7052e7-5938-489a-8d4c-bac8e879ab90', '+2348122903952', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-09 23:01:09.003+00', NULL);
 INSERT INTO public.wallets VALUES
-	('ca089b3a-fb05-43f1-932e-344b48d9c622', 0, 0, '2027-01-07 22:30:25.516+00'),
-	('e70448df-8419-4a89-b50a-1fafd6d1d866', 0, 0, '2027-01-07 22:30:25.676+00'),
-	('014f13f4-eb3d-4726-9593-8d28a226c0e6', 0, 0, '2027-01-07 22:30:25.701+00'),
-	('f994da74-82cb-4c83-9ab4-088e29e7ceb3', 0, 0, '2027-01-07 22:30:26.387+00'),
-	('6be5aa70-295a-4f3a-ad4a-252601c0a676', 250000, 0, '2027-01-07 22:30:27.734+00'),
-	('f802cd81-efe6-4ec0-b2fd-9a32defbbce1', 0, 0, '2027-01-07 22:30:28.409+00'),
-	('5c635c60-d489-4da5-a583-952d1e13f392', 0, 0, '2027-01-07 22:30:29.948+00'),
-	('690d621c-12df-45d8-8fa4-61f0bdfa3911', 0, 0, '2027-01-09 22:30:30.748+00'),
-	('92b6f449-e7de-4cdb-9518-733670cc4e99', 14660000, 1665, '2027-01-09 22:30:33.464+00');
+	('705667dc-81a5-4fe9-a469-668069c268ef', 0, 0, '2027-01-07 23:01:07.283+00'),
+	('20ec2774-be97-414c-a29d-7b72628b6c12', 0, 0, '2027-01-07 23:01:07.318+00'),
+	('871fe16f-dc9a-4e5a-a2b2-3fb417b3f6af', 0, 0, '2027-01-07 23:01:07.346+00'),
+	('4b5c3366-c8b8-4d38-926f-b32e49087a79', 0, 0, '2027-01-07 23:01:07.62+00'),
+	('2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 250000, 0, '2027-01-07 23:01:08.187+00'),
+	('d3f612c2-38d6-4d9d-9e47-50bee375d972', 0, 0, '2027-01-07 23:01:08.363+00'),
+	('f708bc8e-c61e-49a6-a3e1-add90471a0ad', 0, 0, '2027-01-07 23:01:08.72+00'),
+	('3d7052e7-5938-489a-8d4c-bac8e879ab90', 0, 0, '2027-01-09 23:01:09.003+00'),
+	('5ff28927-d530-4184-8a3d-e9e60db46e89', 14660000, 1665, '2027-01-09 23:01:09.574+00');
 SELECT pg_catalog.setval('public.codes_id_seq', 1, true);
 SELECT pg_catalog.setval('public.menu_items_position_seq', 2, true);
 SELECT pg_catalog.setval('public.migrations_id_seq', 20, true);
-SELECT pg_catalog.setval('public.notices_position_seq', 7, true);
+SELECT pg_catalog.setval('public.notices_position_seq', 6, true);
 ALTER TABLE ONLY dev.acts
     ADD CONSTRAINT acts_pkey PRIMARY KEY (reference);
 ALTER TABLE ONLY dev.card_forms
@@ -1116,8 +1119,6 @@ ALTER TABLE ONLY public.events
     ADD CONSTRAINT events_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.favourite_stores
     ADD CONSTRAINT favourite_stores_pkey PRIMARY KEY (user_id, store_id);
-ALTER TABLE ONLY public.fees
-    ADD CONSTRAINT fees_pkey PRIMARY KEY (kind);
 ALTER TABLE ONLY public.flags
     ADD CONSTRAINT flagged_once UNIQUE (payment_id, reason);
 ALTER TABLE ONLY public.flags
@@ -1182,6 +1183,8 @@ ALTER TABLE ONLY public.scans
     ADD CONSTRAINT scans_pkey PRIMARY KEY (ticket_id);
 ALTER TABLE ONLY public.screens
     ADD CONSTRAINT screens_pkey PRIMARY KEY (id);
+ALTER TABLE ONLY public.services
+    ADD CONSTRAINT services_pkey PRIMARY KEY (kind);
 ALTER TABLE ONLY public.sessions
     ADD CONSTRAINT sessions_family_hash_key UNIQUE (family_hash);
 ALTER TABLE ONLY public.sessions

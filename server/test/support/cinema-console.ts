@@ -18,7 +18,7 @@ export async function openCinema(server) {
     runtimeMinutes: 120,
   };
 
-  const saveFilm = (changes = {}, id = movieId) => owner.put(`${path}/films/${id}`, { ...film, ...changes });
+  const saveFilm = (changes = {}, id = movieId) => owner.put(`${path}/movies/${id}`, { ...film, ...changes });
   const saveScreen = (changes = {}, id = screenId) =>
     owner.put(`${path}/screens/${id}`, { name: 'Screen 1', seatMap: ['oo|oo', 'wo|oo'], ...changes });
   await saveFilm();

@@ -18,7 +18,7 @@ export const Gauge = ({ label, count, of }: { label: string; count: number; of: 
 );
 
 interface Props {
-  show: { startsAt: string; endsAt: string; cancelled?: boolean; filmWithdrawn?: boolean };
+  show: { startsAt: string; endsAt: string; cancelled?: boolean; movieWithdrawn?: boolean };
   full?: boolean;
   /** What to call a show that is still to come and has room. */
   coming?: string;
@@ -29,7 +29,7 @@ export function Standing({ show, full, coming = 'Upcoming' }: Props) {
   if (show.cancelled) return <Badge label="Cancelled" tone="bad" />;
   if (now >= new Date(show.endsAt)) return <Badge label="Ended" tone="muted" />;
   if (now >= new Date(show.startsAt)) return <Badge label="Showing" />;
-  if (show.filmWithdrawn) return <Badge label="Film withdrawn" tone="muted" />;
+  if (show.movieWithdrawn) return <Badge label="Film withdrawn" tone="muted" />;
   if (now >= doorsOpenAt(show.startsAt)) return <Badge label="Admitting" tone="wait" />;
   return full ? <Badge label="Sold out" /> : <Badge label={coming} tone="good" />;
 }

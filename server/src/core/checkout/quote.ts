@@ -15,7 +15,7 @@ const QUOTE_MS = 10 * MINUTE_MS;
 
 async function priceWithFee(ctx: Context, userId: string, request: RequestOf<PaymentKind>) {
   const fee = await ctx.db
-    .selectFrom('fees')
+    .selectFrom('services')
     .select(['feeKobo', 'switchedOff'])
     .where('kind', '=', request.kind)
     .executeTakeFirst();

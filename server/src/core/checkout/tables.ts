@@ -49,7 +49,7 @@ export type Step = Omit<TimelineStep, 'at'>;
 declare module '../../platform/database.ts' {
   interface Tables {
     payments: PaymentsTable;
-    fees: { kind: PaymentKind; feeKobo: number; switchedOff: Generated<boolean> };
+    services: { kind: PaymentKind; feeKobo: number; switchedOff: Generated<boolean> };
     cards: {
       id: Generated<string>;
       userId: string;

@@ -77,7 +77,7 @@ const findProfiles = batched(
             .whereRef('userId', '=', 'users.id')
             .orderBy('name'),
         ).as('stores'),
-        sql<string[]>`array(select kind from fees where switched_off)`.as('switchedOff'),
+        sql<string[]>`array(select kind from services where switched_off)`.as('switchedOff'),
       ])
       .where('id', '=', anyOf(userIds)),
   (user, userId) => user.id === userId,

@@ -6,12 +6,12 @@ import { transact } from '../../platform/scope.ts';
 
 const handlers: Handlers<typeof serviceEndpoints> = {
   'GET /admin/services': async (ctx) => {
-    const fees = await ctx.db.selectFrom('fees').selectAll().execute();
+    const rows = await ctx.db.selectFrom('services').selectAll().execute();
     const items = paymentKind.options.map((id) => ({
       id,
       feeKobo: 0,
       switchedOff: false,
-      ...fees.find(({ kind }) => kind === id),
+      ...rows.find(({ kind }) => kind === id),
     }));
     return { items, nextCursor: null };
   },
@@ -20,7 +20,7 @@ const handlers: Handlers<typeof serviceEndpoints> = {
     transact(ctx, async (tx) => {
       const { id: kind, feeKobo, switchedOff } = call.body;
       await tx.db
-        .insertInto('fees')
+        .insertInto('services')
         .values({ kind, feeKobo, switchedOff })
         .onConflict((conflict) => conflict.column('kind').doUpdateSet({ feeKobo, switchedOff }))
         .execute();

@@ -74,9 +74,9 @@ export const adminExamples = {
     return { at: charity, body: { amountKobo: naira(1), bankReference: unique('NIP'), reason } };
   },
 
-  'GET /admin/films': () => ({}),
-  'PUT /admin/films/:filmId': ({ cinema }) => ({
-    params: { filmId: randomUUID() },
+  'GET /admin/movies': () => ({}),
+  'PUT /admin/movies/:movieId': ({ cinema }) => ({
+    params: { movieId: randomUUID() },
     body: { ...cinema.film, title: unique('Film'), reason },
   }),
 

@@ -94,11 +94,11 @@ export const storeExamples = {
   },
   'GET /stores/:storeId/scan-conflicts': atCinema,
 
-  'GET /stores/:storeId/films': atCinema,
-  'PUT /stores/:storeId/films/:filmId': async ({ cinema }) => {
-    const [filmId, body] = [randomUUID(), { ...cinema.film, title: unique('Film') }];
-    await cinema.saveFilm(body, filmId);
-    return { at: cinema, params: { filmId }, body };
+  'GET /stores/:storeId/movies': atCinema,
+  'PUT /stores/:storeId/movies/:movieId': async ({ cinema }) => {
+    const [movieId, body] = [randomUUID(), { ...cinema.film, title: unique('Film') }];
+    await cinema.saveFilm(body, movieId);
+    return { at: cinema, params: { movieId }, body };
   },
   'GET /stores/:storeId/screens': atCinema,
   'PUT /stores/:storeId/screens/:screenId': async ({ cinema, make }) => ({

@@ -29,7 +29,7 @@ export function listFilms(ctx: Context, query: PageQuery & { search?: string }, 
 /** Saves for a cinema, or with no `storeId` for an admin. Returns whether the film is new. */
 export async function saveFilm(
   tx: Transaction,
-  { filmId: id, storeId }: { filmId: string; storeId?: string },
+  { movieId: id, storeId }: { movieId: string; storeId?: string },
   draft: FilmDraft,
 ): Promise<boolean> {
   if (storeId) await requireCinema(tx, storeId);

@@ -15,9 +15,9 @@ import { editShowtime, scheduleFilm, withdrawShowtime } from './scheduling.ts';
 import { countedScreens, saveScreen } from './screens.ts';
 
 export const consoleHandlers: Handlers<typeof cinemaEndpoints> = {
-  'GET /admin/films': (ctx, { query }) => listFilms(ctx, query),
+  'GET /admin/movies': (ctx, { query }) => listFilms(ctx, query),
 
-  'PUT /admin/films/:filmId': (ctx, call) =>
+  'PUT /admin/movies/:movieId': (ctx, call) =>
     transact(ctx, async (tx) => {
       const draft = withoutReason(call.body);
       const isNew = await saveFilm(tx, call.params, draft);
@@ -25,9 +25,9 @@ export const consoleHandlers: Handlers<typeof cinemaEndpoints> = {
       await audit(tx, call, isNew ? 'Added a film' : change, draft.title);
     }),
 
-  'GET /stores/:storeId/films': (ctx, { params, query }) => listFilms(ctx, query, params.storeId),
+  'GET /stores/:storeId/movies': (ctx, { params, query }) => listFilms(ctx, query, params.storeId),
 
-  'PUT /stores/:storeId/films/:filmId': async (ctx, { params, body }) => {
+  'PUT /stores/:storeId/movies/:movieId': async (ctx, { params, body }) => {
     await transact(ctx, (tx) => saveFilm(tx, params, body));
   },
 

@@ -25,7 +25,7 @@ const ownShowtimes = (ctx: Context, storeId: string) =>
     .innerJoin('movies', 'movies.id', 'showtimes.movieId')
     .select(['shows.id', 'shows.title', 'shows.startsAt', 'shows.endsAt', 'shows.cancelled', 'capacity'])
     .select(['movieId', 'screenId', 'screens.name as screen', 'format', 'priceKobo'])
-    .select(['movies.withdrawn as filmWithdrawn', count('sold').as('sold'), count('blocked').as('blocked')])
+    .select(['movies.withdrawn as movieWithdrawn', count('sold').as('sold'), count('blocked').as('blocked')])
     .where('shows.storeId', '=', storeId);
 
 export const showtimesOn = (ctx: Context, storeId: string, date = lagosDate(ctx.clock.now())) =>

@@ -61,9 +61,9 @@ function valuesOf(film?: Film) {
 
 function useFilmForm(film: Film | undefined, onSaved: () => void) {
   const { store } = use(OpenConsole);
-  const [filmId] = useState(() => film?.id ?? randomUUID());
-  const asCinema = useChange('PUT /stores/:storeId/films/:filmId', onSaved);
-  const asAdmin = useChange('PUT /admin/films/:filmId', onSaved);
+  const [movieId] = useState(() => film?.id ?? randomUUID());
+  const asCinema = useChange('PUT /stores/:storeId/movies/:movieId', onSaved);
+  const asAdmin = useChange('PUT /admin/movies/:movieId', onSaved);
   const form = useForm({
     defaultValues: valuesOf(film),
     onSubmit({ value: { runtime, rating, imdb, reason, ...rest } }) {
@@ -73,8 +73,8 @@ function useFilmForm(film: Film | undefined, onSaved: () => void) {
         rating: valueOf(parseRating(rating)),
         imdbId: valueOf(parseImdbId(imdb)),
       };
-      if (store) asCinema.mutate({ params: { storeId: store.id, filmId }, body });
-      else asAdmin.mutate({ params: { filmId }, body: { ...body, reason } });
+      if (store) asCinema.mutate({ params: { storeId: store.id, movieId }, body });
+      else asAdmin.mutate({ params: { movieId }, body: { ...body, reason } });
     },
   });
   return { form, saving: store ? asCinema : asAdmin, isAdmin: !store };

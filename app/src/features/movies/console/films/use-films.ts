@@ -8,7 +8,7 @@ export function useFilms(typed: string) {
   const { store } = use(OpenConsole);
   const query = { search: useSettled(typed.trim()) };
   const params = { storeId: store?.id ?? '' };
-  const cinemas = usePages('GET /stores/:storeId/films', { params, query }, { enabled: Boolean(store) });
-  const admins = usePages('GET /admin/films', { query }, { enabled: !store });
+  const cinemas = usePages('GET /stores/:storeId/movies', { params, query }, { enabled: Boolean(store) });
+  const admins = usePages('GET /admin/movies', { query }, { enabled: !store });
   return store ? cinemas : admins;
 }

@@ -25,7 +25,7 @@ export function BoxOffice({ showtimeId, onClose }: { showtimeId: string; onClose
   const params = { storeId: useWorkplace().id, showtimeId };
   const query = useApi('GET /stores/:storeId/showtimes/:showtimeId', { params });
   const [show, now] = [query.data, useNow()];
-  const onSale = show && !show.cancelled && !show.filmWithdrawn && Date.parse(show.startsAt) > now;
+  const onSale = show && !show.cancelled && !show.movieWithdrawn && Date.parse(show.startsAt) > now;
   return (
     <ConsoleScreen
       title="Box office"
