@@ -1,7 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
-// These replace modules, timers or globals.
-const ALONE = ['contract/test/time.test.ts', 'server/test/{advance-faults,smtp}.test.ts'];
+// These replace modules, limits, timers or globals.
+const ALONE = [
+  'contract/test/time.test.ts',
+  'server/test/{advance-faults,limits,smtp}.test.ts',
+  'server/test/access/*.test.ts',
+];
 
 export default defineConfig({
   test: {

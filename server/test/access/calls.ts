@@ -8,7 +8,7 @@ import { testServer } from '../support/server.ts';
 export async function stillServer() {
   for (const sweep of modules.flatMap(({ sweeps = [] }) => sweeps)) sweep.everyMs = DAY_MS;
   const server = await testServer();
-  afterEach(() => sql`delete from rate_counts; delete from fees`.execute(server.db));
+  afterEach(() => sql`delete from rate_counts; delete from services`.execute(server.db));
 
   // A refused call still counts against its rate.
   const { rows: tables } = await sql`
