@@ -27,6 +27,8 @@ export function RewardsScreen() {
   const history = usePages('GET /rewards/history', {});
   const offline = useOfflineReason();
   const [redeeming, setRedeeming] = useState(false);
+  // When neither has loaded, the list alone says why.
+  const showHeader = rewards.data || history.data || rewards.isFetching;
   return (
     <Screen
       title="Rewards"
@@ -46,12 +48,14 @@ export function RewardsScreen() {
         joined
         query={history}
         header={
-          <>
-            <Loaded query={rewards} skeleton={[188]}>
-              {(shown) => <PointsCard {...shown} />}
-            </Loaded>
-            <Heading>History</Heading>
-          </>
+          showHeader && (
+            <>
+              <Loaded query={rewards} skeleton={[188]}>
+                {(shown) => <PointsCard {...shown} />}
+              </Loaded>
+              <Heading>History</Heading>
+            </>
+          )
         }
         renderItem={(entry) => <HistoryRow {...entry} />}
         empty={
