@@ -17,7 +17,7 @@ async function buySeats(page, { day, seats, total }) {
   await page.goto('/movies');
   await text(page, FILM).click();
   for (const step of [day, /^7:30 pm 2D/, 'Choose seats for 7:30 pm']) await tap(page, step);
-  for (const seat of seats) await tap(page, new RegExp(`^Row D, seat ${seat},`));
+  for (const seat of seats) await tap(page, new RegExp(`^D${seat}, row`));
   await tap(page, 'Continue to checkout');
   await pay(page, PIN, total);
   await tap(page, 'View tickets');
@@ -50,6 +50,8 @@ test('from one admin to a cinema that sells, admits offline, cancels a show, and
     addStore(admin, { name: CINEMA, ownerPhone: OWNER, city: 'Lagos', area: 'Onikan' }));
 
   await test.step('add a film, draw a screen and import a week', async () => {
+    // The invitation is texted in the background, and must not arrive on top of the sign-in code.
+    await expect.poll(() => server.textsTo(OWNER)).toEqual([expect.stringContaining(CINEMA)]);
     await signUp(owner, server, OWNER, PIN);
     await tap(owner, new RegExp(`^${CINEMA}`));
     await addFilm(owner, { title: FILM });
@@ -64,8 +66,8 @@ test('from one admin to a cinema that sells, admits offline, cancels a show, and
     await startFunding(fan, '20,000.37');
     await pay(fan, PIN, '₦20,000.37');
     await expect(outcome(fan, 'Successful')).toBeVisible();
-    await buySeats(fan, { day: 'Tomorrow', seats: [1, 2], total: '₦9,000.00' });
-    await buySeats(fan, { day: 'Today', seats: [6], total: '₦4,500.00' });
+    await buySeats(fan, { day: /^Tomorrow/, seats: [1, 2], total: '₦9,000.00' });
+    await buySeats(fan, { day: /^Today/, seats: [6], total: '₦4,500.00' });
     await tap(fan, /Seat D6/);
     return photographTicket(fan);
   });

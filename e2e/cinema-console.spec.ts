@@ -70,14 +70,14 @@ test('on a phone, an owner repeats a showtime, runs its box office and changes i
   await openShow();
   for (const step of [
     'Block or release seats',
-    'Row A, seat 1, free',
-    'Row A, seat 2, free',
+    'A1, row A, seat 1, free',
+    'A2, row A, seat 2, free',
     'Block 2 seats',
-    'Row A, seat 1, blocked',
+    'A1, row A, seat 1, blocked',
     'Release 1 seat',
   ])
     await tap(page, step);
-  await expect(button(page, 'Row A, seat 1, free')).toBeVisible();
+  await expect(button(page, 'A1, row A, seat 1, free')).toBeVisible();
 
   const [{ id: showtimeId }] = (await owner.get(`${path}/showtimes?date=${day()}`)).items;
   await buySeats(fan, { showtimeId }, ['A1']);

@@ -4,13 +4,13 @@ import { holdSeats, makeCinema } from '../server/test/support/cinema.ts';
 import { button, enterPin, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
-const seat = (page, name, state) => button(page, `Row ${name[0]}, seat ${name.slice(1)}, ${state}`);
+const seat = (page, name, state) => button(page, `${name}, row ${name[0]}, seat ${name.slice(1)}, ${state}`);
 
 test('acceptance 3: two ₦2,000 seats leave ₦1,000, two tickets and 40 points', async ({ server, open }) => {
   const user = await server.user({ balanceKobo: naira(5000) });
   const page = await open(user, '/movies');
   await tap(page, /Harbour Lights/);
-  await tap(page, 'Tomorrow');
+  await tap(page, /^Tomorrow/);
   await tap(page.getByRole('group', { name: 'Atupa Cinema' }), /6:30 pm/);
   await tap(page, 'Choose seats for 6:30 pm');
   await tap(page, 'Best seats together');

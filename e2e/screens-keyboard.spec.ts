@@ -30,9 +30,9 @@ test('a seat is found, chosen and paid for by keyboard alone', async ({ server, 
   await press(page, /The Typist of Ikeja/);
   await press(page, /^Choose seats/);
 
-  await tabTo(page, button(page, 'Row A, seat 1, free'));
+  await tabTo(page, button(page, 'A1, row A, seat 1, free'));
   for (const key of ['ArrowDown', 'ArrowRight', 'Space']) await page.keyboard.press(key);
-  await expect(button(page, 'Row B, seat 2, selected')).toBeFocused();
+  await expect(button(page, 'B2, row B, seat 2, selected')).toBeFocused();
   await press(page, 'Continue to checkout');
 
   await tabTo(page, button(page, 'Pay ₦2,000.00'));

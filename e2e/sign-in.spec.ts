@@ -52,7 +52,7 @@ test('after signing out, nothing of the first person remains for the next', asyn
   await expect(button(page, 'Pay ₦900.00')).toBeVisible();
   await page.goto('/');
 
-  await tap(page, 'Account');
+  await tap(page, 'Account, AO');
   await tap(page, 'Sign out');
   await tap(page, 'Yes, sign out');
   await expect.poll(() => page.context().storageState()).toEqual({ cookies: [], origins: [] });

@@ -5,8 +5,8 @@ import { Text } from '../ui/text';
 import { useColours } from '../ui/theme';
 import { radius, size } from '../ui/tokens';
 
-const initialsOf = (name: string) =>
-  name
+export const initialsOf = (name: string | null): string =>
+  (name ?? '')
     .split(/\s+/)
     .flatMap((word) => /^\p{L}\p{M}*/u.exec(word) ?? [])
     .slice(0, 2)
@@ -15,7 +15,7 @@ const initialsOf = (name: string) =>
 
 export function Avatar({ name }: { name: string | null }) {
   const backgroundColor = useColours().linkSoft;
-  const initials = initialsOf(name ?? '');
+  const initials = initialsOf(name);
   if (!initials) return <IconDisc glyph={User} size={size.touch} />;
   return (
     <Column

@@ -31,7 +31,7 @@ function stallConfirmation() {
 test('a seat is paid for once, and going back does not leave a payment under way', async () => {
   const user = await server.user({ balanceKobo: 500_000 });
   const app = await open(user, `/showtimes/${(await makeShow({ seatMap: ['ooo'] })).showtimeId}`);
-  await tap('Row A, seat 1, free');
+  await tap('A1, row A, seat 1, free');
   await tap('Continue to checkout');
   await enterPin(user.pin);
 
@@ -72,7 +72,7 @@ test('tapping one of 600 seats redraws that seat alone', async () => {
   await open(user, `/showtimes/${showtimeId}`);
   await waitFor(() => expect(drawn().size).toBe(600));
 
-  const chosen = await screen.findByLabelText('Row K, seat 15, free');
+  const chosen = await screen.findByLabelText('K15, row K, seat 15, free');
   draws.mockClear();
   fireEvent.press(chosen);
   await see(/\d\d:\d\d/);

@@ -7,11 +7,7 @@ const LARGE_PHONE = { width: 390, height: 844 };
 export const redrawn = (page) =>
   page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
 
-// A known gap for voice control: seats, days, avatars and songs are named in other words than they show,
-// such as "Row A, seat 1, free" for "A1".
-const ALL_BUT_LABEL_IN_NAME = { rules: { 'label-content-name-mismatch': { enabled: false } } };
-
-async function axeFaults(page, options) {
+async function axeFaults(page, options = {}) {
   if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
   return page.evaluate(async (rules) => {
     const { violations } = await globalThis.axe.run({
@@ -25,7 +21,7 @@ async function axeFaults(page, options) {
 
 /** What is wrong with the screen in front, at two sizes and in two themes. It starts and ends small and light. */
 export async function inspect(page) {
-  const faults = [...(await page.evaluate(layoutFaults)), ...(await axeFaults(page, ALL_BUT_LABEL_IN_NAME))];
+  const faults = [...(await page.evaluate(layoutFaults)), ...(await axeFaults(page))];
   async function after(change) {
     await change;
     await redrawn(page);

@@ -1,7 +1,7 @@
 import { inLagos } from '@faaji/contract/time';
 import { router } from 'expo-router';
 import { useNow } from '../../api/clock';
-import { Avatar } from '../../core/avatar';
+import { Avatar, initialsOf } from '../../core/avatar';
 import { NoticeBell } from '../../core/notices/bell';
 import { useMe } from '../../core/session';
 import { Button } from '../../ui/button';
@@ -14,9 +14,13 @@ const partOfDay = (hour: number) => (hour < 12 ? 'morning' : hour < 17 ? 'aftern
 export function Greeting() {
   const { displayName } = useMe();
   const { hour } = inLagos(useNow());
+  const initials = initialsOf(displayName);
   return (
     <Row>
-      <Touchable aria-label="Account" onPress={() => router.push('/account')}>
+      <Touchable
+        aria-label={initials ? `Account, ${initials}` : 'Account'}
+        onPress={() => router.push('/account')}
+      >
         <Avatar name={displayName} />
       </Touchable>
       <Column grow>

@@ -28,10 +28,13 @@ export function Days({ dates, chosen, onChoose }: DaysProps) {
     <Rail>
       {dates.map((date) => {
         const selected = date === chosen;
+        const weekday = date === lagosDate(now) ? 'Today' : inLagos(date).toFormat('ccc');
+        const name = `${weekday} ${inLagos(date).toFormat('d LLL')}`;
+        const day = formatDay(date, now);
         return (
           <Touchable
             key={date}
-            aria-label={formatDay(date, now)}
+            aria-label={day.startsWith(weekday) ? name : `${day}, ${name}`}
             aria-pressed={selected}
             accessibilityState={{ selected }}
             onPress={() => onChoose(date)}
@@ -45,7 +48,7 @@ export function Days({ dates, chosen, onChoose }: DaysProps) {
             ]}
           >
             <Text variant="caption" strong={selected} colour={selected ? 'canvas' : 'muted'}>
-              {date === lagosDate(now) ? 'Today' : inLagos(date).toFormat('ccc')}
+              {weekday}
             </Text>
             <Text variant="subheading" colour={selected ? 'canvas' : 'ink'}>
               {inLagos(date).day}

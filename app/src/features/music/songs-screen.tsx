@@ -75,11 +75,11 @@ function SongCard({ song, queue, now }: { song: Song; queue: Song[]; now: number
   const current = usePlayback((playback) => playback.song?.id === song.id);
   const playing = usePlayback((playback) => current && playback.playing);
   const online = useOnline();
-  const released = formatDay(song.releaseAt, now);
+  const facts = `${formatDay(song.releaseAt, now)} · ${formatLength(song.durationMs)}`;
   return (
     <Card gap={8} padding={12} style={current && { borderColor: link }}>
       <Touchable
-        aria-label={`${playing ? 'Pause' : 'Play'} ${song.title} by ${song.artist}, released ${released}`}
+        aria-label={`${playing ? 'Pause' : 'Play'} ${song.title}, ${song.artist}, ${facts}`}
         disabled={!online}
         onPress={() => (current ? setPlaying(!playing) : start(song, queue))}
       >
@@ -91,7 +91,7 @@ function SongCard({ song, queue, now }: { song: Song; queue: Song[]; now: number
             </Text>
             <Text variant="small">{song.artist}</Text>
             <Text variant="caption" colour="muted" style={{ marginTop: 4 }}>
-              {released} · {formatLength(song.durationMs)}
+              {facts}
             </Text>
           </Column>
           <IconDisc

@@ -1,6 +1,6 @@
 import type { Recipient } from '@faaji/contract/api/send';
 import { formatPhone } from '@faaji/contract/phone';
-import { Avatar } from '../../core/avatar';
+import { Avatar, initialsOf } from '../../core/avatar';
 import { Rail } from '../../ui/chip';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -21,7 +21,7 @@ export const RecentRecipients = ({
       {people.map(({ name, phone }) => (
         <Touchable
           key={phone}
-          aria-label={[name, formatPhone(phone)].filter(Boolean).join(', ')}
+          aria-label={[initialsOf(name), name, formatPhone(phone)].filter(Boolean).join(', ')}
           style={{ minWidth: 72, maxWidth: 200, gap: 4, alignItems: 'center', justifyContent: 'flex-start' }}
           onPress={() => onPick(formatPhone(phone))}
         >

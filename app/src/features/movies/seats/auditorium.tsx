@@ -56,7 +56,7 @@ interface SeatProps extends ArrowKeys, Pick<Props, 'onToggle'> {
 const SeatButton = memo(({ seat, state, tabStop, views, onFocus, onToggle }: SeatProps) => (
   <Touchable
     ref={(view) => void views.set(seat.name, view)}
-    aria-label={`Row ${seat.row}, seat ${seat.number}, ${seat.wheelchair ? 'wheelchair place, ' : ''}${state}`}
+    aria-label={`${seat.name}, row ${seat.row}, seat ${seat.number}, ${seat.wheelchair ? 'wheelchair place, ' : ''}${state}`}
     disabled={state === 'taken'}
     tabIndex={tabStop ? 0 : -1}
     onFocus={() => onFocus(seat.name)}
