@@ -39,7 +39,9 @@ test('acceptance 4: after 10 minutes the hold has expired and its seats can be c
   await seat(page, 'F6', 'free').click();
   await tap(page, 'Continue to checkout');
   await enterPin(page, user.pin);
-  await server.advance(10 * MINUTE_MS);
+  // Time passes with the request on its way. Any sooner, and the countdown might take the button away.
+  const late = (route) => server.advance(10 * MINUTE_MS).then(() => route.continue());
+  await page.route('**/confirm', late, { times: 1 });
   await tap(page, 'Pay ₦4,000.00');
   await expect(text(page, 'Your hold has expired')).toBeVisible();
   expect(await user.balance()).toBe(naira(5000));

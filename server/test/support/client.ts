@@ -58,7 +58,7 @@ export function devControls(baseUrl) {
   return {
     anyone,
     textsTo,
-    codeFor: async (phone) => (await textsTo(phone))[0].match(/\d{6}/)[0],
+    codeFor: async (phone) => (await textsTo(phone)).join('\n').match(/^\d{6}/m)[0],
     user: async (options = {}) => signedIn(baseUrl, await anyone.post('/dev/users', options)),
     setGateway: (switches) => anyone.put('/dev/gateway', switches),
     advance: (advanceMs) => anyone.post('/dev/clock', { advanceMs }),
