@@ -253,8 +253,11 @@ test('a new release waits for a payment to finish, and is offered on Home', asyn
   await expect(outcome(page, 'Successful')).toBeVisible();
   await expect(page.locator('#next')).toHaveCount(0);
   await tap(page, 'Done');
+  // A browser keeps the old worker for as long as requests keep waking it, so Home's must end first.
+  let seen = -1;
+  await expect.poll(() => seen === (seen = network.requests.length), { intervals: [700] }).toBe(true);
   await text(page, 'A new version is ready').click();
-  await expect(page.locator('#next')).toContainText('₦4,500.00');
+  await expect(page.locator('#next')).toContainText('₦4,500.00', { timeout: 60_000 });
 });
 
 test('a screen that crashes, or does not download, offers a way back', async ({ server, network, open }) => {

@@ -34,7 +34,7 @@ test('acceptance 1: a new user signs in, sets a PIN and sees ₦0.00 and 0 point
     await tap(page, 'Add your name');
     await page.getByLabel('Name').fill('Ọlábísí <b>x</b>');
     await tap(page, 'Save');
-    await expect(button(page, 'Account')).toBeVisible();
+    await expect(button(page, /^Account, /)).toBeVisible();
     await server.advance(HOUR_MS);
     await page.reload();
     await expect(balanceCard(page)).toContainText('₦0.00');
