@@ -27,6 +27,7 @@ const DEFAULTS = {
   poolSize: 10,
   tokenSecret: 'a token secret that is only for development',
   pinPepper: 'a PIN pepper that is only for development',
+  support: { label: 'help@faaji.example', url: 'mailto:help@faaji.example' },
   logLevel: 'error',
 } as const;
 

@@ -1,3 +1,4 @@
+import type { Me } from '@faaji/contract/api/identity';
 import type { LevelWithSilent } from 'pino';
 
 export interface Settings {
@@ -16,6 +17,7 @@ export interface Settings {
   trustedProxies?: string[];
   /** Cookies are `Secure` on every host but loopback, whatever a proxy says of the protocol. */
   httpsOnly?: boolean;
+  support: Me['support'];
   logLevel: LevelWithSilent;
   /** The built web app, when this server is to serve it. */
   webDirectory?: string;

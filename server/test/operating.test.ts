@@ -23,8 +23,15 @@ await writeFile(
   inHome('half.mjs'),
   'export default { charge() {}, vend() {}, status() {}, lotteryDraws: [] };',
 );
+await writeFile(
+  inHome('whole.mjs'),
+  'export default { charge() {}, vend() {}, status() {}, lookUpAccount() {}, lotteryDraws() {}, startCardSetup() {}, cardSetup() {} };',
+);
 
 describe('settings', () => {
+  const paths = { GATEWAY_MODULE: inHome('whole.mjs'), MEDIA_DIR: inHome('media'), WEB_DIR: production.home };
+  const readWith = (changes) => readEnvironment({ ...production.env, ...paths, ...changes });
+
   test('one message names every missing or weak one, from the environment or .env, and no value', async () => {
     const example = await readFile(join(import.meta.dirname, '../../.env.example'), 'utf8');
     await writeFile(inHome('.env'), example.replace('PIN_PEPPER=', 'PIN_PEPPER=hunter2'));
@@ -43,6 +50,7 @@ describe('settings', () => {
       'SMTP_URL is not set',
       'SMS_FROM is not set',
       'SMS_TO is not set',
+      'SUPPORT_CONTACT is not set',
       'PORT',
       'WEB_DIR',
     ]);
@@ -63,18 +71,21 @@ describe('settings', () => {
     ['SMS_TO', '{digits}.{text}@sms.example', 'email address'],
     ['SMS_BODY', '{message}', 'placeholders are'],
     ['SMS_BODY', 'Ẹ káàbọ̀ {text}', 'ASCII'],
+    ['SUPPORT_CONTACT', 'Ask at the counter', 'phone number, email address or https'],
+    ['SUPPORT_CONTACT', 'http://faaji.example', 'phone number, email address or https'],
     ['TRUSTED_PROXIES', 'true', 'addresses or ranges'],
     ['TRUSTED_PROXIES', '127.0.0.1, 0.0.0.0/0', 'anybody'],
     ['MEDIA_DIR', inHome('index.html'), 'mkdir'],
   ])('a wrong %s is explained (%#)', async (name, value, words) => {
-    const paths = {
-      GATEWAY_MODULE: inHome('half.mjs'),
-      MEDIA_DIR: inHome('media'),
-      WEB_DIR: production.home,
-    };
-    await expect(readEnvironment({ ...production.env, ...paths, [name]: value })).rejects.toThrow(
-      new RegExp(`${name}: .*${words}`),
-    );
+    await expect(readWith({ [name]: value })).rejects.toThrow(new RegExp(`${name}: .*${words}`));
+  });
+
+  test.each([
+    ['(0201) 000-0000', '(0201) 000-0000', 'tel:02010000000'],
+    ['help@faaji.example', 'help@faaji.example', 'mailto:help@faaji.example'],
+    ['https://faaji.example/help', 'faaji.example/help', 'https://faaji.example/help'],
+  ])('support at %s becomes a link', async (SUPPORT_CONTACT, label, url) => {
+    expect((await readWith({ SUPPORT_CONTACT })).SUPPORT_CONTACT).toEqual({ label, url });
   });
 });
 

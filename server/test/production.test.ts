@@ -40,6 +40,13 @@ test('there are no dev routes, demo data or public metrics', async () => {
   expect((await user.get('/stores')).items).toEqual([]);
 });
 
+test('a customer is told how to reach the operator', async () => {
+  expect((await user.get('/me')).support).toEqual({
+    label: '+234 (0)700 000 0000',
+    url: 'tel:+2347000000000',
+  });
+});
+
 test.each(['/', '/index.html', '/movies/any'])(
   'the page at %s has a strict policy, and is never kept stale',
   async (path) => {

@@ -20,6 +20,9 @@ const me = z.object({
   spendingCap: z.object({ leftKobo: kobo, until: instant }).nullable().describe('Follows a PIN reset.'),
   stores: z.array(z.object({ id, name: z.string(), area: z.string(), kind: storeKind, role: storeRole })),
   switchedOff: z.array(z.string()).describe('The kinds of payment that the operator has switched off.'),
+  support: z
+    .object({ label: z.string(), url: z.string() })
+    .describe('How to reach the operator: words to show, and a `tel:`, `mailto:` or `https:` link.'),
 });
 export type Me = Wire<typeof me>;
 

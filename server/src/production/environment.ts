@@ -12,6 +12,7 @@ type Variables = Record<string, string | undefined>;
 const [SECRET_LENGTH, SECRET_VARIETY] = [32, 8];
 const A_SECRET = `Use ${SECRET_LENGTH} or more random characters with no space or comma, as from: openssl rand -hex 32`;
 const AN_ADDRESS = 'Write it as an email address, such as {digits}@sms.example.com.';
+const A_CONTACT = 'Give the phone number, email address or https:// page where customers get help.';
 
 const isStrong = (text: string) =>
   text.length >= SECRET_LENGTH && new Set(text).size >= SECRET_VARIETY && !/[\s,]/.test(text);
@@ -59,6 +60,19 @@ const template = z
   .regex(/^[\n\r -~]*$/, 'Use only ASCII, or each SMS costs double.')
   .refine((text) => !/{\w+}/.test(sample(text)), `The placeholders are ${PLACEHOLDERS}.`);
 
+const contact = z.union(
+  [
+    // Not `parsePhone`: a call centre often has a landline or an 0700 number.
+    z
+      .string()
+      .regex(/^\+?([ ()-]*\d){7,15}$/)
+      .transform((label) => ({ label, url: `tel:${label.replace(/\(0\)|[ ()-]/g, '')}` })),
+    z.email().transform((label) => ({ label, url: `mailto:${label}` })),
+    z.url({ protocol: /^https$/ }).transform((url) => ({ label: url.replace('https://', ''), url })),
+  ],
+  A_CONTACT,
+);
+
 /** A setting that names something to open. Failing to open it is that setting's fault. */
 const opening =
   <Thing>(open: (name: string) => Promise<Thing>) =>
@@ -98,6 +112,7 @@ const schema = z.object({
   SMS_TO: z.string(AN_ADDRESS).refine((text) => /^[\w+.=-]+@[\w.-]+$/.test(sample(text)), AN_ADDRESS),
   SMS_SUBJECT: template.default(''),
   SMS_BODY: template.default('{text}'),
+  SUPPORT_CONTACT: contact,
   HOST: host,
   PORT: port.default(3000),
   TRUSTED_PROXIES: listOf(proxy),

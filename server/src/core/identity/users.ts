@@ -94,5 +94,6 @@ export async function describeUser(ctx: Context, userId: string) {
     role: isAdmin ? ('admin' as const) : workRole,
     hasPin: pinHash !== null,
     spendingCap: await spendingCap(ctx, user),
+    support: ctx.settings.support,
   };
 }
