@@ -34,6 +34,8 @@ export const LIMITS = {
   quantityPerItem: 99,
   filmTitleLength: 100,
   filmMinutes: 600,
+  movieTitleLength: 100,
+  movieMinutes: 600,
   screensPerCinema: 50,
   mapRows: 40,
   mapColumns: 60,

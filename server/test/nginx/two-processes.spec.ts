@@ -5,6 +5,7 @@ import { naira } from '@faaji/contract/money';
 import { addMs, HOUR_MS } from '@faaji/contract/time';
 import { afterAll, expect, test, vi } from 'vitest';
 import { checkBooks } from '../../src/features/books/check.ts';
+import { modules } from '../../src/modules.ts';
 import { race, signedIn } from '../support/client.ts';
 import { prepareProduction } from '../support/production.ts';
 import { listen } from '../support/stream.ts';
@@ -138,6 +139,6 @@ test.each([
         ids.toSorted().map((id) => ({ reference: `${id}-vend`, calls: 1 })),
       );
     }
-    expect(await checkBooks(production)).toMatchObject({ exact: true, clearingKobo: 0 });
+    expect(await checkBooks({ ...production, modules })).toMatchObject({ exact: true, clearingKobo: 0 });
   },
 );
