@@ -17,6 +17,8 @@ export const seatState = sql<SeatState>`
 const count = (state: SeatState) =>
   sql<number>`(select count(*) from taken_seats where showtime_id = shows.id and ${seatState} = ${state})`;
 
+export const blockedPlaces = count('blocked');
+
 const ownShowtimes = (ctx: Context, storeId: string) =>
   ctx.db
     .selectFrom('shows')
@@ -25,7 +27,7 @@ const ownShowtimes = (ctx: Context, storeId: string) =>
     .innerJoin('movies', 'movies.id', 'showtimes.movieId')
     .select(['shows.id', 'shows.title', 'shows.startsAt', 'shows.endsAt', 'shows.cancelled', 'capacity'])
     .select(['movieId', 'screenId', 'screens.name as screen', 'format', 'priceKobo'])
-    .select(['movies.withdrawn as movieWithdrawn', count('sold').as('sold'), count('blocked').as('blocked')])
+    .select(['movies.withdrawn as movieWithdrawn', count('sold').as('sold'), blockedPlaces.as('blocked')])
     .where('shows.storeId', '=', storeId);
 
 export const showtimesOn = (ctx: Context, storeId: string, date = lagosDate(ctx.clock.now())) =>
