@@ -16,6 +16,7 @@ import { loggedSms } from './sms.ts';
 export interface DevOptions extends Partial<Settings> {
   databaseUrl: string;
   demo?: boolean;
+  mediaDirectory?: string;
   printSms?: (line: string) => void;
   extend?: Extension;
 }
@@ -32,7 +33,7 @@ const DEFAULTS = {
 } as const;
 
 /** Starts the server with stand-ins for the gateway, SMS and the clock, and the routes that control them. */
-export async function startDev({ demo, printSms, extend, ...chosen }: DevOptions) {
+export async function startDev({ demo, mediaDirectory, printSms, extend, ...chosen }: DevOptions) {
   const settings = { ...DEFAULTS, ...chosen };
   // This checks the database's mark, before the stand-ins write anything to it.
   await migrate(settings.databaseUrl, settings.databaseMark);
@@ -40,7 +41,7 @@ export async function startDev({ demo, printSms, extend, ...chosen }: DevOptions
   const records = await openRecords(settings.databaseUrl);
   const clock = await movableClock(records);
   const standIns = { clock, gateway: fakeGateway(records, clock), sms: loggedSms(printSms) };
-  const files = await diskFiles(join(import.meta.dirname, '../../.data/media'));
+  const files = await diskFiles(mediaDirectory ?? join(import.meta.dirname, '../../.data/media'));
   let hourly: NodeJS.Timeout | undefined;
 
   const server = await start(settings, { ...standIns, files }, async (http, ctx, sweeper) => {

@@ -7,7 +7,8 @@ import { addShowtime, holdSeats, makeCinema } from './support/cinema.ts';
 import { race } from './support/client.ts';
 import { testServer } from './support/server.ts';
 
-const server = await testServer();
+// It loads the demo, whose pictures are slow to make, into the shared folder.
+const server = await testServer({ mediaDirectory: undefined });
 const user = await server.user();
 
 const items = async (path, query = {}) =>

@@ -7,6 +7,7 @@ import { Readable } from 'node:stream';
 import { uploadedImage, uploadedVideo } from '@faaji/contract/api/uploads';
 import { IMAGE_WIDTHS, imageAtWidth } from '@faaji/contract/images';
 import { LIMITS, RATES } from '@faaji/contract/limits';
+import { DAY_MS } from '@faaji/contract/time';
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 import { demoFile, demoMedia } from '../dev/demo/media.ts';
@@ -28,6 +29,10 @@ const half = (file) => file.subarray(0, file.length / 2);
 
 /** Silent frames of 128 kbit/s at 44.1 kHz. */
 const mp3 = Buffer.concat(Array(200).fill(Buffer.concat([Buffer.from('fffb9000', 'hex')], 417)));
+
+/** The same as an encoder writes it: after a tag, and with its count of frames and bytes in the first frame. */
+const taggedMp3 = Buffer.concat([Buffer.from('49443303000000000100', 'hex'), Buffer.alloc(128), mp3]);
+taggedMp3.write('496e666f00000003000000c8000145c8', 138 + 36, 'hex');
 
 beforeEach(async () => {
   const directory = await mkdtemp(join(tmpdir(), 'uploads-'));
@@ -90,7 +95,11 @@ test('a recording is served as what its content says it is', async () => {
     (await fetch(server.url + (await send('audio', file)).url, { method: 'HEAD' })).headers.get(
       'content-type',
     );
-  expect([await typeOf(mp3), await typeOf(audio)]).toEqual(['audio/mpeg', 'audio/mp4']);
+  expect(await Promise.all([mp3, taggedMp3, audio].map(typeOf))).toEqual([
+    'audio/mpeg',
+    'audio/mpeg',
+    'audio/mp4',
+  ]);
 });
 
 test.each([
@@ -109,6 +118,7 @@ test.each([
   ['half a video', 'video', half(video), /damaged or incomplete/],
   ['a video', 'audio', video, /Choose an MP3 or M4A/],
   ['half a recording', 'audio', half(audio), /damaged or incomplete/],
+  ['half an MP3', 'audio', half(taggedMp3), /damaged or incomplete/],
   ['the start of an MP3 frame', 'audio', mp3.subarray(0, 20), /damaged or incomplete/],
 ])('%s sent as %s is refused, and leaves nothing behind', async (_name, type, file, detail) => {
   await expect(send(type, file)).rejects.toMatchObject({
@@ -170,6 +180,24 @@ test('only a store’s owner uploads for it, and only so often', async () => {
     .where('key', '=', `uploads:${owner.id}`)
     .execute();
   expect(await attempt(owner)).toBe('rate_limited');
+});
+
+test('an upload is deleted once nothing has used it for a week', async () => {
+  const { storeId } = await makeCinema(server);
+  const showPicture = (imageUrl) =>
+    server.db.updateTable('stores').set({ imageUrl }).where('id', '=', storeId).execute();
+  const filesAfter = (days) => server.advance(days * DAY_MS).then(storedCount);
+  const copies = IMAGE_WIDTHS.length;
+
+  await showPicture((await send('image', photo)).url);
+  const song = { title: 'Kept', artist: 'Tọ́lá', releaseAt: server.clock.now(), reason: 'A new release' };
+  await admin.post('/admin/songs', { ...song, notes: '', audioUrl: (await send('audio', audio)).url });
+  await Promise.all([send('video', video), send('private-image', photo)]);
+  expect(await filesAfter(6)).toBe(2 * (copies + 1));
+  expect(await filesAfter(1)).toBe(copies + 1);
+
+  await showPicture(null);
+  expect([await filesAfter(7), await filesAfter(7)]).toEqual([copies + 1, 1]);
 });
 
 test('a listing takes only addresses of our own media', async () => {

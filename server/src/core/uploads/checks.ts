@@ -5,6 +5,7 @@ import { fileTypeFromFile } from 'file-type';
 import { parseFile } from 'music-metadata';
 import { Refusal } from '../../platform/errors.ts';
 import { countPixels, type ImageCopy, resizeImage } from '../../platform/images.ts';
+import { isCutShort } from './mp3.ts';
 
 const MEGAPIXEL = 1_000_000;
 
@@ -48,5 +49,6 @@ export async function readAudio(path: string): Promise<{ extension: string; dura
   const { hasVideo, durationMs } = await readTracks(path);
   if (hasVideo) throw wrongKind(AUDIO_FILE);
   if (!durationMs || !Number.isSafeInteger(durationMs)) refuseDamaged();
+  if (format === 'mp3' && (await isCutShort(path))) refuseDamaged();
   return { extension: format === 'mp3' ? 'mp3' : 'm4a', durationMs };
 }

@@ -3,6 +3,7 @@ import { streamFile } from '../../platform/static.ts';
 import type { Context, Handlers, Module } from '../context.ts';
 import { privateUrl, requirePass } from './passes.ts';
 import { privateKey, saveImage, savePrivateAudio, savePrivateImage, saveVideo } from './storage.ts';
+import { clearUploads } from './unused.ts';
 
 const takeImage = async (ctx: Context, { file }: { file: string }) => ({ url: await saveImage(ctx, file) });
 const takeVideo = async (ctx: Context, { file }: { file: string }) => ({ url: await saveVideo(ctx, file) });
@@ -27,4 +28,4 @@ const handlers: Handlers<typeof uploadEndpoints> = {
   },
 };
 
-export const uploads: Module = { handlers };
+export const uploads: Module = { handlers, sweeps: [clearUploads] };

@@ -7,6 +7,7 @@ import { Refusal } from '../../platform/errors.ts';
 import { saveCopies, WIDEST_COPY } from '../../platform/images.ts';
 import type { Context } from '../context.ts';
 import { checkVideo, readAudio, readImage } from './checks.ts';
+import { keepUpload } from './keep.ts';
 
 /** New content gets a new name, so a stored file can be cached for good and a repeat takes no more room. */
 async function nameOf(path: string): Promise<string> {
@@ -22,16 +23,18 @@ export const videoUrl = async (path: string): Promise<string> => `/media/videos/
 
 export const publicKey = (url: string): string => url.replace('/media', 'public');
 
-export async function saveImage({ files }: Context, path: string): Promise<string> {
-  const url = await imageUrl(path);
-  await saveCopies(files, publicKey(url), await readImage(path));
+export async function saveImage(ctx: Context, path: string): Promise<string> {
+  const [copies, url] = [await readImage(path), await imageUrl(path)];
+  await keepUpload(ctx, url);
+  await saveCopies(ctx.files, publicKey(url), copies);
   return url;
 }
 
-export async function saveVideo({ files }: Context, path: string): Promise<string> {
+export async function saveVideo(ctx: Context, path: string): Promise<string> {
   await checkVideo(path);
   const url = await videoUrl(path);
-  await files.save(publicKey(url), createReadStream(path));
+  await keepUpload(ctx, url);
+  await ctx.files.save(publicKey(url), createReadStream(path));
   return url;
 }
 
@@ -47,15 +50,17 @@ export async function findPrivate({ files }: Context, file: string): Promise<str
   return path;
 }
 
-export async function savePrivateImage({ files }: Context, path: string): Promise<string> {
-  const file = `${await nameOf(path)}/${WIDEST_COPY}`;
-  await saveCopies(files, privateKey(file), await readImage(path));
+export async function savePrivateImage(ctx: Context, path: string): Promise<string> {
+  const [copies, file] = [await readImage(path), `${await nameOf(path)}/${WIDEST_COPY}`];
+  await keepUpload(ctx, file);
+  await saveCopies(ctx.files, privateKey(file), copies);
   return file;
 }
 
-export async function savePrivateAudio({ files }: Context, path: string): Promise<string> {
+export async function savePrivateAudio(ctx: Context, path: string): Promise<string> {
   const { extension } = await readAudio(path);
   const file = `${await nameOf(path)}/audio.${extension}`;
-  await files.save(privateKey(file), createReadStream(path));
+  await keepUpload(ctx, file);
+  await ctx.files.save(privateKey(file), createReadStream(path));
   return file;
 }
