@@ -65,6 +65,7 @@ export const LIMITS = {
   waitingInFlood: 100,
   writesInFlight: 3000,
   uploadsInFlight: 50,
+  openStreams: 20_000,
   unreadStreamBytes: 256 * 1024,
 } as const;
 

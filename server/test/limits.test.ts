@@ -117,6 +117,20 @@ test('slow uploads crowd out only other uploads', async () => {
   expect(await post('/admin/uploads/image', 'not a picture')).toBe(415);
 });
 
+test('a process holds only so many streams, and serves everything else meanwhile', async () => {
+  Object.assign(LIMITS, { openStreams: 1 });
+  onTestFinished(() => void Object.assign(LIMITS, { openStreams: SHIPPED.openStreams }));
+  // A place is free once the server has seen the last stream close.
+  let stream;
+  const takePlace = () => expect.poll(async () => (stream = await listen(server, user)).status).toBe(200);
+
+  await takePlace();
+  expect((await listen(server, user)).status).toBe(503);
+  await user.get('/notices');
+  stream.close();
+  await takePlace();
+});
+
 const cheapHash = () => hash('2580', { memoryCost: 8, timeCost: 1, secret: Buffer.from('pepper') });
 const check = (pinHash) => pinMatches(pinHash, '2580', 'pepper');
 

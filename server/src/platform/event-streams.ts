@@ -1,7 +1,9 @@
 import { Readable } from 'node:stream';
 import { LIMITS } from '@faaji/contract/limits';
+import { Refusal } from './errors.ts';
 
 const HEARTBEAT_MS = 25_000;
+const FULL = new Refusal('unavailable', 'Live updates are busy. Try again in a moment.', 10_000);
 
 /** The body of one server-sent events answer. */
 export class EventStream extends Readable {
@@ -38,6 +40,7 @@ export function openEventStreams(): EventStreams {
 
   return {
     open() {
+      if (streams.size >= LIMITS.openStreams) throw FULL;
       const stream = new EventStream();
       streams.add(stream.once('close', () => streams.delete(stream)));
       stream.write(':\n\n');
