@@ -2,6 +2,7 @@ import { plural } from '@faaji/contract/words';
 import { SetupError } from '../src/platform/errors.ts';
 import { runEntry } from '../src/platform/startup.ts';
 import { loadGateway } from '../src/production/gateway-module.ts';
+import { inOtherProcess } from './other-process.ts';
 import { readSamples } from './samples.ts';
 import { checkGateway } from './suite.ts';
 
@@ -14,7 +15,7 @@ await runEntry(undefined, async () => {
     );
   }
   const samples = await readSamples(samplesPath);
-  const [gateway, other] = [await loadGateway(module), await loadGateway(module, 'other')];
+  const [gateway, other] = [await loadGateway(module), await inOtherProcess(module)];
 
   let failures = 0;
   for await (const { name, fault } of checkGateway(gateway, other, samples)) {

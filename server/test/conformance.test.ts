@@ -23,10 +23,11 @@ test('the fake passes', async () => {
 });
 
 test('a module that remembers its references only in memory fails', async () => {
+  await writeFile(join(production.home, 'memory.mjs'), 'export const seen = new Set();');
   await writeFile(
     join(production.home, 'forgetful.mjs'),
     `import fake from '${pathToFileURL(production.env.GATEWAY_MODULE).href}';
-    const seen = new Set();
+    import { seen } from './memory.mjs';
     const noting = (act) => (...call) => (seen.add(call.at(-1)), act(...call));
     const status = async (reference) => (seen.has(reference) ? fake.status(reference) : { status: 'never_seen' });
     export default { ...fake, charge: noting(fake.charge), vend: noting(fake.vend), status };`,

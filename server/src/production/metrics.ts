@@ -5,6 +5,7 @@ import type { Context } from '../core/context.ts';
 import { SetupError } from '../platform/errors.ts';
 import type { Sweeper } from '../platform/sweeps.ts';
 import type { Gateway } from '../ports.ts';
+import { makeCall, relay } from './gateway-module.ts';
 import { watchPayments } from './payment-metrics.ts';
 
 /** The same gateway, with every call timed. */
@@ -15,29 +16,17 @@ export function timed(gateway: Gateway): Gateway {
     labelNames: ['method', 'result'],
     buckets: [0.1, 0.25, 0.5, 1, 2, 4, 8, 12, 30],
   });
-  async function time<Answer>(method: keyof Gateway, call: () => Promise<Answer>): Promise<Answer> {
-    const end = durations.startTimer({ method });
+  return relay(async (call) => {
+    const end = durations.startTimer({ method: call.method });
     try {
-      const answer = await call();
+      const answer = await makeCall(gateway, call);
       end({ result: 'answered' });
       return answer;
     } catch (error) {
       end({ result: 'threw' });
-      // The log would print any other object whole, and a provider's reply can hold tokens.
-      throw error instanceof Error
-        ? error
-        : new Error(`The gateway’s ${method} threw something that is no Error`);
+      throw error;
     }
-  }
-  return {
-    charge: (...call) => time('charge', () => gateway.charge(...call)),
-    vend: (...call) => time('vend', () => gateway.vend(...call)),
-    status: (...call) => time('status', () => gateway.status(...call)),
-    lookUpAccount: (...call) => time('lookUpAccount', () => gateway.lookUpAccount(...call)),
-    lotteryDraws: (...call) => time('lotteryDraws', () => gateway.lotteryDraws(...call)),
-    startCardSetup: (...call) => time('startCardSetup', () => gateway.startCardSetup(...call)),
-    cardSetup: (...call) => time('cardSetup', () => gateway.cardSetup(...call)),
-  };
+  });
 }
 
 function watchRequests(http: FastifyInstance): void {
