@@ -89,30 +89,38 @@ describe('settings', () => {
   });
 });
 
-test('the commands migrate, make the first admin and check the books', { timeout: 120_000 }, async () => {
-  const command = (name, ...args) => production.run({ TOKEN_SECRET: '' }, `src/commands/${name}.ts`, ...args);
-  const ending = (exitCode, words) => ({ exitCode, output: expect.stringContaining(words) });
+test(
+  'the commands migrate, make and remove an admin, and check the books',
+  { timeout: 120_000 },
+  async () => {
+    const command = (name, ...args) =>
+      production.run({ TOKEN_SECRET: '' }, `src/commands/${name}.ts`, ...args);
+    const ending = (exitCode, words) => ({ exitCode, output: expect.stringContaining(words) });
 
-  expect(await command('check-books')).toEqual(ending(1, 'npm run migrate'));
-  expect(await command('migrate')).toEqual(ending(0, 'up to date'));
-  expect(await command('make-admin', '07015550142')).toEqual(ending(1, '0701 555 0142 has no account'));
+    expect(await command('check-books')).toEqual(ending(1, 'npm run migrate'));
+    expect(await command('migrate')).toEqual(ending(0, 'up to date'));
+    expect(await command('make-admin', '07015550142')).toEqual(ending(1, '0701 555 0142 has no account'));
 
-  const user = await production.seed((seeding) => seeding.user({ balanceKobo: naira(500) }));
-  expect(await command('make-admin', ...formatPhone(user.phone).split(' '))).toEqual(
-    ending(0, 'is an admin'),
-  );
-  expect(await production.db.selectFrom('users').select('isAdmin').execute()).toEqual([{ isAdmin: true }]);
-  expect(await production.db.selectFrom('auditLog').select('action').execute()).toEqual([
-    { action: 'Made an admin' },
-  ]);
+    const user = await production.seed((seeding) => seeding.user({ balanceKobo: naira(500) }));
+    expect(await command('make-admin', ...formatPhone(user.phone).split(' '))).toEqual(
+      ending(0, 'is an admin'),
+    );
+    const roles = production.db.selectFrom('users').select('isAdmin');
+    expect(await roles.execute()).toEqual([{ isAdmin: true }]);
+    expect(await command('remove-admin', user.phone)).toEqual(ending(0, 'no longer an admin'));
+    expect(await roles.execute()).toEqual([{ isAdmin: false }]);
+    expect(
+      await production.db.selectFrom('auditLog').select('action').orderBy('createdAt').execute(),
+    ).toEqual([{ action: 'Made an admin' }, { action: 'Removed an admin' }]);
 
-  expect(await command('check-books')).toEqual(ending(0, 'The books balance.'));
-  await production.db
-    .updateTable('wallets')
-    .set({ balanceKobo: naira(501) })
-    .execute();
-  expect(await command('check-books')).toEqual(ending(2, '₦501.00 recorded, ₦500.00 in the ledger'));
-});
+    expect(await command('check-books')).toEqual(ending(0, 'The books balance.'));
+    await production.db
+      .updateTable('wallets')
+      .set({ balanceKobo: naira(501) })
+      .execute();
+    expect(await command('check-books')).toEqual(ending(2, '₦501.00 recorded, ₦500.00 in the ledger'));
+  },
+);
 
 describe('changing a secret', () => {
   async function restarted(user, settings) {
@@ -154,14 +162,16 @@ test('a stop in the middle of a long sweep finishes the rows in hand and leaves 
     .insertInto('texts')
     .values(Array.from({ length: 100 }, () => text))
     .execute();
-  await expect.poll(() => finishers).toHaveLength(4);
+  const texts = backlog.db.selectFrom('texts').select('nextAttemptAt');
+  // Four are being sent, and four more wait their turn.
+  await expect.poll(() => texts.where('nextAttemptAt', '>', now).execute()).toHaveLength(8);
+  expect(finishers).toHaveLength(4);
 
   const stopped = busy.stop();
   send.mockResolvedValue();
   for (const finish of finishers) finish();
   await stopped;
-  const left = await backlog.db.selectFrom('texts').select('nextAttemptAt').execute();
-  expect(left).toEqual(Array.from({ length: 96 }, () => ({ nextAttemptAt: now })));
+  expect(await texts.execute()).toEqual(Array.from({ length: 92 }, () => ({ nextAttemptAt: now })));
 });
 
 test('a database error is logged without the values that it quotes', async () => {

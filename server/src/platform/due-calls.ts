@@ -8,8 +8,8 @@ import { eachDue } from './sweeps.ts';
 const CLAIMS_AT_ONCE = 4;
 const CALLS_AT_ONCE = 1000;
 
-function openCalls({ log }: Scope) {
-  const inTurn = pLimit(CALLS_AT_ONCE);
+function openCalls({ log }: Scope, atOnce: number) {
+  const inTurn = pLimit(atOnce);
   const underWay = new Set<Promise<unknown>>();
 
   /** Waits for room among the calls, but not for an answer. */
@@ -39,11 +39,12 @@ export function callForEachDue<
   due: (db: Database, now: Date) => SelectQueryBuilder<Tables, From, Row>,
   claim: (tx: Within<Context>, row: Row) => Promise<Claim | undefined>,
   call: (context: Context, claimed: Claim) => Promise<unknown>,
+  callsAtOnce = CALLS_AT_ONCE,
 ): (context: Context) => Promise<void> {
   // Runs overlap only to wait. Claiming together, they would chase the same rows and fill the pool.
   const oneAtATime = pLimit(1);
   return (context) => {
-    const calls = openCalls(context);
+    const calls = openCalls(context, callsAtOnce);
     async function work(tx: Within<Context>, row: Row): Promise<void> {
       const claimed = await claim(tx, row);
       if (claimed) tx.afterCommit(() => calls.start(() => call(context, claimed)));
