@@ -1,6 +1,3 @@
-export const escapeHtml = (text: string): string =>
-  text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
-
 /** The plain page around the dev panel and the fake gateway's card form. */
 export const htmlPage = (title: string, body: string): string => `<!doctype html>
 <html lang="en">

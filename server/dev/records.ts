@@ -1,6 +1,6 @@
 import { type Generated, type Kysely, sql } from 'kysely';
-import { pino } from 'pino';
 import { openDatabase } from '../src/platform/database.ts';
+import { openLog } from '../src/platform/log.ts';
 import type { GatewayCard } from '../src/ports.ts';
 
 interface RecordTables {
@@ -28,7 +28,7 @@ export type Records = Kysely<RecordTables>;
 
 /** What the stand-ins remember across restarts: in their own schema, over their own connections. */
 export async function openRecords(databaseUrl: string): Promise<Records> {
-  const records = openDatabase<RecordTables>(databaseUrl, 3, pino({ level: 'silent' }));
+  const records = openDatabase<RecordTables>(databaseUrl, 3, openLog('silent'));
   await sql`
     select pg_advisory_xact_lock(hashtextextended('dev', 0));
     create schema if not exists dev;

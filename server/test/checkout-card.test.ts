@@ -20,7 +20,7 @@ const chargesFor = ({ id }) =>
 const ONE_CHARGE = [{ calls: 1, amountKobo: naira(5000) }];
 
 /** Holds back the gateway's answers to the calls that `held` picks, until `release`. */
-function stall(method, held = (..._call) => true) {
+function holdAnswers(method, held = (..._call) => true) {
   const answer = server.gateway[method];
   const stalled = { calls: 0 };
   const released = new Promise((resolve) => (stalled.release = resolve));
@@ -88,7 +88,7 @@ test('"never seen" repeats the call under its reference, even once the card is d
 test('a stalled provider gives "pending", and more such payments than connections slow nobody else', async () => {
   const [user, other] = [await server.user(), await server.user()];
   const count = 3 * POOL_SIZE;
-  const provider = stall('charge', (_card, amountKobo) => amountKobo === naira(5000));
+  const provider = holdAnswers('charge', (_card, amountKobo) => amountKobo === naira(5000));
   const answers = race(
     count,
     () => fund(user),
@@ -109,7 +109,7 @@ test('recovering one payment does not wait for a stalled question about another'
   const user = await server.user();
   await server.setGateway({ charge: 'arrive_late', delayMs: HOUR_MS });
   const stuck = await fund(user);
-  const provider = stall('status', (reference) => reference.startsWith(stuck.id));
+  const provider = holdAnswers('status', (reference) => reference.startsWith(stuck.id));
   const gaveUp = vi.spyOn(server.ctx.log, 'warn');
   await server.clock.advance(HOUR_MS);
   await expect.poll(() => provider.calls).toBeGreaterThan(0);
@@ -126,7 +126,7 @@ test('recovering one payment does not wait for a stalled question about another'
 
 test('two questions that hear of one charge together credit it once', async () => {
   const user = await server.user();
-  const provider = stall('charge');
+  const provider = holdAnswers('charge');
   const paying = fund(user);
   await expect.poll(() => provider.calls).toBe(1);
   await server.clock.advance(MINUTE_MS);

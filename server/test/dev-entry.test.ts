@@ -1,8 +1,6 @@
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { get } from 'node:http';
-import { join } from 'node:path';
 import { naira } from '@faaji/contract/money';
 import { MINUTE_MS } from '@faaji/contract/time';
 import getPort from 'get-port';
@@ -12,18 +10,16 @@ import { throwawayDatabase } from '../dev/database.ts';
 import { startDev } from '../dev/start-dev.ts';
 import { migrate } from '../src/platform/migrate.ts';
 import { devControls, outcome, signedIn } from './support/client.ts';
+import { runScript } from './support/run-script.ts';
 import { testServer } from './support/server.ts';
 
 const server = await testServer();
 const addressWith = (parts) => Object.assign(new URL(server.databaseUrl), parts).href;
 
 function launch(settings) {
-  const child = spawn(process.execPath, ['--import', 'tsx', join(import.meta.dirname, '../dev/main.ts')], {
-    env: { ...process.env, PORT: '0', DATABASE_URL: server.databaseUrl, ...settings },
-  });
-  const entry = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (entry.output += text));
-  onTestFinished(() => void child.kill('SIGKILL'));
+  const env = { ...process.env, PORT: '0', DATABASE_URL: server.databaseUrl, ...settings };
+  const entry = runScript('.', env, 'dev/main.ts');
+  onTestFinished(() => void entry.child.kill('SIGKILL'));
   return entry;
 }
 

@@ -1,11 +1,12 @@
 import { inLagos } from '@faaji/contract/time';
 import formBody from '@fastify/formbody';
+import { htmlEscape } from 'escape-goat';
 import type { FastifyPluginAsync } from 'fastify';
 import { z } from 'zod';
 import { notFound } from '../../src/platform/errors.ts';
 import { validate } from '../../src/platform/schemas.ts';
 import type { Clock } from '../../src/ports.ts';
-import { escapeHtml, htmlPage } from '../html.ts';
+import { htmlPage } from '../html.ts';
 import type { Records } from '../records.ts';
 import { TEST_CARDS, tokenise } from './test-cards.ts';
 
@@ -15,7 +16,7 @@ const digitsOf = (text: string) => text.replace(/\D/g, '');
 
 function render(returnUrl: string, typed = blank, error = ''): string {
   const input = (name: keyof typeof blank, hint: string) =>
-    `<input name="${name}" value="${escapeHtml(typed[name])}" placeholder="${hint}" inputmode="numeric" autocomplete="off" required>`;
+    `<input name="${name}" value="${htmlEscape(typed[name])}" placeholder="${hint}" inputmode="numeric" autocomplete="off" required>`;
   return htmlPage(
     'Add a debit card',
     `<p>This page belongs to the test gateway. No real card works here.</p>
@@ -23,7 +24,7 @@ function render(returnUrl: string, typed = blank, error = ''): string {
       ${error && `<p role="alert">${error}</p>`}
       <label>Card number ${input('number', '0000 0000 0000 0000')}</label>
       <div class="row"><label>Expiry ${input('expiry', 'MM/YY')}</label><label>CVV ${input('cvv', '123')}</label></div>
-      <div class="row"><a href="${escapeHtml(returnUrl)}">Cancel</a><button>Save card</button></div>
+      <div class="row"><a href="${htmlEscape(returnUrl)}">Cancel</a><button>Save card</button></div>
     </form></section>
     <section><h2>Test cards</h2>
       <ul>${TEST_CARDS.map((card) => `<li><b>${card.number}</b> <small>${card.result}</small></li>`).join('')}</ul>

@@ -1,11 +1,7 @@
-import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
 import getPort from 'get-port';
 import { throwawayDatabase } from '../../dev/database.ts';
 import { startDev } from '../../dev/start-dev.ts';
@@ -13,23 +9,12 @@ import { openDatabase } from '../../src/platform/database.ts';
 import { openLog } from '../../src/platform/log.ts';
 import { DATABASE_MARK } from '../../src/production/entry.ts';
 import { devControls } from './client.ts';
+import { runScript } from './run-script.ts';
 import { startSmtp } from './smtp.ts';
-
-const SERVER = join(import.meta.dirname, '../..');
-const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
 export const newSecret = () => randomBytes(32).toString('hex');
 
 export const freePort = () => getPort({ host: '127.0.0.1' });
-
-/** Runs one of the server's entries in a process of its own, with no settings but `env`. */
-function runScript(cwd, env, script, ...args) {
-  const child = spawn(process.execPath, ['--import', TSX, join(SERVER, script), ...args], { cwd, env });
-  const run = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
-  for (const stream of [child.stdout, child.stderr])
-    stream.setEncoding('utf8').on('data', (text) => (run.output += text));
-  return run;
-}
 
 const listening = (run) =>
   new Promise((resolve, reject) => {
