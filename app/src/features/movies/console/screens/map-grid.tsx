@@ -5,7 +5,6 @@ import { useColours } from '../../../../ui/theme';
 import { size } from '../../../../ui/tokens';
 import { Touchable } from '../../../../ui/touchable';
 import { type ArrowKeys, useArrowKeys } from '../../seats/arrow-keys';
-import { CinemaScreen } from '../../seats/auditorium';
 import { floorPlan, type PlacedSeat } from '../../seats/floor-plan';
 import { SeatDrawing } from '../../seats/seat';
 import { MapFrame } from '../map-frame';
@@ -33,7 +32,6 @@ export function MapGrid({ map, onDraw }: Props) {
         {...groupProps}
         style={{ width: plan.width, height: plan.height }}
       >
-        <CinemaScreen width={plan.width} />
         {plan.seats.map((seat) => (
           <Place key={seat.name} {...seat} {...seatProps(seat)} gap={!seats.has(seat.name)} onDraw={onDraw} />
         ))}
