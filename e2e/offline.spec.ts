@@ -64,12 +64,12 @@ test('acceptance 11: in airplane mode, tickets show after a reload and Send is d
   await test.step('Send waits for the network, and recovers by itself', async () => {
     await tap(page, 'Send money');
     await page.getByLabel('Amount').fill('500');
-    await expect(button(page, 'Continue')).toBeDisabled();
+    await expect(button(page, /^Continue/)).toBeDisabled();
     await expect(text(page, 'You’re offline. Reconnect to continue.')).toBeVisible();
 
     network.restore();
     await setOffline(page, false);
-    await expect(button(page, 'Continue')).toBeEnabled();
+    await expect(button(page, /^Continue/)).toBeEnabled();
     await expect(text(page, 'left of today’s limit')).toBeVisible();
     await expect(page.getByLabel('Amount')).toHaveValue('500');
   });

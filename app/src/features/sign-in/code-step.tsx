@@ -12,7 +12,7 @@ import { inSignInWords } from './words';
 
 interface Props {
   phone: string;
-  resendAt: string;
+  resendAt?: string;
   sending: { isPending: boolean; error: Error | null; mutate: (phone: string) => void };
   onBack: () => void;
 }

@@ -20,7 +20,7 @@ import { radius } from '../../ui/tokens';
 interface Props {
   phone?: string;
   sending: { isPending: boolean; error: Error | null };
-  onSubmit: (phone: string) => void;
+  onSubmit: (phone: string, hasCode: boolean) => void;
 }
 
 function Farewell() {
@@ -33,7 +33,8 @@ export function PhoneStep({ phone = '', sending, onSubmit }: Props) {
   const { brand } = useColours();
   const form = useForm({
     defaultValues: { phone: formatPhone(phone) },
-    onSubmit: ({ value }) => onSubmit(valueOf(parsePhone(value.phone))),
+    onSubmitMeta: { hasCode: false },
+    onSubmit: ({ value, meta }) => onSubmit(valueOf(parsePhone(value.phone)), meta.hasCode),
   });
 
   return (
@@ -66,6 +67,13 @@ export function PhoneStep({ phone = '', sending, onSubmit }: Props) {
         )}
       </form.Field>
       <Failure error={sending.error} />
+      {/* A phone that is short of memory restarts the app while its owner reads the SMS. */}
+      <Button
+        compact
+        variant="link"
+        label="I already have a code"
+        onPress={() => form.handleSubmit({ hasCode: true })}
+      />
       <Row gap={12}>
         <IconDisc glyph={ShieldCheck} tone="good" />
         <Text variant="small" colour="muted" grow>
