@@ -4,7 +4,6 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import proxy from '@fastify/http-proxy';
 import type { FastifyPluginAsync } from 'fastify';
-import { SetupError } from '../src/platform/errors.ts';
 
 const APP = join(import.meta.dirname, '../../app');
 
@@ -14,17 +13,18 @@ export const bundlerProxy: FastifyPluginAsync<{ port: number }> = async (http, {
   await http.register(proxy, { upstream: `http://localhost:${port}`, websocket: true });
 };
 
-/** Starts Expo's bundler, which ends when this process does, and waits until it answers. */
+/** Starts Expo's bundler, and waits until it answers. When it or this process ends, so does the other. */
 export async function startBundler(port: number): Promise<void> {
   const expo = createRequire(join(APP, 'package.json')).resolve('expo/bin/cli');
-  const bundler = spawn(process.execPath, [expo, 'start', '--port', String(port)], {
+  const bundler = spawn(process.execPath, [expo, 'start', '--localhost', '--port', String(port)], {
     cwd: APP,
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   process.once('exit', () => bundler.kill());
+  bundler.once('exit', () => {
+    console.error('\nThe app’s bundler stopped. Its message is above.\n');
+    process.exit(1);
+  });
 
-  while (!(await fetch(`http://localhost:${port}/status`).catch(() => undefined))?.ok) {
-    if (bundler.exitCode !== null) throw new SetupError('The app’s bundler stopped. Its message is above.');
-    await sleep(200);
-  }
+  while (!(await fetch(`http://localhost:${port}/status`).catch(() => undefined))?.ok) await sleep(200);
 }

@@ -36,7 +36,7 @@ await runEntry(DATABASE_URL, async () => {
     ({ phone, displayName, about }) => `  ${formatPhone(phone)}  ${displayName}, ${about}`,
   );
   console.log(`
-${withApp ? 'App' : 'API'}        ${address}
+${withApp ? `App        ${address}  (open this, not the bundler’s port; the first page can take a minute)` : `API        ${address}`}
 Dev panel  ${address}/dev
 
 Sign in with any Nigerian mobile number, or as one of these (PIN ${DEV_PIN}):

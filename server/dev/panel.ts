@@ -66,7 +66,7 @@ export function renderPanel(switches: FakeGateway['switches'], now: Date): strin
       <label>Card charges ${choice('charge')}</label>
       <label>Vends ${choice('vend')}</label>
       <label>Meter and account look-ups ${choice('lookUp')}</label>
-      <small>Billers know every number but ${UNKNOWN_ACCOUNT}. “Fail” makes them unreachable.</small>
+      <p><small>Billers know every number but ${UNKNOWN_ACCOUNT}. “Fail” makes them unreachable.</small></p>
       <label>Delay in milliseconds <input name="delayMs" type="number" min="0" value="${switches.delayMs}"></label></section>
     <section><h2>Lottery</h2><p>The next draw’s numbers will be ${fakeResult(closingFrom(now)).join(', ')}.</p></section>
     <section><h2>Clock</h2><p>It is ${formatDateTime(now)} in Lagos.</p><div class="row" id="clock">${jumps.join('')}</div></section>
