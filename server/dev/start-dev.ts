@@ -28,6 +28,7 @@ const DEFAULTS = {
   poolSize: 10,
   tokenSecret: 'a token secret that is only for development',
   pinPepper: 'a PIN pepper that is only for development',
+  publicUrl: 'https://faaji.example',
   support: { label: 'help@faaji.example', url: 'mailto:help@faaji.example' },
   logLevel: 'error',
 } as const;

@@ -20,6 +20,7 @@ await runInProduction(async () => {
     oldPinPeppers: env.OLD_PIN_PEPPERS,
     trustedProxies: env.TRUSTED_PROXIES,
     httpsOnly: true,
+    publicUrl: env.PUBLIC_URL,
     support: env.SUPPORT_CONTACT,
     logLevel: env.LOG_LEVEL,
     webDirectory: env.WEB_DIR,

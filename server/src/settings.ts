@@ -17,6 +17,8 @@ export interface Settings {
   trustedProxies?: string[];
   /** Cookies are `Secure` on every host but loopback, whatever a proxy says of the protocol. */
   httpsOnly?: boolean;
+  /** Where customers open the app. */
+  publicUrl: string;
   support: Me['support'];
   logLevel: LevelWithSilent;
   /** The built web app, when this server is to serve it. */

@@ -118,7 +118,13 @@ test('an invitation that could not be sent goes later, once, as one plain SMS', 
 
   await server.advance(5 * MINUTE_MS);
   await server.advance(5 * MINUTE_MS);
-  expect(await server.textsTo(phone)).toEqual(['Olabisi sent you N500.00']);
+  expect(await server.textsTo(phone)).toEqual(['Olabisi sent you N500.00 https://faaji.example']);
+});
+
+test('a long invitation is cut to one SMS, and keeps its link', async () => {
+  const [user, phone] = [await server.user(), '+2347015550177'];
+  await transact(server.ctx, (tx) => invite(tx, user.id, phone, 'x'.repeat(200)));
+  expect(await server.textsTo(phone)).toEqual([' https://faaji.example'.padStart(159, 'x')]);
 });
 
 test('a poll gets only what came after its last notice', async () => {

@@ -104,7 +104,7 @@ test('money for a number with no account is held, announced by SMS, and claimed 
   expect(await steps(ada, sent)).toEqual(['debited', 'held']);
   expect((await ada.get('/activity?type=send')).items).toMatchObject([{ held: true }]);
   expect(await server.textsTo(phone)).toEqual([
-    'Olabisi sent you N2,000.00. Sign in to Faaji with this number within 14 days to get it.',
+    'Olabisi sent you N2,000.00. Sign in to Faaji with this number within 14 days to get it. https://faaji.example',
   ]);
   await ada.pay(to(phone, 500));
 

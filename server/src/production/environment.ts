@@ -112,6 +112,9 @@ const schema = z.object({
   SMS_TO: z.string(AN_ADDRESS).refine((text) => /^[\w+.=-]+@[\w.-]+$/.test(sample(text)), AN_ADDRESS),
   SMS_SUBJECT: template.default(''),
   SMS_BODY: template.default('{text}'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https$/, error: 'Give the https:// address at which customers open the app.' })
+    .transform((url) => new URL(url).origin),
   SUPPORT_CONTACT: contact,
   HOST: host,
   PORT: port.default(3000),

@@ -38,6 +38,7 @@ export async function prepareProduction() {
     SMTP_URL: smtp.url,
     SMS_FROM: 'texts@faaji.example',
     SMS_TO: '{digits}@sms.example',
+    PUBLIC_URL: 'https://faaji.example',
     SUPPORT_CONTACT: '+234 (0)700 000 0000',
     DRAIN_SECONDS: '0',
     NODE_EXTRA_CA_CERTS: join(home, 'smtp.pem'),

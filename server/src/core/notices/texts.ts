@@ -10,23 +10,24 @@ const RETRY_MS = 5 * MINUTE_MS;
 const SENDS_AT_ONCE = 4;
 
 /** One SMS holds 160 plain characters, but only 70 once any of them is not ASCII. */
-const asOneSms = (text: string) =>
+const inAscii = (text: string) =>
   text
     .replaceAll('₦', 'N')
     .replaceAll('’', "'")
     .normalize('NFKD')
     .replace(/[^\s -~]/g, '')
     .replace(/\s+/g, ' ')
-    .trim()
-    .slice(0, MAX_LENGTH);
+    .trim();
 
-/** Texts a number with no account about something that `senderId` left waiting for it. */
+/** Texts a number with no account about something that `senderId` left waiting for it, and where to get it. */
 export async function invite(tx: Transaction, senderId: string, phone: string, text: string): Promise<void> {
   await countCall(tx, 'invitations', senderId);
+  const link = ` ${tx.settings.publicUrl}`;
+  const body = inAscii(text).slice(0, MAX_LENGTH - link.length) + link;
   const now = tx.clock.now();
   await tx.db
     .insertInto('texts')
-    .values({ phone, body: asOneSms(text), nextAttemptAt: now, expiresAt: addMs(now, DAY_MS) })
+    .values({ phone, body, nextAttemptAt: now, expiresAt: addMs(now, DAY_MS) })
     .execute();
 }
 
