@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { naira } from '@faaji/contract/money';
 import { checkoutPath, outcome, pay } from './support/pay.ts';
-import { button, enterPin, tap, text } from './support/screen.ts';
+import { button, DESKTOP, enterPin, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
 const AIRTIME = { kind: 'airtime', phone: '08031234567', amountKobo: naira(500) };
@@ -40,10 +40,14 @@ test('an admin lifts an admin’s freeze, and a code and the PIN lift one’s ow
   await tap(page, 'Back');
   await expect(text(page, 'Your account is frozen. Unfreeze it')).toBeVisible();
 
-  const desk = await open(await server.user({ admin: true }), '/console/admin/customers');
-  await desk.getByLabel('Search by phone or name').fill('olabisi frost');
+  const desk = await open(await server.user({ admin: true }), '/console/admin/customers', DESKTOP);
   await choose(desk, 'Ọlábísí Frost');
   await desk.getByLabel('Reason').fill('Reported stolen');
+  // The open form keeps its text, whatever becomes of the list beside it.
+  await desk.getByLabel('Search by phone or name').fill('nobody at all');
+  await expect(text(desk, 'Nobody found')).toBeVisible();
+  await desk.getByLabel('Search by phone or name').fill('olabisi frost');
+  await expect(desk.getByRole('button', { name: 'Ọlábísí Frost' })).toBeVisible();
   await tap(desk, 'Freeze account');
   await expect(text(page, 'Faaji has frozen your account')).toBeVisible();
   await expect(button(page, 'Unfreeze')).toBeHidden();

@@ -1,3 +1,6 @@
+/** Options for `open`. */
+export const DESKTOP = { viewport: { width: 1280, height: 800 } };
+
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 export const tap = (page, name) => button(page, name).click();

@@ -5,7 +5,7 @@ import { formatPhone } from '@faaji/contract/phone';
 import { useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { usePages } from '../../../api/client';
+import { useApi, usePages } from '../../../api/client';
 import { ConsoleScreen } from '../../../core/console/console-screen';
 import { useOpenRow } from '../../../core/console/open-row';
 import type { ConsolePage } from '../../../core/console/pages';
@@ -39,9 +39,10 @@ function Customers() {
   const [typed, setTyped] = useState(linked);
   const [only, setOnly] = useState<(typeof FILTERS)[number]['only']>();
   const customers = usePages('GET /admin/customers', { query: { search: useSettled(typed.trim()), only } });
-  const { openId, onOpen, close } = useOpenRow();
+  const { openId, row, onOpen, close } = useOpenRow(customers.data);
   // Lifting a freeze can take the row off this list, and its last copy would still say frozen.
-  const customer = customers.data?.find(({ id }) => id === openId);
+  const opened = useApi('GET /admin/customers', { query: { search: openId } }, { enabled: Boolean(openId) });
+  const customer = opened.data?.items.find(({ id }) => id === openId) ?? row;
   return (
     <ConsoleScreen
       title="Customers"
