@@ -61,6 +61,7 @@ describe('holding', () => {
   test('a hold lapses after 10 minutes, and those watching the map hear of it', async () => {
     const [show, user, other] = [await makeCinema(server), await buyer(), await buyer()];
     const stream = await listen(server, other, `/showtimes/${show.showtimeId}/stream`);
+    await expect.poll(() => stream.named('ready')).toHaveLength(1);
     const quote = await quoteSeats(user, show, ['A1']);
     await expect.poll(() => stream.named('changed')).toHaveLength(1);
     await server.advance(10 * MINUTE_MS);

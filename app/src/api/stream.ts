@@ -90,8 +90,8 @@ function keepOpen(
 }
 
 /**
- * Hears a stream while its screen is in front. Every new connection after the first counts as a `changed`
- * event, so a screen that reloads on those catches up after a gap, and polls where no stream gets through.
+ * Hears a stream while its screen is in front. Each try at connecting after the first counts as a `changed`
+ * event, so a screen that reloads on every event misses nothing, and polls where no stream gets through.
  */
 export function useStream<R extends StreamRoute>(
   route: R,

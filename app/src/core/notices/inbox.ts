@@ -14,16 +14,16 @@ export function openInbox(announce: (notices: Notice[], more: boolean) => void) 
   let queued = false;
   // A new device takes its place at once. Any other waits for the stream, whose greeting prompts a check.
   let checks = Promise.resolve(place.persist.rehydrate())
-    .then(() => (place.getState().started ? undefined : fetchNew()))
-    .catch(() => undefined);
+    .then(() => (place.getState().started ? false : fetchNew()))
+    .catch(() => false);
 
-  async function fetchNew(): Promise<void> {
+  async function fetchNew(): Promise<boolean> {
     queued = false;
-    if (!open) return;
+    if (!open) return false;
     const { started, lastId } = place.getState();
     const query = { after: lastId, limit: started ? ANNOUNCED_AT_ONCE : 1 };
     const { items, nextCursor } = await api('GET /notices', { query });
-    if (!open) return;
+    if (!open) return false;
 
     void place.setState({ started: true, lastId: items[0]?.id ?? lastId });
     // What came before this device signed in is not news.
@@ -32,14 +32,15 @@ export function openInbox(announce: (notices: Notice[], more: boolean) => void) 
         items.filter(({ read }) => !read),
         nextCursor !== null,
       );
+    return started && items.length > 0;
   }
 
   return {
-    /** Checks take turns. One that fails leaves the place as it was, for the next. */
-    check(): void {
-      if (queued) return;
+    /** Returns whether there was news. Checks take turns, and one that fails leaves the place for the next. */
+    check(): Promise<boolean> {
+      if (!queued) checks = checks.then(fetchNew).catch(() => false);
       queued = true;
-      checks = checks.then(fetchNew).catch(() => undefined);
+      return checks;
     },
     close(): void {
       open = false;

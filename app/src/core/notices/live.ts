@@ -58,8 +58,9 @@ export function useLiveNotices(): void {
     if (mayNotify && online) registerDevice().catch(() => undefined);
   }, [mayNotify, online]);
 
-  useStream('GET /stream', { inBackground: mayNotify }, ({ event }) => {
-    inbox.current?.check();
-    if (event === 'changed') refreshSoon();
+  useStream('GET /stream', { inBackground: mayNotify }, async ({ event }) => {
+    const hadNews = inbox.current?.check();
+    // What happened before the stream opened may still be newer than the screen.
+    if (event !== 'ready' || (await hadNews)) refreshSoon();
   });
 }

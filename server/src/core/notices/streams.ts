@@ -10,7 +10,7 @@ import { walletAccount } from '../ledger/accounts.ts';
 import { noticesOf } from './notices.ts';
 
 /** A stream that says `changed` each time the topic is woken, and then calls `onWake`. */
-export function follow(ctx: Context, caller: Caller, topic: string, onWake?: () => void): EventStream {
+function openStream(ctx: Context, caller: Caller, topic: string, onWake?: () => void): EventStream {
   if (ctx.topics.listenerCount(accessTopic(caller.id)) >= LIMITS.streamsPerCustomer) {
     throw new Refusal('rate_limited', 'Too many live connections. Close another tab.', MINUTE_MS);
   }
@@ -20,6 +20,13 @@ export function follow(ctx: Context, caller: Caller, topic: string, onWake?: () 
     onWake?.();
   };
   return stream.once('close', ctx.topics.listen(topic, changed));
+}
+
+/** Streams a topic's changes. Its `ready` is the cue to read again: a change just before it went unheard. */
+export function follow(ctx: Context, caller: Caller, topic: string): EventStream {
+  const stream = openStream(ctx, caller, topic);
+  stream.send('ready', {});
+  return stream;
 }
 
 /** Asks `admit` again whenever the caller may have lost a sign-in or a right, and ends the stream if it refuses. */
@@ -64,7 +71,7 @@ export async function followNotices(
   const catchUp = () => {
     reading = reading.then(sendNew).catch(() => stream.finish());
   };
-  const stream = follow(ctx, caller, walletAccount(caller.id), catchUp);
+  const stream = openStream(ctx, caller, walletAccount(caller.id), catchUp);
   // A client that has had no notice yet still needs a place to resume from.
   if (!resumeId) stream.send('ready', {}, last?.id ?? NIL);
   catchUp();
