@@ -1,8 +1,13 @@
+import { RATES } from '@faaji/contract/limits';
+import { naira } from '@faaji/contract/money';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { activity } from '../src/features/activity/index.ts';
 import { batched, shared } from '../src/platform/batches.ts';
 import { STATEMENTS_PER_CONNECTION } from '../src/platform/prepared.ts';
+import { countCall } from '../src/platform/rates.ts';
 import { transact } from '../src/platform/scope.ts';
+import { statement } from '../src/platform/statements.ts';
 import { outcome } from './support/client.ts';
 import { testServer } from './support/server.ts';
 
@@ -35,14 +40,65 @@ test('a search is planned afresh each time', async () => {
 });
 
 test('callers in one turn share a query, and each gets only their own rows', async () => {
-  const asked = [];
   const find = batched(
-    (_ctx, letters) => ({ execute: async () => (asked.push(letters), ['ant', 'bee', 'ape']) }),
-    (word, letter) => word.startsWith(letter),
+    (_ctx, letters) => sql`select unnest(array['ant', 'bee', 'ape']) as word, ${letters}::text[] as asked`,
+    ({ word }, letter) => word.startsWith(letter),
   );
   const answers = await Promise.all(['a', 'b', 'c', 'b'].map((letter) => find(ctx, letter)));
-  expect(answers).toEqual([['ant', 'ape'], ['bee'], [], ['bee']]);
-  expect(asked).toEqual([['a', 'b', 'c']]);
+  expect(answers.map((rows) => rows.map(({ word }) => word))).toEqual([['ant', 'ape'], ['bee'], [], ['bee']]);
+  expect(answers[0][0].asked).toEqual(['a', 'b', 'c']);
+});
+
+test('a statement is built once for each set of values, and takes fresh ones and the time at each run', async () => {
+  let builds = 0;
+  const echo = statement(({ clock }, { word, other }) => {
+    builds++;
+    return sql`select ${word}::text as word, ${other ?? 'left out'}::text as other, ${clock.now()}::timestamptz as at`;
+  });
+  const run = async (atMs, values) => (await echo({ db, clock: { now: () => new Date(atMs) } }, values))[0];
+  expect(await run(1, { word: 'a', other: null })).toEqual({ word: 'a', other: null, at: new Date(1) });
+  expect(await run(2, { word: "'; --", other: 'b' })).toEqual({ word: "'; --", other: 'b', at: new Date(2) });
+  expect(builds).toBe(1);
+  expect(await run(3, { word: 'c', other: undefined })).toMatchObject({ word: 'c', other: 'left out' });
+});
+
+test('calls counted together are refused only from the first one past the rate', async () => {
+  const { count } = RATES.dataExports;
+  const calls = (...callers) =>
+    Promise.all(callers.map((who) => outcome(countCall(ctx, 'dataExports', who))));
+  await calls(...Array(count - 2).fill('ada'));
+  expect(await calls('ada', 'bisi', 'ada', 'ada', 'bisi')).toEqual(['ok', 'ok', 'ok', 'rate_limited', 'ok']);
+});
+
+test('customers who list together each get their own page', async () => {
+  const [ada, bisi, chidi] = await Promise.all(
+    [300, 200, 0].map((amount) => server.user({ balanceKobo: naira(amount) })),
+  );
+  await ada.pay({ kind: 'send', phone: bisi.phone, amountKobo: naira(100) });
+  async function list(caller, query) {
+    const { items, nextCursor } = await activity.handlers['GET /activity'](ctx, {
+      caller,
+      query: { limit: 5, ...query },
+    });
+    return [...items.map(({ type }) => type), nextCursor !== null];
+  }
+  expect(
+    await Promise.all([
+      list(ada),
+      list(chidi),
+      list(bisi),
+      list(ada),
+      list(ada, { limit: 1 }),
+      list(bisi, { type: 'fund' }),
+    ]),
+  ).toEqual([
+    ['send', 'fund', false],
+    [false],
+    ['receive', 'fund', false],
+    ['send', 'fund', false],
+    ['send', true],
+    ['fund', false],
+  ]);
 });
 
 test('a caller never gets a read that began before they asked', async () => {

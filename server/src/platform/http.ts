@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { type ServerResponse, STATUS_CODES } from 'node:http';
+import { constants } from 'node:zlib';
 import { LIMITS } from '@faaji/contract/limits';
 import { type Problem, PROBLEM_STATUS } from '@faaji/contract/problems';
 import { SECOND_MS } from '@faaji/contract/time';
@@ -22,6 +23,9 @@ const STOP_GRACE_MS = 15 * SECOND_MS;
 
 /** This much takes about a millisecond. In the thread pool it would wait far longer, behind PIN hashes. */
 const COMPRESS_IN_PLACE_BYTES = 48 * 1024;
+
+/** Half the time of the plugin's default, for a few percent more bytes. */
+const BROTLI_QUALITY = 2;
 
 export async function createHttp(
   { log, clock, stopping }: Scope,
@@ -71,6 +75,7 @@ export async function compressed(
   await http.register(async (scoped) => {
     await scoped.register(compress, {
       encodings: ['br', 'gzip'],
+      brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY } },
       globalDecompression: false,
       syncThreshold: COMPRESS_IN_PLACE_BYTES,
     });

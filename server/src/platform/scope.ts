@@ -1,10 +1,11 @@
-import { type Expression, sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from '../ports.ts';
 import type { Database } from './database.ts';
 import { Refusal } from './errors.ts';
 import { isStaleStatement } from './prepared.ts';
+import { type Blanks, statement } from './statements.ts';
 
 export interface Scope {
   db: Database;
@@ -63,7 +64,11 @@ export async function lockName(tx: Within<Scope>, ...names: string[]): Promise<v
     from unnest(${names.toSorted()}::text[]) name`.execute(tx.db);
 }
 
+/** The query behind `shareName`, for a name that must be looked up. */
+export const sharing = (name: Expression<string>): RawBuilder<unknown> =>
+  sql`select pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`;
+
+const share = statement((_ctx, { name }: Blanks<{ name: string }>) => sharing(name));
+
 /** Waits only for `lockName`, and holds it off until the transaction ends. Sharers never wait for each other. */
-export async function shareName(tx: Within<Scope>, name: string | Expression<string>): Promise<void> {
-  await sql`select pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`.execute(tx.db);
-}
+export const shareName = (tx: Within<Scope>, name: string): Promise<unknown> => share(tx, { name });

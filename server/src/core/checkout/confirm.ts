@@ -52,8 +52,9 @@ export async function startPayment(
   const { enjoyedAt } = await checkQuote(tx, quoted);
   const now = tx.clock.now();
   const times = { createdAt: now, payableAt: addMs(startOfLagosDay(enjoyedAt ?? now), DAY_MS) };
-  const payment = { ...quoted, ...times };
-  const kind = kindOf(tx, payment);
+  const kind = kindOf(tx, quoted);
+  const needsProvider = source.type === 'card' || kind.vend !== undefined;
+  const payment: PaymentRow = { ...quoted, ...times, status: needsProvider ? 'pending' : 'quoted' };
   await kind.reserve?.(tx, payment);
 
   if (source.type === 'card') {

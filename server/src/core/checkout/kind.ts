@@ -41,7 +41,7 @@ export interface Kind<Name extends PaymentKind, Terms = null> {
   prepare?(ctx: Context, userId: string, request: RequestOf<Name>): Promise<void>;
   /** Runs for the quote and again on confirming. It changes nothing and calls no provider. */
   price(ctx: Context, userId: string, request: RequestOf<Name>): Price<Terms> | Promise<Price<Terms>>;
-  /** Sets stock aside before money moves. */
+  /** Sets stock aside before money moves. Unless the payment is `pending`, `fulfil` follows in this transaction. */
   reserve?(tx: Transaction, payment: PaymentRow<Terms>): Promise<void>;
   /** Undoes `reserve`, for a payment that ends without being fulfilled. */
   release?(tx: Transaction, payment: PaymentRow<Terms>): Promise<void>;

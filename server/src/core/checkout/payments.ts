@@ -1,6 +1,7 @@
 import { sql, type SqlBool, type Updateable } from 'kysely';
 import type { Tables } from '../../platform/database.ts';
 import { notFound } from '../../platform/errors.ts';
+import { type Blanks, first, statement } from '../../platform/statements.ts';
 import type { Context, Transaction } from '../context.ts';
 import { walletAccount } from '../ledger/accounts.ts';
 import type { PaymentRow, Step } from './tables.ts';
@@ -17,28 +18,41 @@ export const referenceOf = (paymentId: string): string =>
 
 export const present = (payment: PaymentRow) => ({ ...payment, reference: referenceOf(payment.id) });
 
-const byId = (ctx: Context, id: string) => ctx.db.selectFrom('payments').selectAll().where('id', '=', id);
+const find = statement(({ db }, { id, userId }: Blanks<{ id: string; userId: string }>) =>
+  db.selectFrom('payments').selectAll().where('id', '=', id).where('userId', '=', userId),
+);
 
-export const findPayment = (ctx: Context, userId: string, id: string): Promise<PaymentRow> =>
-  byId(ctx, id).where('userId', '=', userId).executeTakeFirstOrThrow(notFound('payment'));
+export const findPayment = async (ctx: Context, userId: string, id: string): Promise<PaymentRow> =>
+  first(await find(ctx, { id, userId }), notFound('payment'));
 
-export const lockPayment = (tx: Transaction, id: string): Promise<PaymentRow> =>
-  byId(tx, id).forNoKeyUpdate().executeTakeFirstOrThrow(notFound('payment'));
+const lock = statement(({ db }, { id }: Blanks<{ id: string }>) =>
+  db.selectFrom('payments').selectAll().where('id', '=', id).forNoKeyUpdate(),
+);
+
+export const lockPayment = async (tx: Transaction, id: string): Promise<PaymentRow> =>
+  first(await lock(tx, { id }), notFound('payment'));
+
+type Changes = Omit<Updateable<Tables['payments']>, 'id' | 'timeline'>;
+
+const update = statement(
+  ({ db }, { id, steps, ...changes }: Blanks<Changes & { id: string; steps: string }>) =>
+    db
+      .updateTable('payments')
+      .set({ ...changes, timeline: sql`timeline || ${steps}` })
+      .where('id', '=', id)
+      .returningAll(),
+);
 
 /** Changes a locked payment, adds steps to its timeline, and tells whoever is watching. */
 export async function record(
   tx: Transaction,
   payment: PaymentRow,
-  changes: Updateable<Tables['payments']>,
+  changes: Changes,
   ...steps: Step[]
 ): Promise<PaymentRow> {
   const at = tx.clock.now();
-  const saved = await tx.db
-    .updateTable('payments')
-    .set({ ...changes, timeline: sql`timeline || ${JSON.stringify(steps.map((step) => ({ ...step, at })))}` })
-    .where('id', '=', payment.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const timed = JSON.stringify(steps.map((step) => ({ ...step, at })));
+  const saved = first(await update(tx, { ...changes, id: payment.id, steps: timed }));
 
   for (const { step } of steps) {
     for (const module of tx.modules) await module.onPaymentStep?.(tx, saved, step);

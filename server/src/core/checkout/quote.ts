@@ -2,9 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { PaymentKind, RequestOf } from '@faaji/contract/api';
 import { formatNaira, pointsFor } from '@faaji/contract/money';
 import { addMs, DAY_MS, earliest, MINUTE_MS } from '@faaji/contract/time';
-import { sql } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
+import type { Tables } from '../../platform/database.ts';
 import { Refusal } from '../../platform/errors.ts';
+import { type Blanks, first, statement } from '../../platform/statements.ts';
 import { clearing } from '../../platform/sweeps.ts';
 import type { Context, Transaction } from '../context.ts';
 import { walletAccount } from '../ledger/accounts.ts';
@@ -13,12 +15,16 @@ import type { PaymentRow } from './tables.ts';
 
 const QUOTE_MS = 10 * MINUTE_MS;
 
+const findService = statement(({ db }, { kind }: Blanks<{ kind: PaymentKind }>) =>
+  db.selectFrom('services').select(['feeKobo', 'switchedOff']).where('kind', '=', kind),
+);
+
+const insert = statement(({ db }, row: Blanks<Insertable<Tables['payments']>>) =>
+  db.insertInto('payments').values(row).returningAll(),
+);
+
 async function priceWithFee(ctx: Context, userId: string, request: RequestOf<PaymentKind>) {
-  const fee = await ctx.db
-    .selectFrom('services')
-    .select(['feeKobo', 'switchedOff'])
-    .where('kind', '=', request.kind)
-    .executeTakeFirst();
+  const [fee] = await findService(ctx, { kind: request.kind });
   if (fee?.switchedOff)
     throw new Refusal('not_on_sale', 'This service is closed for now. Nothing was charged.');
 
@@ -38,33 +44,30 @@ export async function quote(
   const price = await priceWithFee(ctx, userId, request);
   const now = ctx.clock.now();
   const lapsesAt = addMs(now, QUOTE_MS);
-  return ctx.db
-    .insertInto('payments')
-    .values({
-      // Ids in time order keep the ledger's newest index pages in memory.
-      id: uuid(),
-      userId,
-      kind: request.kind,
-      status: 'quoted',
-      direction: price.payee === walletAccount(userId) ? 'in' : 'out',
-      request: JSON.stringify(request),
-      terms: JSON.stringify(price.terms),
-      title: price.title,
-      subtitle: price.subtitle,
-      imageUrl: price.imageUrl,
-      lines: JSON.stringify(price.lines),
-      facts: JSON.stringify(price.facts ?? []),
-      amountKobo: price.amountKobo,
-      feeKobo: price.feeKobo,
-      points: earnsPoints ? pointsFor(price.totalKobo) : 0,
-      payee: price.payee,
-      payeeName: price.payeeName,
-      sources,
-      createdAt: now,
-      expiresAt: earliest(lapsesAt, price.expiresAt ?? lapsesAt),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const stored = await insert(ctx, {
+    // Ids in time order keep the ledger's newest index pages in memory.
+    id: uuid(),
+    userId,
+    kind: request.kind,
+    status: 'quoted',
+    direction: price.payee === walletAccount(userId) ? 'in' : 'out',
+    request: JSON.stringify(request),
+    terms: JSON.stringify(price.terms),
+    title: price.title,
+    subtitle: price.subtitle,
+    imageUrl: price.imageUrl,
+    lines: JSON.stringify(price.lines),
+    facts: JSON.stringify(price.facts ?? []),
+    amountKobo: price.amountKobo,
+    feeKobo: price.feeKobo,
+    points: earnsPoints ? pointsFor(price.totalKobo) : 0,
+    payee: price.payee,
+    payeeName: price.payeeName,
+    sources,
+    createdAt: now,
+    expiresAt: earliest(lapsesAt, price.expiresAt ?? lapsesAt),
+  });
+  return first(stored);
 }
 
 /** Prices a quote again, and refuses unless the customer would get exactly what they were shown. */

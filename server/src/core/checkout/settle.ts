@@ -13,7 +13,8 @@ import type { PaymentRow } from './tables.ts';
 
 /** Acts on a provider's definite answer to the call that a locked payment awaits. */
 export async function settle(tx: Transaction, asked: PaymentRow, outcome: Outcome): Promise<PaymentRow> {
-  const payment = await record(tx, asked, {
+  const charged = asked.awaiting === 'charge' && outcome.status === 'success' ? [steps.charged(asked)] : [];
+  const answer = {
     awaiting: null,
     nextAttemptAt: null,
     cardToken: null,
@@ -22,7 +23,8 @@ export async function settle(tx: Transaction, asked: PaymentRow, outcome: Outcom
     ...(outcome.units && {
       facts: JSON.stringify([...asked.facts, { label: UNITS_LABEL, value: outcome.units }]),
     }),
-  });
+  };
+  const payment = await record(tx, asked, answer, ...charged);
   const settled = await (asked.awaiting === 'charge' ? afterCharge : afterVend)(tx, payment, outcome);
   // After the first call, the customer may no longer be looking at the screen.
   if (asked.attempts > 0 && settled.status !== asked.status) await announce(tx, settled);
@@ -47,7 +49,6 @@ async function afterCharge(tx: Transaction, payment: PaymentRow, outcome: Outcom
     to: 'clearing',
     amountKobo: payment.totalKobo,
   });
-  await record(tx, payment, {}, steps.charged(payment));
 
   const now = tx.clock.now();
   if (givenUp || (payment.direction === 'out' && now > addMs(payment.createdAt, RESERVATION_MS))) {

@@ -1,9 +1,11 @@
 import { addMs, formatTime, MINUTE_MS } from '@faaji/contract/time';
 import { plural } from '@faaji/contract/words';
 import { sql } from 'kysely';
+import { anyOf, batched } from '../../platform/batches.ts';
 import { Refusal } from '../../platform/errors.ts';
 import { describeWait } from '../../platform/rates.ts';
 import { transact } from '../../platform/scope.ts';
+import { first } from '../../platform/statements.ts';
 import type { Caller, Context } from '../context.ts';
 import { spendCode } from './codes.ts';
 import { isRightPin } from './peppers.ts';
@@ -31,15 +33,20 @@ export async function checkPin(ctx: Context, userId: string, pin: string): Promi
   return pinHash;
 }
 
+const findPins = batched(
+  (ctx, userIds) =>
+    ctx.db
+      .selectFrom('users')
+      .select(['id', 'pinHash', 'pinFailures', 'pinLockedUntil'])
+      .where('id', '=', anyOf(userIds)),
+  (user, userId) => user.id === userId,
+);
+
 async function readUnlocked(
   ctx: Context,
   userId: string,
 ): Promise<{ pinHash: string | null; pinFailures: number }> {
-  const user = await ctx.db
-    .selectFrom('users')
-    .select(['pinHash', 'pinFailures', 'pinLockedUntil'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const user = first(await findPins(ctx, userId));
   const untilMs = user.pinLockedUntil?.getTime() ?? 0;
   const waitMs = untilMs - ctx.clock.now().getTime();
   if (waitMs <= 0) return user;

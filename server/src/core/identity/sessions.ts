@@ -51,7 +51,7 @@ function readAccessToken(ctx: Context, token: string): z.output<typeof claims> {
 }
 
 const findCallers = batched(
-  (ctx: Context, sessionIds) =>
+  (ctx, sessionIds) =>
     ctx.db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')

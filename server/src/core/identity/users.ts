@@ -4,6 +4,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { anyOf, batched } from '../../platform/batches.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { lockName } from '../../platform/scope.ts';
+import { type Blanks, first, statement } from '../../platform/statements.ts';
 import type { Context, Transaction } from '../context.ts';
 import { spendingCap, STANDING, type Standing } from './restrictions.ts';
 
@@ -27,17 +28,20 @@ export async function lockRecipient(tx: Transaction, phone: string): Promise<Rec
   return findRecipient(tx, phone);
 }
 
+const lockOpenAccount = statement(({ db }, { id }: Blanks<{ id: string }>) =>
+  db
+    .selectFrom('users')
+    .select(STANDING)
+    .where((eb) => eb.and({ id, closedAt: null }))
+    .forNoKeyUpdate(),
+);
+
 /**
  * Makes one customer's debits and transfers take turns, so that a limit can be summed and then relied on.
  * It refuses a request that was under way as the account closed.
  */
-export const lockCustomer = (tx: Transaction, userId: string): Promise<Standing> =>
-  tx.db
-    .selectFrom('users')
-    .select(STANDING)
-    .where((eb) => eb.and({ id: userId, closedAt: null }))
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new Refusal('signed_out', 'This account has been closed.'));
+export const lockCustomer = async (tx: Transaction, id: string): Promise<Standing> =>
+  first(await lockOpenAccount(tx, { id }), () => new Refusal('signed_out', 'This account has been closed.'));
 
 export const updateOpenAccount = (ctx: Context, userId: string) =>
   ctx.db.updateTable('users').where((eb) => eb.and({ id: userId, closedAt: null }));
@@ -59,7 +63,7 @@ export async function ensureUser(tx: Transaction, phone: string): Promise<string
 }
 
 const findProfiles = batched(
-  (ctx: Context, userIds) =>
+  (ctx, userIds) =>
     ctx.db
       .selectFrom('users')
       .select((eb) => [

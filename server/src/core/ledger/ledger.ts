@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { onViolation } from '../../platform/database.ts';
 import { Refusal } from '../../platform/errors.ts';
+import { type Blanks, first, statement } from '../../platform/statements.ts';
 import type { Transaction } from '../context.ts';
 import type { Account } from './accounts.ts';
 
@@ -13,43 +14,48 @@ interface Sale {
   points: number;
 }
 
-/** Calls one of the SQL functions beside this file, each of which takes the time last. */
-async function call(tx: Transaction, name: string, values: (string | number)[]): Promise<number> {
-  const { result } = await tx.db
-    .selectNoFrom(sql<number>`${sql.id(name)}(${sql.join([...values, tx.clock.now()])})`.as('result'))
-    .executeTakeFirstOrThrow()
-    .catch(
-      onViolation(
-        'wallet_not_overdrawn',
-        () => new Refusal('insufficient_funds', 'There is not enough in the wallet.'),
-      ),
-    );
-  return result;
+const overdrawn = () => new Refusal('insufficient_funds', 'There is not enough in the wallet.');
+
+/** One of the SQL functions beside this file, each of which takes the time last. */
+function sqlFunction(name: string): (tx: Transaction, ...values: (string | number)[]) => Promise<number> {
+  const call = statement(
+    ({ clock }, values: Blanks<Record<number, string | number>>) =>
+      sql<{
+        result: number;
+      }>`select ${sql.id(name)}(${sql.join(Object.values(values))}, ${clock.now()}) as result`,
+  );
+  return async (tx, ...values) =>
+    first(await call(tx, values).catch(onViolation('wallet_not_overdrawn', overdrawn))).result;
+}
+
+const move = sqlFunction('move_money');
+const debit = sqlFunction('debit_wallet');
+const settle = sqlFunction('settle_sale');
+const refund = sqlFunction('refund_payment');
+
+interface Move {
+  paymentId: string;
+  step: string;
+  from: Account;
+  to: Account;
+  amountKobo: number;
 }
 
 export async function moveMoney(
   tx: Transaction,
-  move: { paymentId: string; step: string; from: Account; to: Account; amountKobo: number },
+  { paymentId, step, from, to, amountKobo }: Move,
 ): Promise<void> {
-  await call(tx, 'move_money', [move.paymentId, move.step, move.from, move.to, move.amountKobo]);
+  await move(tx, paymentId, step, from, to, amountKobo);
 }
 
 /** Returns the balance left. */
 export const debitWallet = (tx: Transaction, sale: Sale, to: Account): Promise<number> =>
-  call(tx, 'debit_wallet', [sale.id, sale.userId, to, sale.amountKobo, sale.feeKobo, sale.points]);
+  debit(tx, sale.id, sale.userId, to, sale.amountKobo, sale.feeKobo, sale.points);
 
 export async function settleFromClearing(tx: Transaction, sale: Sale): Promise<void> {
-  await call(tx, 'settle_sale', [
-    sale.id,
-    sale.userId,
-    'clearing',
-    sale.payee,
-    sale.amountKobo,
-    sale.feeKobo,
-    sale.points,
-  ]);
+  await settle(tx, sale.id, sale.userId, 'clearing', sale.payee, sale.amountKobo, sale.feeKobo, sale.points);
 }
 
 /** Returns what was kept back for points that had already been redeemed. */
 export const refundPayment = (tx: Transaction, sale: Sale, from: Account, to: Account): Promise<number> =>
-  call(tx, 'refund_payment', [sale.id, sale.userId, from, to]);
+  refund(tx, sale.id, sale.userId, from, to);

@@ -4,8 +4,7 @@ import { Refusal } from '../../platform/errors.ts';
 import type { Context } from '../context.ts';
 
 const findPlaces = batched(
-  (ctx: Context, userIds) =>
-    ctx.db.selectFrom('storeMembers').selectAll().where('userId', '=', anyOf(userIds)),
+  (ctx, userIds) => ctx.db.selectFrom('storeMembers').selectAll().where('userId', '=', anyOf(userIds)),
   (place, userId) => place.userId === userId,
 );
 

@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { onViolation } from '../../platform/database.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { shareName } from '../../platform/scope.ts';
+import { type Blanks, first, statement } from '../../platform/statements.ts';
 import type { PaymentRow } from '../checkout/tables.ts';
 import type { Transaction } from '../context.ts';
 import { notify } from '../notices/notices.ts';
@@ -8,6 +10,21 @@ import { newSecrets } from './secrets.ts';
 
 /** Buyers share this lock and never queue. Editing or cancelling a show takes it alone, so misses no ticket. */
 export const showLock = (showId: string): string => `show:${showId}`;
+
+type Purchase = Record<'showId' | 'paymentId' | 'ownerId' | 'tickets', string>;
+
+/** Returns the show. If that is no longer on sale, the refusal undoes the tickets. */
+const insertTickets = statement(
+  ({ clock }, { showId, paymentId, ownerId, tickets }: Blanks<Purchase>) =>
+    sql<{ cancelled: boolean; startsAt: Date }>`
+      with issued as (
+        insert into tickets (show_id, payment_id, owner_id, created_at, seat, tier, qr_code, short_code)
+        select ${showId}, ${paymentId}, ${ownerId}, ${clock.now()}, ticket.*
+        from json_to_recordset(${tickets}) ticket (seat text, tier text, "qrCode" text, "shortCode" text))
+      select cancelled, starts_at from shows where id = ${showId}`,
+);
+
+const seatSold = () => new Refusal('seat_taken', 'One of those seats has been sold.');
 
 /** Gives the payer one ticket for each place. */
 export async function issueTickets(
@@ -17,26 +34,16 @@ export async function issueTickets(
   places: { seat: string | null; tier: string }[],
 ): Promise<void> {
   await shareName(tx, showLock(showId));
-  const show = await tx.db
-    .selectFrom('shows')
-    .select(['cancelled', 'startsAt'])
-    .where('id', '=', showId)
-    .executeTakeFirstOrThrow(notFound('show'));
-  const now = tx.clock.now();
-  if (show.cancelled) throw new Refusal('not_on_sale', 'This show has been cancelled.');
-  if (show.startsAt <= now) throw new Refusal('not_on_sale', 'This show has already started.');
-
-  const purchase = { showId, paymentId: payment.id, ownerId: payment.userId, createdAt: now };
-  await tx.db
-    .insertInto('tickets')
-    .values(places.map(({ seat, tier }) => ({ ...purchase, ...newSecrets(), seat, tier })))
-    .execute()
-    .catch(
-      onViolation(
-        'one_live_ticket_per_seat',
-        () => new Refusal('seat_taken', 'One of those seats has been sold.'),
-      ),
-    );
+  const tickets = JSON.stringify(places.map((place) => ({ ...place, ...newSecrets() })));
+  const shows = await insertTickets(tx, {
+    showId,
+    paymentId: payment.id,
+    ownerId: payment.userId,
+    tickets,
+  }).catch(onViolation('one_live_ticket_per_seat', seatSold));
+  const { cancelled, startsAt } = first(shows, notFound('show'));
+  if (cancelled) throw new Refusal('not_on_sale', 'This show has been cancelled.');
+  if (startsAt <= tx.clock.now()) throw new Refusal('not_on_sale', 'This show has already started.');
 }
 
 /** Ends a locked payment's tickets, whoever holds them now. The payer hears of it from the refund itself. */

@@ -1,56 +1,73 @@
 import type { Ticket } from '@faaji/contract/api/tickets';
 import { publicName } from '@faaji/contract/phone';
-import type { InferResult } from 'kysely';
+import { type Expression, type InferResult, sql } from 'kysely';
 import { notFound } from '../../platform/errors.ts';
-import { page } from '../../platform/pages.ts';
+import { batchedPages, type PageQuery } from '../../platform/pages.ts';
+import type { Blanks, Drafting } from '../../platform/statements.ts';
 import type { Context } from '../context.ts';
 
-const ticketsOf = (ctx: Context, userId: string) =>
+interface Successor {
+  phone: string;
+  displayName: string | null;
+  claimed: boolean;
+  active: boolean;
+}
+
+/** The ticket that a transfer made from this one. */
+const successor = sql<Successor | null>`case when tickets.status = 'transferred' then (
+  select json_build_object(
+    'phone', next.recipient_phone, 'displayName', display_name,
+    'claimed', next.owner_id is not null, 'active', next.status = 'active')
+  from tickets next left join users on users.id = next.owner_id
+  where next.transferred_from = tickets.id and next.recipient_phone is not null) end`;
+
+const ticketsOf = (ctx: Drafting, userId: string | Expression<string>) =>
   ctx.db
     .selectFrom('tickets')
     .innerJoin('shows', 'shows.id', 'tickets.showId')
-    .leftJoin('tickets as next', 'next.transferredFrom', 'tickets.id')
-    .leftJoin('users as recipients', 'recipients.id', 'next.ownerId')
-    .selectAll('tickets')
-    .select(['kind', 'title', 'venue', 'room', 'imageUrl', 'startsAt', 'endsAt', 'cancelled'])
-    .select([
-      'next.status as nextStatus',
-      'next.ownerId as nextOwnerId',
-      'next.recipientPhone as nextPhone',
-      'recipients.displayName as nextName',
-    ])
+    .select(['tickets.id', 'status', 'showId', 'seat', 'tier', 'qrCode', 'shortCode', successor.as('next')])
+    .select(['kind', 'title', 'venue', 'room', 'imageUrl', 'startsAt', 'endsAt'])
     .where('tickets.ownerId', '=', userId);
 
 function describe(row: InferResult<ReturnType<typeof ticketsOf>>[number], now: Date) {
+  const { next } = row;
   const over = row.endsAt <= now;
   const status: Ticket['status'] = over && row.status === 'active' ? 'expired' : row.status;
-  if (row.nextPhone === null) return { ...row, status, transferredTo: null };
+  if (!next) return { ...row, status, transferredTo: null };
 
   const transferredTo = {
-    phone: row.nextPhone,
-    name: row.nextOwnerId && publicName({ displayName: row.nextName, phone: row.nextPhone }),
-    waiting: !row.nextOwnerId && row.nextStatus === 'active' && !over,
+    phone: next.phone,
+    name: next.claimed ? publicName(next) : null,
+    waiting: !next.claimed && next.active && !over,
   };
   return { ...row, status, transferredTo, qrCode: null, shortCode: null };
 }
 
-export type HeldTicket = ReturnType<typeof describe>;
-
-export async function findTicket(ctx: Context, userId: string, id: string): Promise<HeldTicket> {
+export async function findTicket(ctx: Context, userId: string, id: string) {
   const row = await ticketsOf(ctx, userId)
+    .select(['paymentId', 'cancelled'])
     .where('tickets.id', '=', id)
     .executeTakeFirstOrThrow(notFound('ticket'));
-  return describe(row, ctx.clock.now());
+  return { ...row, ...describe(row, ctx.clock.now()) };
 }
 
-export async function listTickets(
-  ctx: Context,
-  userId: string,
-  query: { when?: 'upcoming' | 'past'; cursor?: string; limit: number },
-) {
+export type HeldTicket = Awaited<ReturnType<typeof findTicket>>;
+
+interface Filter {
+  when?: 'upcoming' | 'past';
+}
+
+const findPage = batchedPages(
+  (ctx, userId, { when }: Blanks<Filter>) => {
+    const all = ticketsOf(ctx, userId);
+    return when ? all.where(sql<boolean>`(ends_at > ${ctx.clock.now()}) = (${when} = 'upcoming')`) : all;
+  },
+  'tickets.createdAt',
+  'desc',
+);
+
+export async function listTickets(ctx: Context, userId: string, query: Filter & PageQuery) {
+  const { items, nextCursor } = await findPage(ctx, userId, query);
   const now = ctx.clock.now();
-  const all = ticketsOf(ctx, userId);
-  const wanted = query.when ? all.where('endsAt', query.when === 'upcoming' ? '>' : '<=', now) : all;
-  const { items, nextCursor } = await page(wanted, query, 'tickets.createdAt', 'desc');
   return { items: items.map((row) => describe(row, now)), nextCursor };
 }

@@ -1,33 +1,30 @@
 import type { activityEndpoints } from '@faaji/contract/api/activity';
+import type { ActivityType } from '@faaji/contract/api/payments';
 import { statementFileName } from '@faaji/contract/statement';
 import { sql } from 'kysely';
 import { isConfirmed } from '../../core/checkout/payments.ts';
 import type { Handlers, Module } from '../../core/context.ts';
 import { csvFile } from '../../platform/csv.ts';
-import { page } from '../../platform/pages.ts';
+import { batchedPages } from '../../platform/pages.ts';
+import type { Blanks } from '../../platform/statements.ts';
 import { spending } from './spending.ts';
 import { statement, STATEMENT_COLUMNS } from './statement.ts';
 
-const handlers: Handlers<typeof activityEndpoints> = {
-  'GET /activity': (ctx, { caller, query }) => {
-    const entries = ctx.db
+const listActivity = batchedPages(
+  ({ db }, userId, { type }: Blanks<{ type?: ActivityType }>) =>
+    db
       .selectFrom('payments')
-      .select([
-        'id',
-        'kind as type',
-        'status',
-        'direction',
-        'title',
-        'amountKobo',
-        'totalKobo',
-        'points',
-        'createdAt',
-        sql<boolean>`timeline -> -1 ->> 'step' is not distinct from 'held'`.as('held'),
-      ])
-      .where((eb) => eb.and({ userId: caller.id, kind: query.type }))
-      .where(isConfirmed);
-    return page(entries, query, 'payments.createdAt', 'desc');
-  },
+      .select(['id', 'kind as type', 'status', 'direction', 'title'])
+      .select(['amountKobo', 'totalKobo', 'points', 'createdAt'])
+      .select(sql<boolean>`timeline -> -1 ->> 'step' is not distinct from 'held'`.as('held'))
+      .where((eb) => eb.and({ userId, kind: type }))
+      .where(isConfirmed),
+  'payments.createdAt',
+  'desc',
+);
+
+const handlers: Handlers<typeof activityEndpoints> = {
+  'GET /activity': (ctx, { caller, query }) => listActivity(ctx, caller.id, query),
 
   'GET /spending': (ctx, { caller, query }) => spending(ctx, caller.id, query.month),
 

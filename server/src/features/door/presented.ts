@@ -1,15 +1,19 @@
 import { storedCode } from '@faaji/contract/door';
-import type { InferResult } from 'kysely';
+import type { Expression, InferResult } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import { anyOf, batched } from '../../platform/batches.ts';
+import type { Drafting } from '../../platform/statements.ts';
 
 /** A camera can read anything, including bytes that PostgreSQL refuses. Our secrets are printable ASCII. */
 const COULD_BE_SECRET = /^[!-~]+$/;
 
-/** The tickets that these QR codes or typed short codes belong to, with all that a verdict needs. */
-export function ticketsWithCodes(ctx: Context, presented: readonly string[]) {
-  const codes = presented.map(storedCode).filter((code) => COULD_BE_SECRET.test(code));
-  const anyCode = anyOf(codes);
+function asStored(presented: string): string {
+  const code = storedCode(presented);
+  return COULD_BE_SECRET.test(code) ? code : '';
+}
+
+function withCodes(ctx: Drafting, codes: string[] | Expression<string[]>) {
+  const anyCode = anyOf(codes, 'text');
   return ctx.db
     .selectFrom('tickets')
     .innerJoin('shows', 'shows.id', 'tickets.showId')
@@ -23,9 +27,12 @@ export function ticketsWithCodes(ctx: Context, presented: readonly string[]) {
     .where((eb) => eb('tickets.qrCode', '=', anyCode).or('tickets.shortCode', '=', anyCode));
 }
 
-export const findPresented = batched(
-  ticketsWithCodes,
-  (ticket, code) => ticket.qrCode === code || ticket.shortCode === code,
-);
+/** The tickets that these QR codes or typed short codes belong to, with all that a verdict needs. */
+export const ticketsWithCodes = (ctx: Context, presented: string[]) =>
+  withCodes(ctx, presented.map(asStored));
+
+const findByCode = batched(withCodes, (ticket, code) => ticket.qrCode === code || ticket.shortCode === code);
+
+export const findPresented = (ctx: Context, presented: string) => findByCode(ctx, asStored(presented));
 
 export type PresentedTicket = InferResult<ReturnType<typeof ticketsWithCodes>>[number];

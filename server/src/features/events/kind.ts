@@ -8,8 +8,9 @@ import { storeAccount } from '../../core/ledger/accounts.ts';
 import { issueTickets, refundTickets, showLock } from '../../core/tickets/issue.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { shareName } from '../../platform/scope.ts';
+import { type Blanks, first, statement } from '../../platform/statements.ts';
 import { allEvents } from './listings.ts';
-import { freePlaces, remaining, reservePlaces, sellPlaces } from './places.ts';
+import { freePlaces, remaining, sellPlaces, takePlaces } from './places.ts';
 
 interface Terms {
   eventId: string;
@@ -19,14 +20,16 @@ interface Terms {
   quantity: number;
 }
 
-async function findOffer(ctx: Context, tierId: string, quantity: number) {
-  const offer = await allEvents(ctx)
+const offerOf = statement((ctx, { tierId }: Blanks<{ tierId: string }>) =>
+  allEvents(ctx)
     .innerJoin('tiers', 'tiers.eventId', 'events.id')
     .select(['tiers.name as tier', 'tiers.withdrawn as tierWithdrawn', 'priceKobo', 'suspended'])
     .select(remaining.as('remaining'))
-    .where('tiers.id', '=', tierId)
-    .executeTakeFirstOrThrow(notFound('tier'));
+    .where('tiers.id', '=', tierId),
+);
 
+async function findOffer(ctx: Context, tierId: string, quantity: number) {
+  const offer = first(await offerOf(ctx, { tierId }), notFound('tier'));
   const ended = whySalesEnded(offer, ctx.clock.now());
   if (ended) throw new Refusal('not_on_sale', ended);
   if (offer.withdrawn || offer.tierWithdrawn || offer.suspended)
@@ -37,16 +40,18 @@ async function findOffer(ctx: Context, tierId: string, quantity: number) {
   return offer;
 }
 
+const startingAt = statement(({ db }, show: Blanks<{ id: string; startsAt: Date }>) =>
+  db
+    .selectFrom('shows')
+    .select('id')
+    .where((eb) => eb.and(show)),
+);
+
 /** Keeps the organiser from changing the event under a buyer, and catches a move since it was priced. */
 async function holdStart(tx: Transaction, { eventId, startsAt }: Terms): Promise<void> {
   await shareName(tx, showLock(eventId));
-  await tx.db
-    .selectFrom('shows')
-    .select('id')
-    .where((eb) => eb.and({ id: eventId, startsAt: new Date(startsAt) }))
-    .executeTakeFirstOrThrow(
-      () => new Refusal('price_changed', 'This event has just moved to another time.'),
-    );
+  const [unmoved] = await startingAt(tx, { id: eventId, startsAt: new Date(startsAt) });
+  if (!unmoved) throw new Refusal('price_changed', 'This event has just moved to another time.');
 }
 
 export const eventKind: Kind<'event', Terms> = {
@@ -75,9 +80,10 @@ export const eventKind: Kind<'event', Terms> = {
     };
   },
 
-  async reserve(tx, { id, createdAt, terms }) {
+  async reserve(tx, { id, status, createdAt, terms }) {
     await holdStart(tx, terms);
-    await reservePlaces(tx, id, terms, earliest(addMs(createdAt, RESERVATION_MS), new Date(terms.startsAt)));
+    const until = earliest(addMs(createdAt, RESERVATION_MS), new Date(terms.startsAt));
+    await takePlaces(tx, id, terms, status === 'pending' ? until : null);
   },
 
   release: freePlaces,
@@ -87,7 +93,7 @@ export const eventKind: Kind<'event', Terms> = {
     const places = Array.from({ length: quantity }, () => ({ seat: null, tier }));
     // In this order, the show is locked before its places, as it is when the organiser edits.
     await issueTickets(tx, payment, eventId, places);
-    await sellPlaces(tx, payment.id, quantity);
+    if (payment.status === 'pending') await sellPlaces(tx, payment.id, quantity);
   },
 
   async revoke(tx, payment) {

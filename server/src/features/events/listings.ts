@@ -4,9 +4,10 @@ import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import { notFound } from '../../platform/errors.ts';
 import { mentions } from '../../platform/search.ts';
+import type { Drafting } from '../../platform/statements.ts';
 import { remaining } from './places.ts';
 
-export const allEvents = (ctx: Context) =>
+export const allEvents = (ctx: Drafting) =>
   ctx.db
     .selectFrom('shows')
     .innerJoin('events', 'events.id', 'shows.id')

@@ -1,8 +1,9 @@
 import { SECOND_MS } from '@faaji/contract/time';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Context, Transaction } from '../../core/context.ts';
 import { Refusal } from '../../platform/errors.ts';
 import { refusalOf } from '../../platform/scope.ts';
+import { type Blanks, statement } from '../../platform/statements.ts';
 import type { Sweep } from '../../platform/sweeps.ts';
 
 /**
@@ -20,33 +21,40 @@ export const remaining = sql<number>`(
 export const reserved = sql<number>`(
   select count(*) from places where tier_id = tiers.id and reserved_until is not null)`;
 
-export async function reservePlaces(
+interface Order {
+  tierId: string;
+  quantity: number;
+}
+
+// The limit is a subquery so that PostgreSQL keeps one plan for every quantity.
+const takingLowest = (locked: Expression<unknown>) =>
+  statement(
+    (
+      _ctx,
+      { tierId, quantity, paymentId, until }: Blanks<Order & { paymentId: string; until: Date | null }>,
+    ) => sql`
+      update places set payment_id = ${paymentId}, reserved_until = ${until}
+      where tier_id = ${tierId} and number = any(array(
+        select number from places where tier_id = ${tierId} and payment_id is null
+        order by number limit (select ${quantity}::int) for no key update ${locked}))
+      returning number`,
+  );
+const [takeUnlocked, takeInTurn] = [takingLowest(sql`skip locked`), takingLowest(sql``)];
+
+/** Reserves places for a payment, or with no `until` sells them outright. */
+export async function takePlaces(
   tx: Transaction,
   paymentId: string,
-  { tierId, quantity }: { tierId: string; quantity: number },
-  until: Date,
+  { tierId, quantity }: Order,
+  until: Date | null,
 ): Promise<void> {
-  const lowestFree = tx.db
-    .selectFrom('places')
-    .select('number')
-    .where('tierId', '=', tierId)
-    .where('paymentId', 'is', null)
-    .orderBy('number')
-    .limit(quantity)
-    .forNoKeyUpdate();
-
-  async function take(wanted: typeof lowestFree): Promise<void> {
-    const { numUpdatedRows } = await tx.db
-      .updateTable('places')
-      .set({ paymentId, reservedUntil: until })
-      .where('tierId', '=', tierId)
-      .where('number', '=', sql<number>`any(array${wanted})`)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows < quantity) throw new Refusal('sold_out', 'Those tickets just went to someone else.');
+  async function take(lowest: typeof takeInTurn): Promise<void> {
+    const taken = await lowest(tx, { tierId, quantity, paymentId, until });
+    if (taken.length < quantity) throw new Refusal('sold_out', 'Those tickets just went to someone else.');
   }
 
   // The buyers that we skipped may yet give up, so let go of what we got and wait for them before saying no.
-  if (await refusalOf(tx, () => take(lowestFree.skipLocked()))) await take(lowestFree);
+  if (await refusalOf(tx, () => take(takeUnlocked))) await take(takeInTurn);
 }
 
 /** Makes a payment's reservation final, unless it has lapsed. */

@@ -1,15 +1,17 @@
 import { LIMITS } from '@faaji/contract/limits';
 import { HOLD_MS } from '@faaji/contract/seats';
 import { addMs, DAY_MS, earliest } from '@faaji/contract/time';
-import { sql } from 'kysely';
+import { type Expression, type Insertable, sql } from 'kysely';
 import type { Context, Transaction } from '../../core/context.ts';
 import { lockCustomer } from '../../core/identity/users.ts';
-import { anyOf } from '../../platform/batches.ts';
+import { gathered } from '../../platform/batches.ts';
+import type { Tables } from '../../platform/database.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { transact } from '../../platform/scope.ts';
+import { type Blanks, type Drafting, first, statement } from '../../platform/statements.ts';
 import { clearing } from '../../platform/sweeps.ts';
 import { shareSales } from './locks.ts';
-import { requireNoneLost, requireOnMap, seatHolders, seatsTopic, takeSeats } from './seats.ts';
+import { findSeatHolders, requireNoneLost, requireOnMap, seatsTopic, takeSeats } from './seats.ts';
 import { findOnSale } from './showtimes.ts';
 
 // By row, and then by length so that F9 comes before F10.
@@ -17,14 +19,19 @@ const seatsInOrder = sql<string[]>`array(
   select seat from taken_seats where hold_id = holds.id
   order by rtrim(seat, '0123456789'), length(seat), seat)`;
 
-const holdsOf = (ctx: Context, userId: string) =>
+const holdsOf = (ctx: Drafting, userId: Expression<string>) =>
   ctx.db.selectFrom('holds').selectAll().select(seatsInOrder.as('seats')).where('userId', '=', userId);
 
-export const runningHolds = (ctx: Context, userId: string) =>
-  holdsOf(ctx, userId).where('expiresAt', '>', ctx.clock.now());
+export const findRunningHolds = statement((ctx, { userId }: Blanks<{ userId: string }>) =>
+  holdsOf(ctx, userId).where('expiresAt', '>', ctx.clock.now()),
+);
 
-export const findHold = (ctx: Context, userId: string, id: string) =>
-  holdsOf(ctx, userId).where('id', '=', id).executeTakeFirstOrThrow(notFound('hold'));
+const holdById = statement((ctx, { userId, id }: Blanks<{ userId: string; id: string }>) =>
+  holdsOf(ctx, userId).where('id', '=', id),
+);
+
+export const findHold = async (ctx: Context, userId: string, id: string) =>
+  first(await holdById(ctx, { userId, id }), notFound('hold'));
 
 export function requireUnpaid(hold: { paymentId: string | null }): void {
   if (hold.paymentId) {
@@ -32,16 +39,18 @@ export function requireUnpaid(hold: { paymentId: string | null }): void {
   }
 }
 
+const findGone = gathered(async (ctx: Context, wishes: string[][], showtimeId: string) => {
+  const gone = await findSeatHolders(ctx, { showtimeId, seats: wishes.flat() });
+  return (seats) => seats.flatMap((seat) => gone.filter((row) => row.seat === seat));
+});
+
 /** Makes the customer's one hold on a showtime cover exactly these seats, or leaves it as it was. */
-export const holdSeats = (ctx: Context, userId: string, showtimeId: string, seats: string[]) =>
-  // In a rush most buyers are too late, which one read shows. Those who are not keep their connection.
-  ctx.db.connection().execute(async (db) => {
-    const gone = await seatHolders({ ...ctx, db }, showtimeId)
-      .where('seat', '=', anyOf(seats))
-      .execute();
-    requireNoneLost(seats.filter((seat) => gone.some((row) => row.seat === seat && row.userId !== userId)));
-    return transact({ ...ctx, db }, (tx) => moveHold(tx, userId, showtimeId, seats));
-  });
+export async function holdSeats(ctx: Context, userId: string, showtimeId: string, seats: string[]) {
+  // In a rush most buyers are too late, which one read shows for many of them.
+  const gone = await findGone(ctx, seats, showtimeId);
+  requireNoneLost(gone.filter((row) => row.userId !== userId).map(({ seat }) => seat));
+  return transact(ctx, (tx) => moveHold(tx, userId, showtimeId, seats));
+}
 
 export async function moveHold(tx: Transaction, userId: string, showtimeId: string, seats: string[]) {
   await lockCustomer(tx, userId);
@@ -49,7 +58,7 @@ export async function moveHold(tx: Transaction, userId: string, showtimeId: stri
   const showtime = await findOnSale(tx, showtimeId);
   const inOrder = requireOnMap(showtime, seats);
 
-  const running = await runningHolds(tx, userId).execute();
+  const running = await findRunningHolds(tx, { userId });
   const current = running.find((hold) => hold.showtimeId === showtimeId);
   if (current) requireUnpaid(current);
   const elsewhere = running.flatMap((hold) => (hold === current ? [] : hold.seats));
@@ -70,30 +79,35 @@ export async function moveHold(tx: Transaction, userId: string, showtimeId: stri
   return { ...hold, seats: inOrder };
 }
 
-function startHold(tx: Transaction, userId: string, showtime: { id: string; startsAt: Date }) {
+const insertHold = statement(({ db }, hold: Blanks<Insertable<Tables['holds']>>) =>
+  db.insertInto('holds').values(hold).returningAll(),
+);
+
+async function startHold(tx: Transaction, userId: string, showtime: { id: string; startsAt: Date }) {
   const createdAt = tx.clock.now();
   const expiresAt = earliest(addMs(createdAt, HOLD_MS), showtime.startsAt);
-  return tx.db
-    .insertInto('holds')
-    .values({ userId, showtimeId: showtime.id, createdAt, expiresAt })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  return first(await insertHold(tx, { userId, showtimeId: showtime.id, createdAt, expiresAt }));
 }
+
+/** A hold's end is backdated, so that no server's clock sees it running. */
+const ending = (id: string | Expression<string>, paymentId: Expression<string> | null) =>
+  sql`update holds set expires_at = created_at, payment_id = ${paymentId} where id = ${id}`;
 
 export async function giveUpHold(tx: Transaction, userId: string, id: string): Promise<void> {
   await lockCustomer(tx, userId);
   const hold = await findHold(tx, userId, id);
   requireUnpaid(hold);
-  await endHold(tx, id);
+  await sql`with ended as (${ending(id, null)}) delete from taken_seats where hold_id = ${id}`.execute(tx.db);
   tx.wake(seatsTopic(hold.showtimeId));
 }
 
-/** Frees whatever seats a hold still has. Its end is backdated, so that no server's clock sees it running. */
-export async function endHold(tx: Transaction, id: string): Promise<void> {
-  await sql`
-    with ended as (update holds set expires_at = created_at where id = ${id} returning id)
-    delete from taken_seats where hold_id = (select id from ended)`.execute(tx.db);
-}
+/** Ends a hold, and sells whatever seats it still has. */
+export const sellHeldSeats = statement(
+  (_ctx, { holdId, paymentId }: Blanks<{ holdId: string; paymentId: string }>) => sql`
+    with ended as (${ending(holdId, paymentId)})
+    update taken_seats set hold_id = null, expires_at = null, payment_id = ${paymentId}
+    where hold_id = ${holdId} returning seat`,
+);
 
 /** Moves the end of a hold, and returns how many seats it still has. */
 export async function moveExpiry(

@@ -6,7 +6,7 @@ import { type Kind, RESERVATION_MS } from '../../core/checkout/kind.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
 import { issueTickets, refundTickets } from '../../core/tickets/issue.ts';
 import { Refusal } from '../../platform/errors.ts';
-import { endHold, findHold, moveExpiry, requireUnpaid } from './holds.ts';
+import { findHold, moveExpiry, requireUnpaid, sellHeldSeats } from './holds.ts';
 import { seatsTopic } from './seats.ts';
 import { findOnSale } from './showtimes.ts';
 
@@ -54,7 +54,8 @@ export const movieKind: Kind<'movie', Terms> = {
     };
   },
 
-  async reserve(tx, { id, createdAt, terms }) {
+  async reserve(tx, { id, status, createdAt, terms }) {
+    if (status !== 'pending') return;
     const until = earliest(addMs(createdAt, RESERVATION_MS), new Date(terms.startsAt));
     // In the hold's last instant, someone else may have taken a seat since it was priced.
     if ((await moveExpiry(tx, terms.holdId, until, id)) < terms.seats.length) throw holdExpired();
@@ -74,15 +75,9 @@ export const movieKind: Kind<'movie', Terms> = {
 
   async fulfil(tx, payment) {
     const { holdId, showtimeId, format, seats } = payment.terms;
-    const sold = await tx.db
-      .updateTable('takenSeats')
-      .set({ holdId: null, expiresAt: null, paymentId: payment.id })
-      .where('holdId', '=', holdId)
-      .returning('seat')
-      .execute();
+    const sold = await sellHeldSeats(tx, { holdId, paymentId: payment.id });
     if (sold.length < seats.length)
       throw new Refusal('hold_expired', 'The seats could not be kept any longer.');
-    await endHold(tx, holdId);
     await issueTickets(
       tx,
       payment,

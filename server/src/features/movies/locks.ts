@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../core/context.ts';
-import { lockName, shareName } from '../../platform/scope.ts';
+import { lockName, sharing } from '../../platform/scope.ts';
+import { type Blanks, statement } from '../../platform/statements.ts';
 
 const screenLock = (screenId: string) => `screen:${screenId}`;
 
@@ -14,10 +15,13 @@ export const comingShowtimes = (ctx: Context) =>
     .where('showtimes.endsAt', '>', ctx.clock.now())
     .where('showtimes.cancelled', '=', false);
 
+const shareScreen = statement((_ctx, { showtimeId }: Blanks<{ showtimeId: string }>) =>
+  sharing(sql`(select ${screenLock('')} || screen_id from showtimes where id = ${showtimeId})`),
+);
+
 /** Whoever takes a seat shares its screen's lock, so that the map and the showtime stay as they were read. */
-export async function shareSales(tx: Transaction, showtimeId: string): Promise<void> {
-  await shareName(tx, sql`(select ${screenLock('')} || screen_id from showtimes where id = ${showtimeId})`);
-}
+export const shareSales = (tx: Transaction, showtimeId: string): Promise<unknown> =>
+  shareScreen(tx, { showtimeId });
 
 /** From here to the end of the transaction, a seat of this screen that is free stays free. */
 export async function pauseSales(tx: Transaction, screenId: string): Promise<void> {

@@ -1,13 +1,13 @@
 import { seatsOf } from '@faaji/contract/seats';
 import type { Context } from '../../core/context.ts';
 import { shared } from '../../platform/batches.ts';
-import { runningHolds } from './holds.ts';
-import { seatHolders } from './seats.ts';
+import { findRunningHolds } from './holds.ts';
+import { findSeatHolders } from './seats.ts';
 import { findOnSale } from './showtimes.ts';
 
 const findSeating = shared(async (ctx: Context, showtimeId: string) => {
   const showtime = await findOnSale(ctx, showtimeId);
-  const gone = await seatHolders(ctx, showtimeId).execute();
+  const gone = await findSeatHolders(ctx, { showtimeId });
   return { showtime: { ...showtime, seatsLeft: seatsOf(showtime.seatMap).length - gone.length }, gone };
 });
 
@@ -16,7 +16,7 @@ export async function seatingFor(ctx: Context, userId: string, showtimeId: strin
   const { showtime, gone } = await findSeating(ctx, showtimeId);
   const taken = gone.filter((row) => row.userId !== userId).map(({ seat }) => seat);
   if (taken.length === gone.length) return { ...showtime, taken, hold: null };
-  const hold = await runningHolds(ctx, userId).where('showtimeId', '=', showtimeId).executeTakeFirst();
+  const hold = (await findRunningHolds(ctx, { userId })).find((held) => held.showtimeId === showtimeId);
   return { ...showtime, taken, hold: hold ?? null };
 }
 

@@ -2,24 +2,28 @@ import { formatSeats, type SeatMap, seatsOf } from '@faaji/contract/seats';
 import { SECOND_MS } from '@faaji/contract/time';
 import { type Expression, sql } from 'kysely';
 import type { Context, Transaction } from '../../core/context.ts';
+import { anyOf } from '../../platform/batches.ts';
 import { Refusal } from '../../platform/errors.ts';
+import { type Blanks, type Drafting, statement } from '../../platform/statements.ts';
 import type { Sweep } from '../../platform/sweeps.ts';
 
 export const seatsTopic = (showtimeId: string): string => `seats:${showtimeId}`;
 
 /** A lapsed hold's seats are free at once, whether or not the sweep has cleared their rows. */
-export const takenSeats = (ctx: Context, showtimeId: string | Expression<string>) =>
+export const takenSeats = (ctx: Drafting, showtimeId: string | Expression<string>) =>
   ctx.db
     .selectFrom('takenSeats')
     .where('takenSeats.showtimeId', '=', showtimeId)
     .where(sql`coalesce(taken_seats.expires_at, 'infinity')`, '>', ctx.clock.now());
 
-/** Each taken seat, with the customer who holds it, if it is neither sold nor blocked. */
-export const seatHolders = (ctx: Context, showtimeId: string) =>
-  takenSeats(ctx, showtimeId).select([
-    'seat',
-    sql<string | null>`(select user_id from holds where id = hold_id)`.as('userId'),
-  ]);
+/** Each taken seat, or each of `seats` that is, with the customer who holds it if it is neither sold nor blocked. */
+export const findSeatHolders = statement(
+  (ctx, { showtimeId, seats }: Blanks<{ showtimeId: string; seats?: string[] }>) => {
+    const holder = sql<string | null>`(select user_id from holds where id = hold_id)`;
+    const all = takenSeats(ctx, showtimeId).select(['seat', holder.as('userId')]);
+    return seats ? all.where('seat', '=', anyOf(seats, 'text')) : all;
+  },
+);
 
 export function requireNoneLost(lost: string[]): void {
   if (lost.length > 0) {
@@ -40,26 +44,33 @@ export function requireOnMap(
   return onMap;
 }
 
+interface Taker {
+  id: string | null;
+  showtimeId: string;
+  expiresAt: Date | null;
+}
+
+const insertSeats = statement(
+  ({ clock }, { id, showtimeId, expiresAt, seats }: Blanks<Taker & { seats: string[] }>) =>
+    sql<{ seat: string }>`
+      insert into taken_seats (showtime_id, seat, hold_id, expires_at)
+      select ${showtimeId}, unnest(${seats}::text[]), ${id}, ${expiresAt}
+      on conflict on constraint one_holder_per_seat
+      do update set hold_id = excluded.hold_id, expires_at = excluded.expires_at
+      where taken_seats.hold_id = excluded.hold_id or taken_seats.expires_at <= ${clock.now()}
+      returning seat`,
+);
+
 /**
  * Gives a hold these seats, or refuses and names those that have gone. The primary key decides a race.
  * The box office takes them with no hold and no expiry.
  */
 export async function takeSeats(
   tx: Transaction,
-  { id: holdId, showtimeId, expiresAt }: { id: string | null; showtimeId: string; expiresAt: Date | null },
+  { id, showtimeId, expiresAt }: Taker,
   seats: string[],
 ): Promise<void> {
-  const won = await tx.db
-    .insertInto('takenSeats')
-    .values(seats.toSorted().map((seat) => ({ showtimeId, seat, holdId, expiresAt })))
-    .onConflict((conflict) =>
-      conflict
-        .constraint('one_holder_per_seat')
-        .doUpdateSet({ holdId, expiresAt })
-        .where((eb) => eb('takenSeats.holdId', '=', holdId).or('takenSeats.expiresAt', '<=', tx.clock.now())),
-    )
-    .returning('seat')
-    .execute();
+  const won = await insertSeats(tx, { id, showtimeId, expiresAt, seats: seats.toSorted() });
   requireNoneLost(seats.filter((seat) => !won.some((row) => row.seat === seat)));
 }
 

@@ -5,19 +5,20 @@ import { sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { Context, Transaction } from '../../core/context.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
+import { type Blanks, type Drafting, statement } from '../../platform/statements.ts';
 import { lockSchedule } from './locks.ts';
 import { onOverlap, requireRoom } from './timetable.ts';
 
 /** The showtimes that a customer can buy now. */
-export function onSale(ctx: Context, { city, cinemaId, imax }: ShowtimeFilter = {}) {
+export function onSale(ctx: Drafting, { city, cinemaId, imax }: ShowtimeFilter = {}) {
   return ctx.db
     .selectFrom('showtimes')
-    .innerJoin('movies as film', 'film.id', 'showtimes.movieId')
+    .innerJoin('movies', 'movies.id', 'showtimes.movieId')
     .innerJoin('screens', 'screens.id', 'showtimes.screenId')
     .innerJoin('stores', 'stores.id', 'screens.storeId')
     .where('showtimes.startsAt', '>', ctx.clock.now())
     .where((eb) =>
-      eb.and({ 'showtimes.cancelled': false, 'film.withdrawn': false, 'stores.suspended': false }),
+      eb.and({ 'showtimes.cancelled': false, 'movies.withdrawn': false, 'stores.suspended': false }),
     )
     .where((eb) => eb.and({ 'stores.id': cinemaId, 'showtimes.format': imax ? 'IMAX' : undefined }))
     .$if(Boolean(city), (query) => query.where(sql`lower(stores.city)`, '=', sql`lower(${city})`));
@@ -31,13 +32,16 @@ export const SHOWTIME_COLUMNS = [
   'showtimes.priceKobo',
 ] as const;
 
-export async function findOnSale(ctx: Context, id: string) {
-  const showtime = await onSale(ctx)
+const showtimeOnSale = statement((ctx, { id }: Blanks<{ id: string }>) =>
+  onSale(ctx)
     .innerJoin('shows', 'shows.id', 'showtimes.id')
     .select(SHOWTIME_COLUMNS)
-    .select(['movieId', 'film.title', 'posterUrl', 'shows.venue', 'screens.name as screen', 'seatMap'])
-    .where('showtimes.id', '=', id)
-    .executeTakeFirst();
+    .select(['movieId', 'movies.title', 'posterUrl', 'shows.venue', 'screens.name as screen', 'seatMap'])
+    .where('showtimes.id', '=', id),
+);
+
+export async function findOnSale(ctx: Context, id: string) {
+  const [showtime] = await showtimeOnSale(ctx, { id });
   if (showtime) return showtime;
 
   const { startsAt } = await ctx.db

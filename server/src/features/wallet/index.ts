@@ -1,24 +1,21 @@
 import type { walletEndpoints } from '@faaji/contract/api/wallet';
-import type { Context, Handlers, Module } from '../../core/context.ts';
+import type { Handlers, Module } from '../../core/context.ts';
 import { anyOf, batched } from '../../platform/batches.ts';
 import { notFound } from '../../platform/errors.ts';
 import { page } from '../../platform/pages.ts';
+import { first } from '../../platform/statements.ts';
 import { clearCardSetups, finishCardSetup, startCardSetup } from './cards.ts';
 import { personal } from './personal.ts';
 
 export { fundKind } from './kind.ts';
 
 const findWallets = batched(
-  (ctx: Context, userIds) => ctx.db.selectFrom('wallets').selectAll().where('userId', '=', anyOf(userIds)),
+  (ctx, userIds) => ctx.db.selectFrom('wallets').selectAll().where('userId', '=', anyOf(userIds)),
   (row, userId) => row.userId === userId,
 );
 
 const handlers: Handlers<typeof walletEndpoints> = {
-  'GET /wallet': async (ctx, { caller }) => {
-    const [found] = await findWallets(ctx, caller.id);
-    if (!found) throw notFound('wallet')();
-    return found;
-  },
+  'GET /wallet': async (ctx, { caller }) => first(await findWallets(ctx, caller.id)),
 
   'GET /cards': (ctx, { caller, query }) =>
     page(
