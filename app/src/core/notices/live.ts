@@ -1,7 +1,7 @@
 import type { Notice } from '@faaji/contract/api/notices';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { api, refreshSoon } from '../../api/client';
 import { useOnline } from '../../api/connection';
 import { useStream } from '../../api/stream';
@@ -18,7 +18,11 @@ import { openInbox } from './inbox';
 
 const open = (link: string) => router.navigate(link);
 
-function announce(notices: Notice[], more: boolean): void {
+/** A receipt and an order's tracker tell their own news, which a banner would only cover. */
+const isOnScreen = ({ type, link }: Notice, pathname: string) =>
+  link === pathname && (type === 'payment_settled' || type === 'order_status');
+
+function announce(notices: Notice[], more: boolean, pathname: string): void {
   const [newest] = notices;
   if (!newest) return;
   const several = {
@@ -27,7 +31,8 @@ function announce(notices: Notice[], more: boolean): void {
     link: '/notices',
   };
   const { title, body, link } = notices.length > 1 ? several : newest;
-  showToast({ icon: Bell, title, detail: body, onPress: () => open(link) });
+  if (!notices.every((notice) => isOnScreen(notice, pathname)))
+    showToast({ icon: Bell, title, detail: body, onPress: () => open(link) });
   if (useNotificationAccess.getState().access === 'granted')
     void Promise.allSettled(notices.map(showNotification));
 }
@@ -46,11 +51,13 @@ export function useLiveNotices(): void {
   const mayNotify = useNotificationAccess().access === 'granted';
   const online = useOnline();
   const inbox = useRef<ReturnType<typeof openInbox>>(undefined);
+  const pathname = usePathname();
+  const hear = useEffectEvent((notices: Notice[], more: boolean) => announce(notices, more, pathname));
 
   useEffect(() => watchNotificationAccess(), []);
   useEffect(() => onNotificationTap(open), []);
   useEffect(() => {
-    const opened = (inbox.current = openInbox(announce));
+    const opened = (inbox.current = openInbox((notices, more) => hear(notices, more)));
     return () => opened.close();
   }, []);
   useEffect(() => {
