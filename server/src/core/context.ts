@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import type { ParamName } from '@faaji/contract/api';
 import type { Endpoint } from '@faaji/contract/api/endpoint';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Expression } from 'kysely';
 import type { z } from 'zod';
 import type { EventStreams } from '../platform/event-streams.ts';
 import type { Scope, Within } from '../platform/scope.ts';
@@ -66,4 +67,8 @@ export interface Module {
   onSignUp?: (tx: Transaction, user: { id: string; phone: string }) => Promise<void>;
   /** A payment has just taken this step of its timeline. */
   onPaymentStep?: (tx: Transaction, payment: PaymentRow, step: Step['step']) => Promise<void> | void;
+  /** For a row of `shows`, how many places this module keeps for the box office. */
+  blockedPlaces?: Expression<number>;
+  /** What this module has in the ledger's `held` account, by payment. */
+  heldMoney?: Expression<{ id: string; kobo: number }>;
 }

@@ -4,6 +4,7 @@ import { follow } from '../../core/notices/streams.ts';
 import { page } from '../../platform/pages.ts';
 import { transact } from '../../platform/scope.ts';
 import { consoleHandlers } from './console/handlers.ts';
+import { blockedPlaces } from './console/own-showtimes.ts';
 import { clearHolds, giveUpHold, holdSeats } from './holds.ts';
 import { cinemaCities, findMovie, listMovies, scheduleOf, showtimesOf } from './listings.ts';
 import { seatingFor, seatStatesFor } from './seating.ts';
@@ -49,4 +50,5 @@ const handlers: Handlers<typeof movieEndpoints> = {
 export const movies: Module = {
   handlers: { ...handlers, ...consoleHandlers },
   sweeps: [freeLapsedSeats, clearHolds],
+  blockedPlaces,
 };

@@ -28,7 +28,7 @@ export const findMovie = (ctx: Context, id: string) =>
     .selectFrom('movies')
     .selectAll()
     .where((eb) => eb.and({ id, withdrawn: false }))
-    .executeTakeFirstOrThrow(notFound('film'));
+    .executeTakeFirstOrThrow(notFound('movie'));
 
 export async function cinemaCities(ctx: Context): Promise<string[]> {
   const rows = await ctx.db

@@ -86,7 +86,7 @@ export async function addShowtimes(
   } as const;
   const rows = wanted.map(({ movieId, startsAt, format, priceKobo }) => {
     const movie = movies.find(({ id }) => id === movieId);
-    if (!movie) throw notFound('film')();
+    if (!movie) throw notFound('movie')();
     if (movie.withdrawn) throw new Refusal('conflict', `${movie.title} has been withdrawn.`);
     const slot = { id: uuid(), startsAt, endsAt: addMs(startsAt, movie.runtimeMinutes * MINUTE_MS) };
     return {
@@ -106,7 +106,7 @@ export async function addShowtimes(
   return showtimes;
 }
 
-/** Keeps the films as they are until the transaction ends. One that another cinema listed passes to the admins. */
+/** Keeps the movies as they are until the transaction ends. One that another cinema listed passes to the admins. */
 async function claimMovies(tx: Transaction, storeId: string, ids: string[]) {
   await tx.db
     .updateTable('movies')

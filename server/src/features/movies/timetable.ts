@@ -16,7 +16,7 @@ export interface Slot {
 const CHANGEOVER_MS = 10 * MINUTE_MS;
 const STEP_MS = 15 * MINUTE_MS;
 
-/** A film is shorter than a day, so it touches two at most. */
+/** A movie is shorter than a day, so it touches two at most. */
 const daysOf = ({ screenId, startsAt, endsAt }: Slot) =>
   new Set([startsAt, endsAt].map((moment) => `${screenId} ${Math.floor(moment.getTime() / DAY_MS)}`));
 
@@ -76,7 +76,7 @@ export async function requireRoom(ctx: Context, storeId: string, slots: (Slot & 
   }
 }
 
-/** The constraint decides when a film is lengthened just as the gap after it is filled. */
+/** The constraint decides when a movie is lengthened just as the gap after it is filled. */
 export const onOverlap = onViolation(
   'one_showtime_at_a_time',
   () => new Refusal('conflict', 'The schedule has just changed, and two showtimes would overlap. Try again.'),
