@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { naira } from '@faaji/contract/money';
 import { balanceCard, outcome, pay } from './support/pay.ts';
-import { openTab, signUp, tap, text } from './support/screen.ts';
+import { button, openTab, signUp, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
 test('money is sent to a friend, sent again, and shows in the chart and the statement', async ({
@@ -49,6 +49,7 @@ test('money for someone with no account is taken back, sent again, and claimed',
   const [ada, phone] = [await server.user({ balanceKobo: naira(5000) }), '0803 555 0771'];
   await ada.pay({ kind: 'send', phone, amountKobo: naira(2000) });
   const page = await open(ada);
+  await tap(page, 'Hide balance');
   await text(page, /^Send$/).click();
   await tap(page, phone);
   await expect(text(page, 'No account yet')).toBeVisible();
@@ -57,6 +58,8 @@ test('money for someone with no account is taken back, sent again, and claimed',
   await tap(page, 'Take back');
   await tap(page, 'Take back ₦2,000.00');
   await expect(text(page, 'Back in wallet')).toBeVisible();
+  await expect(button(page, 'Try again')).toBeHidden();
+  await expect(text(page, '₦5,000.00')).toBeHidden();
 
   await page.goBack();
   await tap(page, '₦5,000');

@@ -16,8 +16,10 @@ test('acceptance 2: funding ₦5,000 from a saved card shows in the balance and 
   await expect(text(page, 'Enter an amount from ₦100.00 to ₦500,000.00.')).toBeVisible();
   await page.getByLabel('Amount').fill('N5,000');
   await tap(page, 'Continue');
+  const keyPlace = await button(page, '5').boundingBox();
   await tap(page, 'Pay ₦5,000.00');
   await expect(text(page, 'Enter your PIN first.')).toBeVisible();
+  expect(await button(page, '5').boundingBox()).toEqual(keyPlace);
   await pay(page, user.pin, '₦5,000.00');
   await expect(outcome(page, 'Successful')).toBeVisible();
   await page.goBack();
@@ -85,6 +87,7 @@ test('a pending charge settles on the screen by itself, and leaves a notice', as
   await pay(page, user.pin, '₦1,500.00');
   await expect(outcome(page, 'Pending')).toBeVisible();
   await expect(text(page, 'Your bank has not answered yet')).toBeVisible();
+  await expect(button(page, /^Get help with this payment/)).toContainText('help@faaji.example');
 
   await server.advance(HOUR_MS);
   await expect(outcome(page, 'Successful')).toBeVisible();

@@ -23,7 +23,7 @@ interface Service {
   href?: string;
   /** The main action on the receipt of a payment that succeeded. */
   next?: (payment: Payment) => { label: string; href: string };
-  /** The receipt's offer of the same again. Seats, a draw and a store's bill are each for one occasion. */
+  /** The receipt's offer of the same again, where there is no `next`. */
   again?: string;
 }
 
@@ -39,7 +39,6 @@ export const SERVICES: Record<ActivityType | 'music', Service> = {
     icon: Soup,
     href: '/food',
     next: ({ id }) => ({ label: 'Track order', href: `/orders/${id}` }),
-    again: 'Order again',
   },
   airtime: { label: 'Airtime', icon: SmartphoneNfc, href: '/airtime', again: 'Buy again' },
   data: { label: 'Data', icon: Wifi, again: 'Buy again' },

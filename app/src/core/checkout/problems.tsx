@@ -1,6 +1,3 @@
-import { formatTime, MINUTE_MS } from '@faaji/contract/time';
-import { plural } from '@faaji/contract/words';
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ActivityIndicator } from 'react-native';
@@ -69,13 +66,4 @@ export const CheckingScreen = () => (
       <ActivityIndicator aria-hidden color={useColours().wait} />
     </Column>
   </Screen>
-);
-
-export const PinLocked = ({ until, now }: { until: number; now: number }) => (
-  <Empty
-    icon={LockKeyhole}
-    tone="bad"
-    title={`Payments are locked for ${plural(Math.max(1, Math.round((until - now) / MINUTE_MS)), 'minute')}`}
-    detail={`The PIN was wrong too many times. Nothing was charged. Try again after ${formatTime(until)}.`}
-  />
 );

@@ -6,16 +6,16 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
+import { Option } from '../../ui/option';
 import { Sheet } from '../../ui/sheet';
 import { useBalanceHidden } from '../balance';
 import { cardName } from './cards';
-import { SourceRow } from './source-row';
 import type { Funds } from './use-funds';
 
 interface Props {
   quote: Payment;
   funds: Funds;
-  onTopUp: (shortKobo: number) => void;
+  onTopUp: () => void;
 }
 
 export const Sources = (props: Props) => (
@@ -33,19 +33,14 @@ function WalletRow({ quote, funds: { balanceKobo, source, chooseWallet }, onTopU
     ? `Balance hidden · ${short ? 'not enough' : 'enough for this'}`
     : `${formatNaira(balanceKobo)} now · ${formatNaira(Math.abs(leftKobo))} ${short ? 'short' : 'after'}`;
 
-  function topUp() {
-    chooseWallet();
-    onTopUp(-leftKobo);
-  }
-
   return (
-    <SourceRow
+    <Option
       icon={Wallet}
       title="Wallet"
       detail={detail}
       selected={source?.type === 'wallet'}
       onSelect={short ? undefined : chooseWallet}
-      action={short && <Button compact variant="link" label="Top up" onPress={topUp} />}
+      action={short && <Button compact variant="link" label="Top up" onPress={onTopUp} />}
     />
   );
 }
@@ -58,7 +53,7 @@ function CardRow({ funds }: { funds: Funds }) {
     : { label: 'Add card', onPress: adding.start };
   return (
     <>
-      <SourceRow
+      <Option
         icon={CreditCard}
         title={card ? cardName(card) : 'Debit card'}
         detail={card ? 'Pays the full amount' : 'No saved cards'}
@@ -75,7 +70,7 @@ const CardSheet = ({ funds, onClose }: { funds: Funds; onClose: () => void }) =>
   <Sheet title="Choose a card" onClose={onClose}>
     <Column gap={8} role="radiogroup" aria-label="Saved cards">
       {funds.cards.map((card) => (
-        <SourceRow
+        <Option
           key={card.id}
           icon={CreditCard}
           title={cardName(card)}

@@ -7,14 +7,13 @@ import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { Avatar } from '../../core/avatar';
 import { useMe } from '../../core/session';
+import { ContactSupport } from '../../core/support';
 import { Button } from '../../ui/button';
-import { IconDisc } from '../../ui/icon';
+import { CHEVRON, MenuItem } from '../../ui/menu-item';
 import { Item, ItemCard, Section } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { ConfirmSheet } from '../../ui/sheet';
-import { size } from '../../ui/tokens';
 import { useLeave } from './leave';
-import { CHEVRON } from './menu-item';
 import { Security } from './security';
 import { YourData } from './your-data';
 
@@ -32,37 +31,40 @@ export function AccountScreen({ signOutWarning }: { signOutWarning?: string }) {
           after={CHEVRON}
           onPress={() => router.push('/account/name')}
         />
-        <Item
+        <MenuItem
+          icon={Phone}
           title={formatPhone(phone)}
           subtitle="The number you sign in with"
-          before={<IconDisc glyph={Phone} size={size.touch} />}
+          after={null}
         />
       </ItemCard>
       {myRole !== 'customer' && (
         <Section title="Where you work">
           <ItemCard>
             {myRole === 'admin' && (
-              <Item
+              <MenuItem
+                icon={ShieldCheck}
                 title="Operations"
                 subtitle="Admin console"
-                before={<IconDisc glyph={ShieldCheck} size={size.touch} />}
-                after={CHEVRON}
                 onPress={() => router.push('/console/admin/home')}
               />
             )}
             {stores.map(({ id, name, area, role }) => (
-              <Item
+              <MenuItem
                 key={id}
+                icon={Store}
                 title={name}
                 subtitle={`${area} · ${role === 'owner' ? 'Owner' : 'Staff'}`}
-                before={<IconDisc glyph={Store} size={size.touch} />}
-                after={CHEVRON}
+
                 onPress={() => router.push(`/console/${id}/home`)}
               />
             ))}
           </ItemCard>
         </Section>
       )}
+      <ItemCard>
+        <ContactSupport />
+      </ItemCard>
       <Security />
       <YourData />
       <Button variant="danger" icon={LogOut} label="Sign out" onPress={() => setLeaving(true)} />

@@ -11,12 +11,12 @@ import { useOfflineReason } from '../../api/connection';
 import { useFarewell } from '../../core/farewell';
 import { PinForm } from '../../core/pin/pin-form';
 import { Button } from '../../ui/button';
+import { CHEVRON, MenuItem } from '../../ui/menu-item';
 import { ItemCard, Section } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { Loaded } from '../../ui/states';
 import { useLeave } from './leave';
-import { CHEVRON, MenuItem } from './menu-item';
 
 const EFFECTS = [
   {

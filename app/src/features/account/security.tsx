@@ -10,11 +10,11 @@ import { PinForm } from '../../core/pin/pin-form';
 import { ResetPinSheet } from '../../core/pin/reset-pin-sheet';
 import { Restrictions } from '../../core/restrictions/restrictions';
 import { useMe } from '../../core/session';
+import { MenuItem } from '../../ui/menu-item';
 import { ItemCard, Section } from '../../ui/rows';
 import { ConfirmSheet, Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
-import { MenuItem } from './menu-item';
 
 export function Security() {
   const { frozenBy } = useMe();

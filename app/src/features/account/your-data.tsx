@@ -7,10 +7,10 @@ import { useOfflineReason } from '../../api/connection';
 import { useDownload } from '../../api/download';
 import { Button } from '../../ui/button';
 import { Failure } from '../../ui/callout';
+import { MenuItem } from '../../ui/menu-item';
 import { ItemCard, Section } from '../../ui/rows';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { MenuItem } from './menu-item';
 
 export function YourData() {
   const [exporting, setExporting] = useState(false);

@@ -2,14 +2,14 @@ import type { Biller } from '@faaji/contract/api/bills';
 import { BILL_SERVICES, type BillService } from '@faaji/contract/bills';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { apiQuery, queryClient, usePages } from '../../api/client';
 import { TOKEN_LIST } from '../../core/checkout/receipt/tokens';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
-import { Icon, IconDisc } from '../../ui/icon';
+import { IconDisc } from '../../ui/icon';
 import { Row } from '../../ui/layout';
+import { CHEVRON } from '../../ui/menu-item';
 import { Item, ItemCard, Section } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { Empty, Loaded, Skeleton } from '../../ui/states';
@@ -80,7 +80,7 @@ function Billers({ billers }: { billers: UseInfiniteQueryResult<Biller[]> }) {
                 title={biller.name}
                 subtitle={biller.area}
                 before={<IconDisc glyph={icon} />}
-                after={<Icon glyph={ChevronRight} colour="muted" />}
+                after={CHEVRON}
                 onPress={() => openBiller(biller)}
               />
             ))}

@@ -3,14 +3,13 @@ import { formatNaira } from '@faaji/contract/money';
 import { formatWhen } from '@faaji/contract/time';
 import { inFours } from '@faaji/contract/short-codes';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Zap from 'lucide-react-native/icons/zap';
 import { usePages } from '../../api/client';
 import { useNow } from '../../api/clock';
 import { spellToken, TOKEN_LIST } from '../../core/checkout/receipt/tokens';
 import { Button } from '../../ui/button';
-import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
+import { CHEVRON } from '../../ui/menu-item';
 import { PagedList } from '../../ui/paged-list';
 import { ItemCard, Section } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
@@ -71,7 +70,7 @@ const PurchaseRow = ({ id, tokens, amountKobo, accountNumber, createdAt }: Token
           {`${formatNaira(amountKobo)} for ${inFours(accountNumber)}\n${formatWhen(createdAt, useNow())}`}
         </Text>
       </Column>
-      <Icon glyph={ChevronRight} colour="muted" />
+      {CHEVRON}
     </Row>
   </Touchable>
 );

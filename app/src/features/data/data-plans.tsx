@@ -1,5 +1,4 @@
 import type { Line, Network } from '@faaji/contract/networks';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { usePages } from '../../api/client';
 import { useOfflineReason } from '../../api/connection';
@@ -7,7 +6,7 @@ import { checkOut } from '../../core/checkout/check-out';
 import { Amount } from '../../ui/amount';
 import { Button } from '../../ui/button';
 import { Callout } from '../../ui/callout';
-import { Icon } from '../../ui/icon';
+import { CHEVRON } from '../../ui/menu-item';
 import { Item, ItemCard, Section } from '../../ui/rows';
 import { Empty, Loaded } from '../../ui/states';
 import { showToast } from '../../ui/toast';
@@ -52,7 +51,7 @@ function NetworkPlans({ network, checkLine }: Props) {
                   after={
                     <>
                       <Amount variant="subheading" kobo={priceKobo} />
-                      <Icon glyph={ChevronRight} colour="muted" />
+                      {CHEVRON}
                     </>
                   }
                   onPress={offlineReason ? undefined : () => void buy(code)}

@@ -3,10 +3,10 @@ import { formatNaira } from '@faaji/contract/money';
 import { formatPhone } from '@faaji/contract/phone';
 import { formatDate } from '@faaji/contract/time';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import { useApi } from '../../api/client';
-import { Icon, IconDisc } from '../../ui/icon';
+import { IconDisc } from '../../ui/icon';
+import { CHEVRON } from '../../ui/menu-item';
 import { Item, ItemCard, Section } from '../../ui/rows';
 
 export function HeldTransfers() {
@@ -21,7 +21,7 @@ export function HeldTransfers() {
             title={`${formatNaira(amountKobo)} for ${formatPhone(phone)}`}
             subtitle={`Comes back on ${formatDate(expiresAt)}`}
             before={<IconDisc glyph={Clock} tone="wait" size={36} />}
-            after={<Icon glyph={ChevronRight} colour="muted" />}
+            after={CHEVRON}
             onPress={() => router.push(`/payments/${id}`)}
           />
         ))}

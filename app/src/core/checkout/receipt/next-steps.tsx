@@ -43,20 +43,16 @@ function sideAction({ payment, topUpFor }: Props) {
 
 export function NextSteps(props: Props) {
   const main = mainAction(props);
-  const side = sideAction(props);
   return (
-    <>
-      {main && side && <Row>{side}</Row>}
-      <Row align="flex-end">
-        {!main && side}
-        <Button
-          grow
-          variant={main || props.payment.tokens.length > 0 ? 'plain' : 'main'}
-          label={props.topUpFor ? 'Back to checkout' : 'Done'}
-          onPress={props.onDone}
-        />
-        {main && <Button grow variant="main" {...main} />}
-      </Row>
-    </>
+    <Row align="flex-end">
+      {!main && sideAction(props)}
+      <Button
+        grow
+        variant={main || props.payment.tokens.length > 0 ? 'plain' : 'main'}
+        label={props.topUpFor ? 'Back to checkout' : 'Done'}
+        onPress={props.onDone}
+      />
+      {main && <Button grow variant="main" {...main} />}
+    </Row>
   );
 }

@@ -11,19 +11,19 @@ const ADVICE: Partial<Record<Payment['status'], string>> = {
   failed: 'This didn’t go through. Nothing was charged.',
 };
 
+const REFUNDED = 'This didn’t go through. Your money is back.';
+
 export function Outcome({ payment }: { payment: Payment }) {
-  const { status, totalKobo, title, subtitle } = payment;
+  const { status, totalKobo, title } = payment;
   const { label, tone, icon } = standing(payment);
-  const summary = fellThrough(payment)
-    ? `${title} didn’t go through · ${subtitle}`
-    : `${title}\n${paidAt(payment)}`;
+  const advice = ADVICE[status] ?? (fellThrough(payment) ? REFUNDED : paidAt(payment));
   return (
     <Column gap={4} align="center" aria-live="polite">
       <IconDisc glyph={icon} tone={tone} size={48} solid={tone === 'good'} />
       <Heading colour={tone}>{label}</Heading>
       <Amount variant="display" kobo={totalKobo} />
       <Text variant="small" colour="muted" align="center">
-        {ADVICE[status] ?? summary}
+        {`${title}\n${advice}`}
       </Text>
     </Column>
   );

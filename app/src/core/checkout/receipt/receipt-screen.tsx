@@ -6,11 +6,13 @@ import { useEffect } from 'react';
 import { refreshSoon, useApi } from '../../../api/client';
 import { vibrate } from '../../../device/haptics';
 import { IconButton } from '../../../ui/button';
+import { ItemCard } from '../../../ui/rows';
 import { goBack, Screen } from '../../../ui/screen';
 import { Loaded } from '../../../ui/states';
 import { showToast } from '../../../ui/toast';
 import { NotifyOffer } from '../../notices/notify-offer';
 import { share } from '../../share';
+import { ContactSupport } from '../../support';
 import { markSeen, returnToCheckout } from '../visits';
 import { Details } from './details';
 import { NextSteps } from './next-steps';
@@ -101,6 +103,9 @@ export function ReceiptScreen() {
             {shown.status === 'pending' && <NotifyOffer reason="Get a notification when this settles." />}
             {isHeld(shown) && <NotifyOffer reason="Get a notification when it is claimed." />}
             {!hasArrived(shown) && <Details payment={shown} />}
+            <ItemCard>
+              <ContactSupport title="Get help with this payment" />
+            </ItemCard>
           </>
         )}
       </Loaded>

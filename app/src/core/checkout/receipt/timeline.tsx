@@ -14,7 +14,7 @@ import { Card, Column, Row } from '../../../ui/layout';
 import { Heading, Text } from '../../../ui/text';
 import { useColours } from '../../../ui/theme';
 import type { Tone } from '../../../ui/tokens';
-import { Balance } from '../../balance';
+import { Balance, useBalanceHidden } from '../../balance';
 import { isHeld, whereabouts } from './words';
 
 const ARRIVED = { glyph: Check, tone: 'good', solid: true } as const;
@@ -35,6 +35,11 @@ const MARKS: Record<TimelineStep['step'], { glyph: Glyph; tone?: Tone; solid?: b
 
 export function Timeline({ payment, balanceKobo }: { payment: Payment; balanceKobo?: number }) {
   const colours = useColours();
+  const hidden = useBalanceHidden();
+  // A debit's detail is the balance before and after.
+  const timeline = payment.timeline.map((each) =>
+    hidden && each.step === 'debited' ? { ...each, detail: 'Balance hidden' } : each,
+  );
   const { glyph, tone = 'link' } = payment.status === 'pending' || isHeld(payment) ? MARKS.waiting : ARRIVED;
   return (
     <Card gap={0} padding={0} style={{ overflow: 'hidden' }}>
@@ -43,7 +48,7 @@ export function Timeline({ payment, balanceKobo }: { payment: Payment; balanceKo
         <Badge label={whereabouts(payment)} tone={tone} icon={glyph} />
       </Row>
       <Column style={{ paddingHorizontal: 16 }}>
-        <Steps timeline={payment.timeline} />
+        <Steps timeline={timeline} />
       </Column>
       {balanceKobo !== undefined && (
         <Row wrap padding={16} justify="space-between" style={{ backgroundColor: colours[`${tone}Soft`] }}>

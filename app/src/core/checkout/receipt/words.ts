@@ -15,10 +15,11 @@ export const standing = (payment: Payment) => STATUSES[isHeld(payment) ? 'held' 
 /** Beside a food order, “Delivered” would be read as the food. */
 const GONE: Partial<Record<Payment['kind'], string>> = { reversal: 'Returned', food: 'With the store' };
 
-/** It ended without the customer ever getting what it was for. */
+const WENT_THROUGH = new Set(['delivered', 'delivered_late', 'held']);
+
+/** A bank or a provider let it down, so it is worth another try. One that was undone afterwards is not. */
 export const fellThrough = ({ status, timeline }: Payment): boolean =>
-  (status === 'failed' || status === 'reversed') &&
-  !timeline.some(({ step }) => step === 'delivered' || step === 'delivered_late');
+  (status === 'failed' || status === 'reversed') && !timeline.some(({ step }) => WENT_THROUGH.has(step));
 
 /** The short answer to "Where is my money?". */
 export function whereabouts(payment: Payment): string {

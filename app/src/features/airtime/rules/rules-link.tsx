@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { usePages } from '../../../api/client';
 import { Badge } from '../../../ui/badge';
-import { Icon, IconDisc } from '../../../ui/icon';
+import { IconDisc } from '../../../ui/icon';
+import { CHEVRON } from '../../../ui/menu-item';
 import { Item, ItemCard } from '../../../ui/rows';
 import { RULE_STATUSES } from './words';
 
@@ -16,7 +16,7 @@ export function RulesLink() {
         title="Auto-recharge"
         subtitle={rules.length > 0 ? 'See and change yours' : 'Daily, weekly or monthly'}
         before={<IconDisc glyph={Repeat} />}
-        after={failed ? <Badge {...RULE_STATUSES.failed} /> : <Icon glyph={ChevronRight} colour="muted" />}
+        after={failed ? <Badge {...RULE_STATUSES.failed} /> : CHEVRON}
         onPress={() => router.push('/airtime/rules')}
       />
     </ItemCard>

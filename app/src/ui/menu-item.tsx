@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ComponentProps } from 'react';
-import { type Glyph, Icon, IconDisc } from '../../ui/icon';
-import { Item } from '../../ui/rows';
-import { size, type Tone } from '../../ui/tokens';
+import { type Glyph, Icon, IconDisc } from './icon';
+import { Item } from './rows';
+import { size, type Tone } from './tokens';
 
 export const CHEVRON = <Icon glyph={ChevronRight} colour="muted" />;
 

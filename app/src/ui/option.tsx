@@ -1,23 +1,25 @@
 import type { ReactNode } from 'react';
-import { type Glyph, Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { useColours } from '../../ui/theme';
-import { radius } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { type Glyph, Icon } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { useColours } from './theme';
+import { radius, size } from './tokens';
+import { Touchable } from './touchable';
 
 interface Props {
-  icon: Glyph;
   title: string;
-  detail: string;
-  selected?: boolean;
-  /** Left out where this cannot pay as things stand. */
-  onSelect?: () => void;
+  detail?: string;
+  icon?: Glyph;
+  after?: ReactNode;
+  /** A button of its own, at the end. */
   action?: ReactNode;
+  selected: boolean;
+  /** Left out where it cannot be chosen as things stand. */
+  onSelect?: () => void;
 }
 
-/** One way to pay. */
-export function SourceRow({ icon, title, detail, selected = false, onSelect, action }: Props) {
+/** One row of a radio group. */
+export function Option({ title, detail, icon, after, action, selected, onSelect }: Props) {
   const colours = useColours();
   return (
     <Row
@@ -35,7 +37,7 @@ export function SourceRow({ icon, title, detail, selected = false, onSelect, act
         aria-checked={selected}
         disabled={!onSelect}
         onPress={onSelect}
-        style={{ flex: 1 }}
+        style={{ flex: 1, minHeight: size.button }}
       >
         <Row style={{ paddingVertical: 8, paddingHorizontal: 12 }}>
           <Column
@@ -48,15 +50,18 @@ export function SourceRow({ icon, title, detail, selected = false, onSelect, act
               borderColor: colours[selected ? 'link' : 'edge'],
             }}
           />
-          <Icon glyph={icon} colour={selected ? 'link' : 'muted'} />
+          {icon && <Icon glyph={icon} colour={selected ? 'link' : 'muted'} />}
           <Column grow>
             <Text variant="small" strong>
               {title}
             </Text>
-            <Text variant="caption" colour="muted">
-              {detail}
-            </Text>
+            {detail ? (
+              <Text variant="caption" colour="muted">
+                {detail}
+              </Text>
+            ) : null}
           </Column>
+          {after}
         </Row>
       </Touchable>
       {action}
