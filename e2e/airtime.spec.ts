@@ -9,7 +9,7 @@ const network = (page) => page.getByRole('group', { name: 'Network' }).getByRole
 
 async function buy500(page, user) {
   await tap(page, '₦500');
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
   await pay(page, user.pin, '₦500.00');
 }
 
@@ -26,7 +26,7 @@ test('acceptance 7: 0803 is detected as MTN and ₦500 of airtime leaves ₦500;
   const page = await open(user);
   await tap(page, 'Airtime');
   await field(page, 'Amount').fill('49');
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
   await expect(text(page, 'Enter a phone number.')).toBeVisible();
   await expect(text(page, 'Enter an amount from ₦50.00 to ₦50,000.00.')).toBeVisible();
 
@@ -113,7 +113,7 @@ test('a rule is created, runs, and is edited, paused, resumed and deleted', asyn
   await expect(text(page, 'That start has passed.')).toBeVisible();
   await page.getByLabel('Start date').fill(inDays(1));
   await page.getByLabel('Time in Lagos').fill('06:30');
-  await tap(page, 'Continue');
+  await tap(page, 'Review auto-recharge');
   await approve(page, '9137', 'Start auto-recharge');
   await expect(text(page, 'Wrong PIN')).toBeVisible();
   await approve(page, user.pin, 'Start auto-recharge');
@@ -126,7 +126,7 @@ test('a rule is created, runs, and is edited, paused, resumed and deleted', asyn
   await expect(field(page, 'Amount')).toHaveValue('200');
   await field(page, 'Amount').fill('1,250');
   await tap(page, 'Monthly');
-  await tap(page, 'Continue');
+  await tap(page, 'Review auto-recharge');
   await approve(page, user.pin, 'Save changes');
   await tap(page, 'Pause');
   await expect(text(page, 'Paused')).toBeVisible();

@@ -38,7 +38,7 @@ test('a token whose reply was lost arrives, shows offline later, and its meter i
   await fill(page, { 'Meter number': '0451 2278 904' });
   await expect(text(page, holder)).toBeHidden();
   await fill(page, { 'Meter number': '04512278903' });
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
 
   const listed = page.waitForResponse(/meter-tokens/);
   await pay(page, user.pin, '₦10,000.00');
@@ -62,7 +62,7 @@ test('a token whose reply was lost arrives, shows offline later, and its meter i
   await tap(page, new RegExp(holder));
   await expect(page.getByLabel('Meter number')).toHaveValue('0451 2278 903');
   await expect(page.getByLabel('Amount')).toHaveValue('10,000');
-  await expect(button(page, 'Continue')).toBeVisible();
+  await expect(button(page, 'Continue to checkout')).toBeVisible();
   await tap(page, 'Back');
   await tap(page, 'Forget meter 0451 2278 903');
   await tap(page, 'Forget it');
@@ -102,9 +102,9 @@ test('an admin adds an internet provider and a plan, a customer buys it, and it 
   await fill(page, { 'Account number': '700-1234' });
   await tap(page, 'Check account');
   await expect(text(page, holderOf('7001234'))).toBeVisible();
-  await expect(button(page, 'Continue')).toBeDisabled();
+  await expect(button(page, 'Continue to checkout')).toBeDisabled();
   await page.getByRole('radio', { name: '10 GB' }).click();
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
   await pay(page, user.pin, '₦4,000.00');
   await expect(outcome(page, 'Successful')).toBeVisible();
   await expect(text(page, '10 GB, 30 days')).toBeVisible();

@@ -81,7 +81,7 @@ test('leaving mid-payment and starting again leads to the same payment', async (
 
   await page.goBack();
   await expect(text(page, 'That payment may still go through')).toBeVisible();
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
   await expect(outcome(page, 'Successful')).toBeVisible();
   expect((await user.get('/activity')).items).toHaveLength(1);
 });
@@ -113,7 +113,7 @@ test('a short balance is topped up, with a new card, and the same checkout is pa
   await tap(page, 'Top up your wallet');
   await expect(page.getByLabel('Amount')).toHaveValue('3,000');
   await page.getByLabel('Amount').fill('2,960');
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
   await addCard(page);
   await pay(page, user.pin, '₦2,960.00');
   await expect(wallet).toContainText('₦40.00 short');
@@ -122,7 +122,7 @@ test('a short balance is topped up, with a new card, and the same checkout is pa
   await expect(button(page, 'Pay ₦4,000.00')).toBeEnabled();
 
   await tap(page, 'Top up');
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
   await pay(page, user.pin, '₦100.00');
   await expect(wallet).toBeChecked();
   await expect(button(page, '0')).toBeInViewport({ ratio: 1 });

@@ -28,7 +28,7 @@ test('acceptance 9: a ₦2,000 bill at a 10% store debits ₦1,800, and the cash
   await expect(page.getByRole('group', { name: 'What you pay' })).toHaveText(
     'You save 10%₦200.00You pay₦1,800.00',
   );
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
   await pay(page, user.pin, '₦1,800.00');
 
   await expect(outcome(page, 'Successful')).toBeVisible();
@@ -66,7 +66,7 @@ test('a printed poster keeps its name as text, and works typed or from a photo w
   await page.getByLabel('store code').fill(code.toLowerCase());
   await tap(page, 'Find store');
   await page.getByLabel('Bill amount').fill('0.01');
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
   await expect(text(page, 'there is nothing to pay')).toBeVisible();
 
   await tap(page, 'Back');

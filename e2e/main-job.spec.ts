@@ -87,7 +87,7 @@ test('the main job: sign up, fund, buy two seats, pass one on, and get in at the
     await tickets(buyer).first().click();
     await tap(buyer, 'Transfer to a friend');
     await buyer.getByLabel('Friend’s phone number').fill(formatPhone(recipient.phone));
-    await tap(buyer, 'Continue');
+    await tap(buyer, 'Review transfer');
     await enterPin(buyer, PIN);
     await tap(buyer, 'Transfer ticket');
     await expect(text(buyer, 'Sent to Ọlábísí Adé')).toBeVisible();

@@ -52,26 +52,26 @@ test('acceptance 4: after 10 minutes the hold has expired and its seats can be c
   await expect(page.getByRole('timer')).toHaveText(/^(10:00|09:\d\d) left/);
 });
 
-test('a film is found by filters and search, and its trailer loads only when asked', async ({
+test('a movie is found by filters and search, and its trailer loads only when asked', async ({
   server,
   open,
 }) => {
   const page = await open(await server.user(), '/movies');
-  const films = button(page, /Rated/);
+  const movies = button(page, /Rated/);
   await tap(page, 'IMAX');
-  await expect(films).toHaveText([/Harmattan/, /Orbit Nine/]);
+  await expect(movies).toHaveText([/Harmattan/, /Orbit Nine/]);
   await tap(page, 'All cinemas');
   await tap(page, /Oke Osupa Screens/);
-  await tap(page, 'Show all films');
+  await tap(page, 'Show all movies');
   await tap(page, 'Lagos');
   await tap(page, 'Abuja');
 
   await page.context().route('**/media/images/**', (route) => route.abort());
   await page.reload();
-  await expect(films).toHaveCount(6);
-  await page.getByLabel('Search films').fill("bisi's");
-  await expect(films).toHaveText([/Aunty Bisi’s Will/]);
-  await films.click();
+  await expect(movies).toHaveCount(6);
+  await page.getByLabel('Search movies').fill("bisi's");
+  await expect(movies).toHaveText([/Aunty Bisi’s Will/]);
+  await movies.click();
   await expect(page.getByRole('img', { name: 'Poster of Aunty Bisi’s Will, not available' })).toBeVisible();
   await expect(text(page, 'Tauraro Cinemas')).toBeVisible();
 

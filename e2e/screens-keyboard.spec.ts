@@ -24,7 +24,7 @@ test('a seat is found, chosen and paid for by keyboard alone', async ({ server, 
   const page = await open(user);
 
   await press(page, 'Movies');
-  await tabTo(page, page.getByLabel('Search films'));
+  await tabTo(page, page.getByLabel('Search movies'));
   await page.keyboard.type('typist');
   await expect(button(page, /Harbour Lights/)).toBeHidden();
   await press(page, /The Typist of Ikeja/);

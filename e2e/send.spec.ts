@@ -14,7 +14,7 @@ test('money is sent to a friend, sent again, and shows in the chart and the stat
 
   await page.getByLabel('Phone number').fill(ada.phone);
   await page.getByLabel('Amount').fill('200,001');
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
   await expect(text(page, 'That is your own number.')).toBeVisible();
   await expect(text(page, 'You can send up to ₦200,000.00 a day.')).toBeVisible();
 
@@ -22,7 +22,7 @@ test('money is sent to a friend, sent again, and shows in the chart and the stat
   await expect(text(page, 'Ọlábísí')).toBeVisible();
   await page.getByLabel('Amount').fill('1,500');
   await page.getByLabel('Note').fill('Suya');
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
   await pay(page, ada.pin, '₦1,500.00');
   await tap(page, 'Send again');
   await pay(page, ada.pin, '₦1,500.00');
@@ -63,7 +63,7 @@ test('money for someone with no account is taken back, sent again, and claimed',
 
   await page.goBack();
   await tap(page, '₦5,000');
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
   await pay(page, ada.pin, '₦5,000.00');
   await expect(outcome(page, 'Not claimed yet')).toBeVisible();
 

@@ -10,7 +10,7 @@ const numberField = (page) => page.getByLabel('Friend’s phone number');
 
 async function continueWith(page, phone) {
   await numberField(page).fill(phone);
-  await tap(page, 'Continue');
+  await tap(page, 'Review transfer');
 }
 
 async function confirm(page, pin) {

@@ -15,7 +15,7 @@ test('acceptance 2: funding ₦5,000 from a saved card shows in the balance and 
   await startFunding(page, '50');
   await expect(text(page, 'Enter an amount from ₦100.00 to ₦500,000.00.')).toBeVisible();
   await page.getByLabel('Amount').fill('N5,000');
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
   const keyPlace = await button(page, '5').boundingBox();
   await tap(page, 'Pay ₦5,000.00');
   await expect(text(page, 'Enter your PIN first.')).toBeVisible();
@@ -23,7 +23,7 @@ test('acceptance 2: funding ₦5,000 from a saved card shows in the balance and 
   await pay(page, user.pin, '₦5,000.00');
   await expect(outcome(page, 'Successful')).toBeVisible();
   await page.goBack();
-  await expect(button(page, 'Continue')).toBeVisible();
+  await expect(button(page, 'Continue to checkout')).toBeVisible();
   await page.goForward();
 
   await tap(page, 'Done');

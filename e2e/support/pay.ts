@@ -27,5 +27,5 @@ export async function addCard(page, number = '4111 1111 1111 1111') {
 export async function startFunding(page, amount) {
   await tap(page, 'Fund');
   await page.getByLabel('Amount').fill(amount);
-  await tap(page, 'Continue');
+  await tap(page, 'Continue to checkout');
 }

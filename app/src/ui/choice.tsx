@@ -4,6 +4,8 @@ import { Chip } from './chip';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { useColours } from './theme';
+import { radius } from './tokens';
 import { Touchable } from './touchable';
 
 interface ChoiceProps<Option> {
@@ -45,6 +47,51 @@ export function Choice<Option extends string | number>({
         </Text>
       ) : null}
     </Column>
+  );
+}
+
+/** Switches between the two or three views of one screen. */
+export function Segments<Option extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  nameOf = String,
+}: Omit<ChoiceProps<Option>, 'error'>) {
+  const { sunken, surface, link } = useColours();
+  return (
+    <Row
+      wrap
+      gap={0}
+      role="group"
+      aria-label={label}
+      style={{ borderRadius: radius.control, backgroundColor: sunken }}
+    >
+      {options.map((option) => {
+        const selected = option === value;
+        return (
+          <Touchable
+            key={option}
+            aria-pressed={selected}
+            accessibilityState={{ selected }}
+            onPress={() => onChange(option)}
+            style={[
+              {
+                flexGrow: 1,
+                minWidth: `${Math.floor(100 / options.length)}%`,
+                borderRadius: radius.control,
+                borderWidth: 1.5,
+              },
+              selected ? { borderColor: link, backgroundColor: surface } : { borderColor: sunken },
+            ]}
+          >
+            <Text variant="small" strong colour={selected ? 'link' : 'muted'} align="center">
+              {nameOf(option)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
   );
 }
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useId, useState } from 'react';
+import { type ReactNode, type Ref, useId, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -13,6 +13,7 @@ export interface FieldProps extends TextInputProps {
   error?: string;
   before?: ReactNode;
   after?: ReactNode;
+  ref?: Ref<TextInput>;
 }
 
 export function Field({ label, hideLabel, hint, error, before, after, style, ...input }: FieldProps) {

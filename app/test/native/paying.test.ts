@@ -55,7 +55,7 @@ test('a payment that fails feels different', async () => {
   const user = await server.user({ balanceKobo: 500_000 });
   await open(user, '/fund');
   await fill('Amount', '1000');
-  await tap('Continue');
+  await tap('Continue to checkout');
   await enterPin(user.pin);
   // Both platforms share the gateway, so this is never switched back. No other test charges a card.
   await server.setGateway({ charge: 'fail' });
@@ -94,7 +94,7 @@ test('money goes to the chosen one of a contact’s three numbers', async () => 
   await tap(/Ọlábísí Adé/);
   await tap(/0805 555 0122/);
   await fill('Amount', '1500');
-  await tap('Continue');
+  await tap('Continue to checkout');
   await enterPin(user.pin);
   await tap('Pay ₦1,500.00');
   await see('Not claimed yet');

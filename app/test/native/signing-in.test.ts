@@ -46,7 +46,7 @@ test('a ticket’s link opens after sign-in, and the token is kept only in secur
   expect(await server.anyone.post('/auth/refresh', { refreshToken })).toHaveProperty('accessToken');
 });
 
-test('a film’s link tapped during sign-up opens after the new PIN, and the film can be shared', async () => {
+test('a movie’s link tapped during sign-up opens after the new PIN, and the movie can be shared', async () => {
   const { movieId } = await makeShow();
   const links = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
   const shareSheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
@@ -57,7 +57,7 @@ test('a film’s link tapped during sign-up opens after the new PIN, and the fil
   await signIn(Platform.select({ ios: '0703 555 0101', android: '0703 555 0102' }));
   await enterPin('2580');
   await enterPin('2580');
-  await tap('Share this film');
+  await tap(/^Share this/);
   expect(shareSheet).toHaveBeenCalledWith({
     message: `Third Mainland on Faaji: ${process.env.EXPO_PUBLIC_API_URL}/movies/${movieId}`,
   });

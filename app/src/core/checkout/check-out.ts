@@ -1,4 +1,5 @@
 import type { PaymentRequest } from '@faaji/contract/api';
+import { onlineManager } from '@tanstack/react-query';
 import { type Href, router } from 'expo-router';
 
 export type CheckoutParams = {
@@ -21,5 +22,7 @@ export const newCheckout = (request: object, topUpFor?: string): Href =>
   });
 
 /** Hands a purchase to the one checkout. The screen that calls this stays behind it, as it was. */
-export const checkOut = (request: PaymentRequest, topUpFor?: string): void =>
-  router.push(newCheckout(request, topUpFor));
+export function checkOut(request: PaymentRequest, topUpFor?: string): void {
+  // Offline, the button says why it is disabled, but the Enter key still submits its form.
+  if (onlineManager.isOnline()) router.push(newCheckout(request, topUpFor));
+}

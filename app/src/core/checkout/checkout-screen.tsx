@@ -1,7 +1,6 @@
 import type { PaymentRequest } from '@faaji/contract/api';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { Screen } from '../../ui/screen';
-import { Loaded } from '../../ui/states';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { type CheckoutParams, newCheckout } from './check-out';
 import { PayScreen } from './pay-screen';
 import { CheckingScreen, RefusedScreen } from './problems';
@@ -38,15 +37,8 @@ function Checkout({ request, params }: { request: PaymentRequest; params: Checko
   if (state.matches('refused'))
     return <RefusedScreen problem={problem} onRetry={() => send({ type: 'retry' })} />;
   if (state.matches('checking') && unsure) return <CheckingScreen />;
-  if (!quote || !funds.data) {
-    return (
-      <Screen title="Checkout">
-        <Loaded query={funds} skeleton={[190, 110, 280]}>
-          {() => null}
-        </Loaded>
-      </Screen>
-    );
-  }
+  if (!quote || !funds.data)
+    return <LoadingScreen title="Checkout" query={funds} skeleton={[190, 110, 280]} />;
   return (
     <PayScreen
       params={params}

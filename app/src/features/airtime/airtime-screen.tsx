@@ -1,10 +1,9 @@
 import { valueOf } from '@faaji/contract/parsed';
 import { useForm } from '@tanstack/react-form';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { useOfflineReason } from '../../api/connection';
 import { checkOut } from '../../core/checkout/check-out';
-import { ContinueButton } from '../../core/checkout/continue-button';
-import { Choice } from '../../ui/choice';
+import { CheckoutButton } from '../../core/checkout/checkout-button';
+import { Segments } from '../../ui/choice';
 import { bind, checkedBy } from '../../ui/form';
 import { Screen } from '../../ui/screen';
 import { AirtimeAmount, parseAirtime } from './amount';
@@ -22,21 +21,23 @@ interface Props {
 /** The route owns `line`, so that the plans it hands in can serve the same number. */
 export function AirtimeScreen({ line, plans, children }: PropsWithChildren<Props>) {
   const [product, setProduct] = useState<(typeof PRODUCTS)[number]>('Airtime');
-  const offlineReason = useOfflineReason();
   const form = useForm({
     defaultValues: { amount: '' },
     async onSubmit({ value }) {
       const checked = await line.check();
-      if (!checked || offlineReason) return;
+      if (!checked) return;
       checkOut({ kind: 'airtime', ...checked, amountKobo: valueOf(parseAirtime(value.amount)) });
     },
     onSubmitInvalid: () => void line.check(),
   });
 
   return (
-    <Screen title="Airtime" footer={product === 'Airtime' && <ContinueButton form={form} />}>
+    <Screen
+      title="Airtime and data"
+      footer={product === 'Airtime' && <CheckoutButton onPress={() => form.handleSubmit()} />}
+    >
+      <Segments label="Buy" options={PRODUCTS} value={product} onChange={setProduct} />
       <LineFields line={line} />
-      <Choice label="Buy" options={PRODUCTS} value={product} onChange={setProduct} />
       {product === 'Data' ? (
         plans
       ) : (

@@ -1,6 +1,6 @@
 import type { Biller, SavedAccount } from '@faaji/contract/api/bills';
 import { accountWord } from '@faaji/contract/bills';
-import { formatNaira, naira, parseNaira, rangeError, typedNaira } from '@faaji/contract/money';
+import { parseNaira, typedNaira } from '@faaji/contract/money';
 import { valueOf } from '@faaji/contract/parsed';
 import { inFours } from '@faaji/contract/short-codes';
 import { useForm } from '@tanstack/react-form';
@@ -9,11 +9,12 @@ import { useState } from 'react';
 import { useApi, usePages } from '../../api/client';
 import { useOfflineReason } from '../../api/connection';
 import { checkOut } from '../../core/checkout/check-out';
+import { CheckoutButton } from '../../core/checkout/checkout-button';
 import { Button } from '../../ui/button';
 import { AmountField } from '../../ui/fields';
 import { bind, checkedBy } from '../../ui/form';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { Screen } from '../../ui/screen';
-import { Loaded } from '../../ui/states';
 import { AccountField } from './account-field';
 import { PlanPicker } from './plan-picker';
 import { SERVICE_LOOKS } from './services';
@@ -27,11 +28,7 @@ export function BillerScreen() {
   const biller = useApi('GET /billers/:code', { params: { code } });
   if (biller.data)
     return <BillForm biller={biller.data} saved={saved} last={saved.find(({ id }) => id === again)} />;
-  return (
-    <Screen title="Bills">
-      <Loaded query={biller}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <LoadingScreen title="Bills" query={biller} />;
 }
 
 interface Props {
@@ -42,12 +39,12 @@ interface Props {
 }
 
 function BillForm({ biller, saved, last }: Props) {
-  const { code: billerCode, service, plans, minKobo, maxKobo } = biller;
+  const { code: billerCode, service, plans } = biller;
   const byPlan = service === 'internet';
   const offline = useOfflineReason();
   const account = useAccount(billerCode, saved, inFours(last?.accountNumber ?? ''));
-  const [planCode, setPlanCode] = useState(last?.planCode);
-  const plan = plans.find(({ code }) => code === planCode);
+  const [planCode, setPlanCode] = useState<string>();
+  const plan = plans.find(({ code }) => code === (planCode ?? last?.planCode));
   const parseAmount = (typed: string) => parseNaira(typed, biller);
 
   /** The name comes first, whichever field the customer submits from. */
@@ -61,36 +58,29 @@ function BillForm({ biller, saved, last }: Props) {
     onSubmit: ({ value }) => buy({ amountKobo: valueOf(parseAmount(value.amount)) }),
   });
 
-  const next = account.holder
-    ? {
-        label: 'Continue',
-        disabledBecause: offline || (byPlan && !plan && 'Choose a plan first.'),
-        onPress: () => (byPlan ? buy({ planCode: plan?.code }) : form.handleSubmit()),
-      }
-    : {
-        label: `Check ${accountWord(service).toLowerCase()}`,
-        disabledBecause: offline,
-        onPress: () => account.form.handleSubmit(),
-      };
+  const footer = account.holder ? (
+    <CheckoutButton
+      disabledBecause={byPlan && !plan && 'Choose a plan first.'}
+      onPress={() => (byPlan ? buy({ planCode: plan?.code }) : form.handleSubmit())}
+    />
+  ) : (
+    <Button
+      variant="main"
+      label={`Check ${accountWord(service).toLowerCase()}`}
+      busy={account.isChecking}
+      disabledBecause={offline}
+      onPress={() => account.form.handleSubmit()}
+    />
+  );
 
   return (
-    <Screen
-      title={biller.name}
-      subtitle={SERVICE_LOOKS[service].label}
-      footer={<Button variant="main" busy={account.isChecking} {...next} />}
-    >
+    <Screen title={biller.name} subtitle={SERVICE_LOOKS[service].label} footer={footer}>
       <AccountField biller={biller} account={account} />
       {byPlan ? (
         <PlanPicker plans={plans} chosen={plan} onChoose={setPlanCode} />
       ) : (
         <form.Field name="amount" validators={checkedBy(parseAmount)}>
-          {(field) => (
-            <AmountField
-              {...bind(field)}
-              hint={`From ${formatNaira(minKobo)} to ${formatNaira(maxKobo)}.`}
-              quickNaira={QUICK_NAIRA.filter((amount) => !rangeError(naira(amount), biller))}
-            />
-          )}
+          {(field) => <AmountField {...bind(field)} range={biller} quickNaira={QUICK_NAIRA} />}
         </form.Field>
       )}
     </Screen>

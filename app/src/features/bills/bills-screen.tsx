@@ -6,9 +6,8 @@ import { useState } from 'react';
 import { apiQuery, queryClient, usePages } from '../../api/client';
 import { TOKEN_LIST } from '../../core/checkout/receipt/tokens';
 import { Button } from '../../ui/button';
-import { Chip } from '../../ui/chip';
+import { Segments } from '../../ui/choice';
 import { IconDisc } from '../../ui/icon';
-import { Row } from '../../ui/layout';
 import { CHEVRON } from '../../ui/menu-item';
 import { Item, ItemCard, Section } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
@@ -51,16 +50,13 @@ function Billers({ billers }: { billers: UseInfiniteQueryResult<Biller[]> }) {
   const shown = billers.data?.filter((biller) => biller.service === service) ?? [];
   return (
     <Section title="Pay a bill">
-      <Row wrap>
-        {BILL_SERVICES.map((option) => (
-          <Chip
-            key={option}
-            {...SERVICE_LOOKS[option]}
-            selected={option === service}
-            onPress={() => setService(option)}
-          />
-        ))}
-      </Row>
+      <Segments
+        label="Kind of bill"
+        options={BILL_SERVICES}
+        nameOf={(option) => SERVICE_LOOKS[option].label}
+        value={service}
+        onChange={setService}
+      />
       <Text variant="small" colour="muted">
         {about}.
       </Text>

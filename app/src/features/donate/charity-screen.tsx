@@ -5,10 +5,9 @@ import { useForm } from '@tanstack/react-form';
 import { useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import { useApi } from '../../api/client';
-import { useOfflineReason } from '../../api/connection';
 import { checkOut } from '../../core/checkout/check-out';
+import { CheckoutButton } from '../../core/checkout/checkout-button';
 import { BannerCard } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { AmountField } from '../../ui/fields';
 import { bind, checkedBy } from '../../ui/form';
 import { Column } from '../../ui/layout';
@@ -24,23 +23,14 @@ const parseGift = (typed: string) => parseNaira(typed, DONATION_RANGE);
 export function CharityScreen() {
   const { storeId } = useLocalSearchParams<{ storeId: string }>();
   const charity = useApi('GET /stores/:storeId', { params: { storeId } });
-  const offline = useOfflineReason();
   const form = useForm({
     defaultValues: { amount: '' },
     onSubmit: ({ value }) =>
       checkOut({ kind: 'donate', storeId, amountKobo: valueOf(parseGift(value.amount)) }),
   });
-  const footer = charity.data && (
-    <Button
-      variant="main"
-      label="Continue to checkout"
-      disabledBecause={offline}
-      onPress={() => form.handleSubmit()}
-    />
-  );
 
   return (
-    <Screen title="Donate" footer={footer}>
+    <Screen title="Donate" footer={charity.data && <CheckoutButton onPress={() => form.handleSubmit()} />}>
       <Loaded query={charity} skeleton={[260, 120, 72]}>
         {({ name, area, city, about, imageUrl }) => (
           <>
@@ -53,7 +43,7 @@ export function CharityScreen() {
               </Column>
             </BannerCard>
             <form.Field name="amount" validators={checkedBy(parseGift)}>
-              {(field) => <AmountField {...bind(field)} quickNaira={QUICK_NAIRA} />}
+              {(field) => <AmountField {...bind(field)} range={DONATION_RANGE} quickNaira={QUICK_NAIRA} />}
             </form.Field>
             {about ? (
               <Section title="What your gift does">

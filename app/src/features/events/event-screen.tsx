@@ -11,9 +11,9 @@ import { BannerCard } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Callout } from '../../ui/callout';
 import { Column } from '../../ui/layout';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { Section } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
-import { Loaded } from '../../ui/states';
 import { Heading, Text } from '../../ui/text';
 import { Order } from './order';
 import { TierRow } from './tier-row';
@@ -26,13 +26,7 @@ export function EventScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const event = useApi('GET /events/:id', { params: { id } }, FRESH);
   if (event.data) return <Details event={event.data} />;
-  return (
-    <Screen title="Event">
-      <Loaded query={event} skeleton={[300, 64, 64]}>
-        {() => null}
-      </Loaded>
-    </Screen>
-  );
+  return <LoadingScreen title="Event" query={event} skeleton={[300, 64, 64]} />;
 }
 
 function Details({ event }: { event: LiveEvent }) {

@@ -1,4 +1,3 @@
-import { LIMITS } from '@faaji/contract/limits';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
@@ -30,7 +29,7 @@ export function EventsScreen() {
     <>
       <SearchField
         label="Search events"
-        maxLength={LIMITS.nameLength}
+
         value={typed}
         onChangeText={setTyped}
       />

@@ -1,8 +1,7 @@
 import type { Tier } from '@faaji/contract/api/events';
-import { useOfflineReason } from '../../api/connection';
 import { checkOut } from '../../core/checkout/check-out';
+import { CheckoutButton } from '../../core/checkout/checkout-button';
 import { Amount } from '../../ui/amount';
-import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/layout';
 import { Stepper } from '../../ui/stepper';
 import { FixedText, Text } from '../../ui/text';
@@ -33,12 +32,7 @@ export function Order({ tier, quantity, most, onQuantity }: Props) {
           <Amount variant="title" kobo={quantity * tier.priceKobo} />
         </Column>
       </Row>
-      <Button
-        variant="main"
-        label="Continue to checkout"
-        disabledBecause={useOfflineReason()}
-        onPress={() => checkOut({ kind: 'event', tierId: tier.id, quantity })}
-      />
+      <CheckoutButton onPress={() => checkOut({ kind: 'event', tierId: tier.id, quantity })} />
     </FixedText>
   );
 }

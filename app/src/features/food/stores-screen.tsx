@@ -1,7 +1,6 @@
 import type { Restaurant } from '@faaji/contract/api/food';
 import { DELIVERY_CITY } from '@faaji/contract/food';
 import { openingAt } from '@faaji/contract/hours';
-import { LIMITS } from '@faaji/contract/limits';
 import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -42,7 +41,12 @@ export function StoresScreen() {
     },
   };
   function whyEmpty() {
-    if (search) return { icon: Search, title: 'Nothing matches', detail: 'Try a dish, a store or an area.' };
+    if (search)
+      return {
+        icon: Search,
+        title: 'Nothing matches',
+        detail: `Try a dish, a store or an area of ${DELIVERY_CITY}.`,
+      };
     if (favourites)
       return { icon: Heart, title: 'No favourites yet', detail: 'Tap a store’s heart to keep it here.' };
     return {
@@ -56,7 +60,7 @@ export function StoresScreen() {
     <>
       <SearchField
         label="Search dishes, stores or areas"
-        maxLength={LIMITS.nameLength}
+
         value={typed}
         onChangeText={setTyped}
       />
@@ -75,7 +79,7 @@ export function StoresScreen() {
   return (
     <Screen
       title="Food"
-      subtitle={`Delivered in ${DELIVERY_CITY}`}
+      subtitle={`Delivery in ${DELIVERY_CITY} only`}
       scroll={false}
       footer={cart && <CartButton cart={cart} />}
     >

@@ -8,7 +8,7 @@ import StoreIcon from 'lucide-react-native/icons/store';
 import { useApi } from '../../api/client';
 import { hasCode } from '../../api/errors';
 import { checkOut } from '../../core/checkout/check-out';
-import { ContinueButton } from '../../core/checkout/continue-button';
+import { CheckoutButton } from '../../core/checkout/checkout-button';
 import { Amount } from '../../ui/amount';
 import { AmountField } from '../../ui/fields';
 import { bind, checkedBy } from '../../ui/form';
@@ -53,7 +53,7 @@ function BillForm({ store, storeCode }: { store: Store; storeCode: string }) {
       checkOut({ kind: 'instore', storeCode, amountKobo: valueOf(parseBill(value.bill)) }),
   });
   return (
-    <Screen title={TITLE} footer={<ContinueButton form={form} />}>
+    <Screen title={TITLE} footer={<CheckoutButton onPress={() => form.handleSubmit()} />}>
       <StoreCard store={store} />
       <form.Field name="bill" validators={checkedBy(parseBill)}>
         {(field) => (

@@ -3,24 +3,14 @@ import { formatCountdown, formatWhen, HOUR_MS, SECOND_MS } from '@faaji/contract
 import { useEffect } from 'react';
 import { refreshAll } from '../../api/client';
 import { useNow } from '../../api/clock';
-import { Adire } from '../../ui/adire';
 import { Amount } from '../../ui/amount';
+import { BrandCard } from '../../ui/brand-card';
 import { Column, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
-import { useColours } from '../../ui/theme';
-import { radius } from '../../ui/tokens';
 
 export function DrawCard({ draw }: { draw: Draw }) {
-  const { brand } = useColours();
   return (
-    <Column
-      gap={12}
-      padding={16}
-      style={{ borderRadius: radius.sheet, overflow: 'hidden', backgroundColor: brand }}
-    >
-      <Column style={{ position: 'absolute', top: 0, right: 0 }}>
-        <Adire columns={2} rows={2} cell={36} />
-      </Column>
+    <BrandCard gap={12}>
       <Heading colour="onBrand" style={{ maxWidth: '75%' }}>
         {draw.name}
       </Heading>
@@ -36,7 +26,7 @@ export function DrawCard({ draw }: { draw: Draw }) {
         />
       </Column>
       <Countdown closesAt={draw.closesAt} />
-    </Column>
+    </BrandCard>
   );
 }
 

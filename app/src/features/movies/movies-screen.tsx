@@ -1,12 +1,10 @@
 import type { ListedMovie } from '@faaji/contract/api/movies';
-import { LIMITS } from '@faaji/contract/limits';
 import { router } from 'expo-router';
 import Film from 'lucide-react-native/icons/film';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { usePages } from '../../api/client';
-import { Field } from '../../ui/field';
-import { Icon } from '../../ui/icon';
+import { SearchField } from '../../ui/fields';
 import { Column, Row } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
 import { Picture } from '../../ui/picture';
@@ -31,14 +29,9 @@ export function MoviesScreen() {
   };
   const header = (
     <>
-      <Field
-        label="Search films"
-        hideLabel
+      <SearchField
+        label="Search movies"
         placeholder="Search by title or genre"
-        inputMode="search"
-        autoCorrect={false}
-        maxLength={LIMITS.nameLength}
-        before={<Icon glyph={Search} colour="muted" />}
         value={typed}
         onChangeText={setTyped}
       />
@@ -49,9 +42,9 @@ export function MoviesScreen() {
     search || filter.cinemaId || filter.imax ? (
       <Empty
         icon={Search}
-        title="No films match"
+        title="No movies match"
         detail={`Nothing like that is showing in ${filter.city}.`}
-        action={{ label: 'Show all films', onPress: showAll }}
+        action={{ label: 'Show all movies', onPress: showAll }}
       />
     ) : (
       <Empty

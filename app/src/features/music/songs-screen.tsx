@@ -8,7 +8,7 @@ import Play from 'lucide-react-native/icons/play';
 import { usePages } from '../../api/client';
 import { useNow } from '../../api/clock';
 import { useOnline } from '../../api/connection';
-import { Adire } from '../../ui/adire';
+import { BrandCard, CLOTH_WIDTH } from '../../ui/brand-card';
 import { IconDisc } from '../../ui/icon';
 import { Card, Column, Row } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
@@ -17,13 +17,11 @@ import { Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
 import { Heading, Text } from '../../ui/text';
 import { useColours } from '../../ui/theme';
-import { radius } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { setPlaying, start, usePlayback } from './playback';
 import { formatLength } from './words';
 
 const COVER_SIZE = 80;
-const CLOTH = { columns: 2, rows: 6, cell: 36 };
 
 export function SongsScreen() {
   const songs = usePages('GET /songs', {});
@@ -48,26 +46,14 @@ export function SongsScreen() {
 }
 
 const Banner = () => (
-  <Column
-    gap={4}
-    padding={16}
-    style={{
-      paddingRight: CLOTH.columns * CLOTH.cell + 12,
-      borderRadius: radius.sheet,
-      overflow: 'hidden',
-      backgroundColor: useColours().brand,
-    }}
-  >
-    <Column style={{ position: 'absolute', top: 0, right: 0 }}>
-      <Adire {...CLOTH} />
-    </Column>
+  <BrandCard gap={4} clothRows={6} style={{ paddingRight: CLOTH_WIDTH + 12 }}>
     <Heading variant="heading" colour="onBrand">
       Hear it here first
     </Heading>
     <Text variant="small" colour="onBrandMuted">
       Songs that stream on {APP_NAME} before they are out anywhere else.
     </Text>
-  </Column>
+  </BrandCard>
 );
 
 function SongCard({ song, queue, now }: { song: Song; queue: Song[]; now: number }) {

@@ -2,28 +2,19 @@ import type { Rewards } from '@faaji/contract/api/rewards';
 import { formatCount, formatNaira, SPEND_PER_POINT_KOBO } from '@faaji/contract/money';
 import { redeemablePoints, REDEMPTION_STEP } from '@faaji/contract/rewards';
 import { plural } from '@faaji/contract/words';
-import { Adire } from '../../ui/adire';
+import { BrandCard } from '../../ui/brand-card';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useColours } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 
 export function PointsCard({ points, pointKobo }: Rewards) {
-  const { brand, action, scrim } = useColours();
+  const { action, scrim } = useColours();
   const ready = redeemablePoints(points);
   const spare = points - ready;
   const bar = { height: 8, borderRadius: radius.round };
   return (
-    <Column
-      role="group"
-      aria-label="Your points"
-      gap={4}
-      padding={16}
-      style={{ backgroundColor: brand, borderRadius: radius.sheet, overflow: 'hidden' }}
-    >
-      <Column style={{ position: 'absolute', top: 0, right: 0 }}>
-        <Adire columns={2} rows={2} cell={36} />
-      </Column>
+    <BrandCard role="group" aria-label="Your points" gap={4}>
       <Text variant="small" colour="onBrandMuted">
         Your points
       </Text>
@@ -44,6 +35,6 @@ export function PointsCard({ points, pointKobo }: Rewards) {
       <Text variant="caption" colour="onBrandMuted">
         You earn 1 point for every {formatNaira(SPEND_PER_POINT_KOBO)} you spend.
       </Text>
-    </Column>
+    </BrandCard>
   );
 }

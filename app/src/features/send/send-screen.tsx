@@ -1,18 +1,15 @@
-import { LIMITS } from '@faaji/contract/limits';
 import { formatNaira } from '@faaji/contract/money';
 import { valueOf } from '@faaji/contract/parsed';
 import { parseOtherPhone } from '@faaji/contract/phone';
 import { parseAmountToSend } from '@faaji/contract/send';
 import { useForm } from '@tanstack/react-form';
 import { useApi } from '../../api/client';
-import { useOfflineReason } from '../../api/connection';
 import { useBalanceHidden } from '../../core/balance';
 import { checkOut } from '../../core/checkout/check-out';
-import { ContinueButton } from '../../core/checkout/continue-button';
+import { CheckoutButton } from '../../core/checkout/checkout-button';
 import { ContactField } from '../../core/contacts/contact-field';
 import { useMe } from '../../core/session';
-import { Field } from '../../ui/field';
-import { AmountField } from '../../ui/fields';
+import { AmountField, NoteField } from '../../ui/fields';
 import { bind, checkedBy } from '../../ui/form';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -24,7 +21,6 @@ const QUICK_NAIRA = [500, 1000, 5000, 10_000];
 
 export function SendScreen() {
   const me = useMe();
-  const offline = useOfflineReason();
   const balanceHidden = useBalanceHidden();
   const wallet = useApi('GET /wallet', {}).data;
   const { leftTodayKobo, recent = [] } = useApi('GET /transfers/summary', {}).data ?? {};
@@ -34,7 +30,6 @@ export function SendScreen() {
   const form = useForm({
     defaultValues: { phone: '', amount: '', note: '' },
     onSubmit({ value: { phone, amount, note } }) {
-      if (offline) return;
       checkOut({
         kind: 'send',
         phone: valueOf(parseRecipient(phone)),
@@ -48,7 +43,7 @@ export function SendScreen() {
     <Screen
       title="Send money"
       subtitle={wallet && !balanceHidden && `${formatNaira(wallet.balanceKobo)} in your wallet`}
-      footer={<ContinueButton form={form} />}
+      footer={<CheckoutButton onPress={() => form.handleSubmit()} />}
     >
       <form.Field name="phone" validators={checkedBy(parseRecipient)}>
         {(field) => {
@@ -76,14 +71,7 @@ export function SendScreen() {
         )}
       </form.Field>
       <form.Field name="note">
-        {(field) => (
-          <Field
-            {...bind(field)}
-            label="Note (optional)"
-            placeholder="What is it for?"
-            maxLength={LIMITS.noteLength}
-          />
-        )}
+        {(field) => <NoteField {...bind(field)} placeholder="What is it for?" />}
       </form.Field>
       <HeldTransfers />
     </Screen>

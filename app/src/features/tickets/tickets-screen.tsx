@@ -8,7 +8,7 @@ import { useNow } from '../../api/clock';
 import { NotifyOffer } from '../../core/notices/notify-offer';
 import { canRemind } from '../../device/notifications';
 import { Badge } from '../../ui/badge';
-import { Chip } from '../../ui/chip';
+import { Segments } from '../../ui/choice';
 import { Divider, Row } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
@@ -19,6 +19,8 @@ import { TicketCard } from './ticket-card';
 import { useUpcomingTickets } from './upcoming';
 import { fateOf, placeOf, STATUS_BADGES } from './words';
 
+const VIEWS = ['Upcoming', 'Past'] as const;
+
 const NONE_UPCOMING = {
   title: 'No tickets yet',
   detail: 'Tickets that you buy or are sent wait here until the show.',
@@ -26,7 +28,8 @@ const NONE_UPCOMING = {
 const NONE_PAST = { title: 'No past tickets', detail: 'A ticket moves here when its show ends.' };
 
 export function TicketsScreen() {
-  const [showPast, setShowPast] = useState(false);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('Upcoming');
+  const showPast = view === 'Past';
   const upcoming = useUpcomingTickets();
   const past = usePages('GET /tickets', { query: { when: 'past' } }, { enabled: showPast });
   const now = useNow();
@@ -38,11 +41,7 @@ export function TicketsScreen() {
         query={showPast ? past : upcoming}
         header={
           <>
-            {' '}
-            <Row>
-              <Chip label="Upcoming" selected={!showPast} onPress={() => setShowPast(false)} />
-              <Chip label="Past" selected={showPast} onPress={() => setShowPast(true)} />
-            </Row>
+            <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
             {offersReminder && <NotifyOffer reason={REMINDER_OFFER} />}
           </>
         }

@@ -49,7 +49,7 @@ export function TransferScreen() {
         query.data && (
           <Button
             variant="main"
-            label="Continue"
+            label="Review transfer"
             busy={lookUp.isPending}
             disabledBecause={disabledBecause}
             onPress={() => form.handleSubmit()}

@@ -9,33 +9,22 @@ import { useApi } from '../../api/client';
 import { useOnline } from '../../api/connection';
 import { isFromEarlierVisit } from '../../api/freshness';
 import { Balance, toggleBalance, useBalanceHidden } from '../../core/balance';
-import { Adire } from '../../ui/adire';
+import { BrandCard } from '../../ui/brand-card';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { LastUpdated } from '../../ui/offline-banner';
 import { Loaded } from '../../ui/states';
 import { Text } from '../../ui/text';
-import { useColours } from '../../ui/theme';
-import { radius } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 export function BalanceCard() {
   const wallet = useApi('GET /wallet', {});
-  const { brand } = useColours();
   const outOfDate = !useOnline() || wallet.isError || isFromEarlierVisit(wallet.dataUpdatedAt);
   return (
     <Loaded query={wallet} skeleton={[180]}>
       {({ balanceKobo, points }) => (
-        <Column
-          role="group"
-          aria-label="Wallet balance"
-          padding={16}
-          style={{ paddingTop: 8, borderRadius: radius.sheet, overflow: 'hidden', backgroundColor: brand }}
-        >
-          <Column style={{ position: 'absolute', top: 0, right: 0 }}>
-            <Adire columns={2} rows={3} cell={36} />
-          </Column>
+        <BrandCard role="group" aria-label="Wallet balance" clothRows={3} style={{ paddingTop: 8 }}>
           <Caption />
           <Balance variant="display" colour="onBrand" koboColour="onBrandMuted" kobo={balanceKobo} />
           <Column style={{ minHeight: 16 }}>
@@ -53,7 +42,7 @@ export function BalanceCard() {
             />
             <Points points={points} />
           </Row>
-        </Column>
+        </BrandCard>
       )}
     </Loaded>
   );

@@ -5,7 +5,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useApi } from '../../api/client';
 import { Balance } from '../../core/balance';
 import { checkOut } from '../../core/checkout/check-out';
-import { ContinueButton } from '../../core/checkout/continue-button';
+import { CheckoutButton } from '../../core/checkout/checkout-button';
 import { Callout } from '../../ui/callout';
 import { AmountField } from '../../ui/fields';
 import { bind, checkedBy } from '../../ui/form';
@@ -31,7 +31,11 @@ export function FundScreen() {
   });
 
   return (
-    <Screen title="Fund wallet" footer={<ContinueButton form={form} />}>
+    <Screen
+      title="Fund wallet"
+      subtitle="By debit card"
+      footer={<CheckoutButton onPress={() => form.handleSubmit()} />}
+    >
       {shortKobo > 0 && (
         <Callout>
           You need {formatNaira(shortKobo)} more. We will bring you back to your checkout afterwards.
@@ -48,13 +52,7 @@ export function FundScreen() {
         </Card>
       )}
       <form.Field name="amount" validators={checkedBy(parseAmount)}>
-        {(field) => (
-          <AmountField
-            {...bind(field)}
-            hint={`From ${formatNaira(minKobo)} to ${formatNaira(maxKobo)}, by debit card.`}
-            quickNaira={QUICK_NAIRA}
-          />
-        )}
+        {(field) => <AmountField {...bind(field)} range={FUND_RANGE} quickNaira={QUICK_NAIRA} />}
       </form.Field>
     </Screen>
   );

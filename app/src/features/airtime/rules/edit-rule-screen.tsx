@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useChange } from '../../../api/client';
-import { Screen } from '../../../ui/screen';
-import { Loaded } from '../../../ui/states';
+import { LoadingScreen } from '../../../ui/loading-screen';
 import { RuleForm } from './rule-form';
 import { keepRule, useRule } from './use-rule';
 
@@ -22,8 +21,6 @@ export function EditRuleScreen() {
       onSave={(body) => edit.mutateAsync({ params, body })}
     />
   ) : (
-    <Screen title={TITLE}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
+    <LoadingScreen title={TITLE} query={query} />
   );
 }

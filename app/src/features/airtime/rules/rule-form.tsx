@@ -1,5 +1,5 @@
 import type { AirtimeRule, RuleDraft } from '@faaji/contract/api/airtime';
-import { formatNaira } from '@faaji/contract/money';
+import { typedNaira } from '@faaji/contract/money';
 import { valueOf } from '@faaji/contract/parsed';
 import { DAY_MS, fromLagos, lagosDate } from '@faaji/contract/time';
 import { useForm, useStore } from '@tanstack/react-form';
@@ -26,7 +26,7 @@ interface Props {
 const tomorrowMorning = () => fromLagos(lagosDate(serverNow() + DAY_MS), '08:00').toISOString();
 
 const valuesOf = (rule?: AirtimeRule) => ({
-  amount: rule ? formatNaira(rule.amountKobo).replace(/^₦|\.00$/g, '') : '',
+  amount: rule ? typedNaira(rule.amountKobo) : '',
   schedule: { frequency: rule?.frequency ?? 'weekly', startsAt: rule?.startsAt ?? tomorrowMorning() },
 });
 
@@ -53,7 +53,7 @@ export function RuleForm({ title, saveLabel, rule, onSave }: Props) {
       footer={
         <Button
           variant="main"
-          label="Continue"
+          label="Review auto-recharge"
           disabledBecause={obstacle}
           onPress={() => form.handleSubmit()}
         />

@@ -1,18 +1,19 @@
 import type { Menu } from '@faaji/contract/api/food';
-import { parseAddress } from '@faaji/contract/food';
+import { DELIVERY_CITY, parseAddress } from '@faaji/contract/food';
 import { openingAt } from '@faaji/contract/hours';
 import { LIMITS } from '@faaji/contract/limits';
-import { useForm, useStore } from '@tanstack/react-form';
+import { useForm } from '@tanstack/react-form';
 import { router, useIsFocused } from 'expo-router';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useEffect, useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { useApi } from '../../../api/client';
 import { serverNow, useNow } from '../../../api/clock';
-import { useOfflineReason } from '../../../api/connection';
 import { checkOut } from '../../../core/checkout/check-out';
+import { CheckoutButton } from '../../../core/checkout/checkout-button';
 import { Button } from '../../../ui/button';
-import { Callout } from '../../../ui/callout';
 import { Field } from '../../../ui/field';
+import { NoteField } from '../../../ui/fields';
 import { bind, checkedBy } from '../../../ui/form';
 import { Screen } from '../../../ui/screen';
 import { Empty, Loaded, Skeleton } from '../../../ui/states';
@@ -61,15 +62,15 @@ function FilledCart({ cart }: { cart: Cart }) {
 }
 
 function useObstacle(cart: Cart, menu: Menu): string | false {
-  const offline = useOfflineReason();
   const { open, words } = openingAt(menu.hours, useNow());
   const missing = priceCart(cart, menu).lines.find(({ problem }) => problem);
   if (missing) return `Remove ${missing.name} to continue.`;
-  return open ? offline : `${menu.name} is not open. ${words}.`;
+  return !open && `${menu.name} is not open. ${words}.`;
 }
 
 function CartForm({ cart, menu, saved }: { cart: Cart; menu: Menu; saved: Address[] }) {
   const obstacle = useObstacle(cart, menu);
+  const addressInput = useRef<TextInput>(null);
   const form = useForm({
     defaultValues: { address: cart.address ?? saved[0]?.address ?? '', note: cart.note },
     listeners: { onChange: ({ formApi }) => changeCart(formApi.state.values) },
@@ -79,20 +80,11 @@ function CartForm({ cart, menu, saved }: { cart: Cart; menu: Menu; saved: Addres
       const items = cart.lines.map(({ menuItemId, qty }) => ({ menuItemId, qty }));
       checkOut({ kind: 'food', storeId: cart.storeId, items, ...value });
     },
+    // Under a long cart, the field and its error are out of sight.
+    onSubmitInvalid: () => addressInput.current?.focus(),
   });
-  const incomplete = useStore(form.store, ({ isValid }) => !isValid);
 
-  const footer = (
-    <>
-      {incomplete && <Callout tone="wait">Add your address, under the items.</Callout>}
-      <Button
-        variant="main"
-        label="Continue to checkout"
-        disabledBecause={obstacle}
-        onPress={() => form.handleSubmit()}
-      />
-    </>
-  );
+  const footer = <CheckoutButton disabledBecause={obstacle} onPress={() => form.handleSubmit()} />;
   return (
     <Screen title="Your cart" subtitle={menu.name} offlineNote="Your cart is saved." footer={footer}>
       <CartLines cart={cart} menu={menu} />
@@ -101,7 +93,9 @@ function CartForm({ cart, menu, saved }: { cart: Cart; menu: Menu; saved: Addres
           <>
             <Field
               {...bind(field)}
+              ref={addressInput}
               label="Delivery address"
+              hint={`${menu.name} delivers only in ${DELIVERY_CITY}.`}
               placeholder="House number, street and area"
               autoComplete="street-address"
               multiline
@@ -112,14 +106,7 @@ function CartForm({ cart, menu, saved }: { cart: Cart; menu: Menu; saved: Addres
         )}
       </form.Field>
       <form.Field name="note">
-        {(field) => (
-          <Field
-            {...bind(field)}
-            label="Note (optional)"
-            placeholder="A landmark, or how much pepper"
-            maxLength={LIMITS.noteLength}
-          />
-        )}
+        {(field) => <NoteField {...bind(field)} placeholder="A landmark, or how much pepper" />}
       </form.Field>
     </Screen>
   );

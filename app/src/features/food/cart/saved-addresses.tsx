@@ -21,10 +21,11 @@ interface Props {
 
 export function SavedAddresses({ saved, chosen, onChoose }: Props) {
   const forget = useChange('DELETE /addresses/:id');
+  if (saved.length === 0) return null;
   return (
-    <Column style={{ marginTop: -8 }}>
-      <Text variant="small" colour="muted">
-        {saved.length > 0 ? 'Saved addresses' : 'We save it for your next order.'}
+    <Column>
+      <Text variant="small" strong>
+        Saved addresses
       </Text>
       {saved.map(({ id, address }) => {
         const selected = address === chosen;

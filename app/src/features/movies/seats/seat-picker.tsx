@@ -1,9 +1,8 @@
 import type { Seating } from '@faaji/contract/api/movies';
 import { useMachine } from '@xstate/react';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { useOfflineReason } from '../../../api/connection';
 import { checkOut } from '../../../core/checkout/check-out';
-import { Button } from '../../../ui/button';
+import { CheckoutButton } from '../../../core/checkout/checkout-button';
 import { Callout } from '../../../ui/callout';
 import { Row } from '../../../ui/layout';
 import { FixedText } from '../../../ui/text';
@@ -27,7 +26,6 @@ export function SeatPicker({ seating }: { seating: Seating }) {
   const plan = useMemo(() => floorPlan(seating.seatMap), [seating.seatMap]);
   const taken = new Set(seating.taken);
   const viewport = useRef<ViewportHandle>(null);
-  const offline = useOfflineReason();
   const hint = seating.seatsLeft > 0 ? 'Tap a seat to choose it.' : 'Sold out. Go back for another showtime.';
 
   const toggle = useCallback(
@@ -57,11 +55,9 @@ export function SeatPicker({ seating }: { seating: Seating }) {
           <BestSeats seats={plan.seats} taken={taken} compact={seats.length > 0} onFound={takeBest} />
         </Row>
         <Total count={seats.length} priceKobo={seating.priceKobo} />
-        <Button
-          variant="main"
-          label="Continue to checkout"
+        <CheckoutButton
           busy={!saved}
-          disabledBecause={offline || (seats.length === 0 && hint)}
+          disabledBecause={seats.length === 0 && hint}
           onPress={() => hold && checkOut({ kind: 'movie', holdId: hold.id })}
         />
       </Basket>
