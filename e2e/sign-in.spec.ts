@@ -19,6 +19,9 @@ test('acceptance 1: a new user signs in, sets a PIN and sees ₦0.00 and 0 point
   const field = page.getByLabel('6-digit code');
   await field.waitFor();
   const code = await server.codeFor(phone);
+  await page.reload();
+  await page.getByLabel('Phone number').fill(phone);
+  await tap(page, 'I already have a code');
   await field.fill(code === '000000' ? '000001' : '000000');
   await expect(page.getByRole('alert')).toContainText('code');
   await field.fill(code);
@@ -39,6 +42,22 @@ test('acceptance 1: a new user signs in, sets a PIN and sees ₦0.00 and 0 point
     await page.reload();
     await expect(balanceCard(page)).toContainText('₦0.00');
     await expect(text(page, 'Ọlábísí <b>x</b>')).toBeVisible();
+  });
+
+  await test.step('a slow save does not close the screen that was opened meanwhile', async () => {
+    await tap(page, /^Account, /);
+    await tap(page, /What other people see/);
+    await page.getByLabel('Name').fill('Bisi Ade');
+    const delayed = [];
+    await page.route('**/v1/me', (route) =>
+      route.request().method() === 'PATCH' ? delayed.push(route) : route.continue(),
+    );
+    await tap(page, 'Save');
+    await expect.poll(() => delayed).toHaveLength(1);
+    await tap(page, 'Back');
+    await button(page, /^Contact support/).waitFor();
+    await delayed[0].continue();
+    await expect(button(page, /^Bisi Ade/)).toBeVisible();
   });
 });
 

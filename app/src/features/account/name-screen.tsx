@@ -20,13 +20,11 @@ function parseName(typed: string): Parsed<string> {
 
 export function NameScreen() {
   const me = useMe();
-  const saving = useChange('PATCH /me', (saved) => {
-    void useSession.setState({ me: saved });
-    goBack();
-  });
+  const saving = useChange('PATCH /me', (saved) => useSession.setState({ me: saved }));
   const form = useForm({
     defaultValues: { name: me.displayName ?? '' },
-    onSubmit: ({ value }) => saving.mutate({ body: { displayName: valueOf(parseName(value.name)) } }),
+    onSubmit: ({ value }) =>
+      saving.mutate({ body: { displayName: valueOf(parseName(value.name)) } }, { onSuccess: goBack }),
   });
 
   return (

@@ -26,7 +26,6 @@ export function BuyButton({ draw, entries, ageConfirmed }: Props) {
     setAsking(false);
     checkOut({ kind: 'lottery', drawId: draw.id, entries });
   }
-  const confirming = useChange('PUT /lottery/age-confirmation', buy);
   const { length } = entries;
 
   return (
@@ -41,21 +40,26 @@ export function BuyButton({ draw, entries, ageConfirmed }: Props) {
         disabledBecause={offline || (length === 0 && 'Add your numbers first.')}
         onPress={ageConfirmed ? buy : () => setAsking(true)}
       />
-      {asking && (
-        <Sheet title={`Are you ${MINIMUM_AGE} or older?`} onClose={() => setAsking(false)}>
-          <Text colour="muted">The lottery is for adults only. We ask once, and keep your answer.</Text>
-          <Failure error={confirming.error} />
-          <Column gap={8}>
-            <Button
-              variant="main"
-              label={`Yes, I am ${MINIMUM_AGE} or older`}
-              busy={confirming.isPending}
-              onPress={() => confirming.mutate({ body: { confirmed: true } })}
-            />
-            <Button label="No" onPress={() => setAsking(false)} />
-          </Column>
-        </Sheet>
-      )}
+      {asking && <AgeSheet onAdult={buy} onClose={() => setAsking(false)} />}
     </>
+  );
+}
+
+function AgeSheet({ onAdult, onClose }: { onAdult: () => void; onClose: () => void }) {
+  const confirming = useChange('PUT /lottery/age-confirmation');
+  return (
+    <Sheet title={`Are you ${MINIMUM_AGE} or older?`} onClose={onClose}>
+      <Text colour="muted">The lottery is for adults only. We ask once, and keep your answer.</Text>
+      <Failure error={confirming.error} />
+      <Column gap={8}>
+        <Button
+          variant="main"
+          label={`Yes, I am ${MINIMUM_AGE} or older`}
+          busy={confirming.isPending}
+          onPress={() => confirming.mutate({ body: { confirmed: true } }, { onSuccess: onAdult })}
+        />
+        <Button label="No" onPress={onClose} />
+      </Column>
+    </Sheet>
   );
 }

@@ -2,9 +2,9 @@ import type { Ticket } from '@faaji/contract/api/tickets';
 import { formatPhone } from '@faaji/contract/phone';
 import { router } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import UserCheck from 'lucide-react-native/icons/user-check';
 import { useChange } from '../../api/client';
 import type { Answer } from '../../api/transport';
+import { Avatar } from '../../core/avatar';
 import { PinForm } from '../../core/pin/pin-form';
 import { useRestrictions } from '../../core/restrictions/use-restrictions';
 import { IconDisc } from '../../ui/icon';
@@ -21,11 +21,11 @@ interface Props {
 /** Shows whose number it is, then takes the PIN. */
 export function TransferSheet({ ticket: { id, seat }, recipient: { name, phone }, onClose }: Props) {
   const { whyNotTransfer } = useRestrictions();
-  const transfer = useChange('POST /tickets/:id/transfer', (transferred) => {
-    keepTicket(transferred);
+  const transfer = useChange('POST /tickets/:id/transfer', keepTicket);
+  function onSuccess() {
     onClose();
     router.dismissTo(`/tickets/${id}`);
-  });
+  }
 
   return (
     <Sheet title={seat ? `Send seat ${seat} to` : 'Send this ticket to'} onClose={onClose}>
@@ -34,7 +34,7 @@ export function TransferSheet({ ticket: { id, seat }, recipient: { name, phone }
           <Item
             title={name}
             subtitle={`${formatPhone(phone)} · Can’t be undone`}
-            before={<IconDisc glyph={UserCheck} tone="good" />}
+            before={<Avatar name={name} />}
           />
         ) : (
           <Item
@@ -47,7 +47,7 @@ export function TransferSheet({ ticket: { id, seat }, recipient: { name, phone }
       <PinForm
         label="Transfer ticket"
         disabledBecause={whyNotTransfer()}
-        onSubmit={(pin) => transfer.mutateAsync({ params: { id }, body: { phone, pin } })}
+        onSubmit={(pin) => transfer.mutateAsync({ params: { id }, body: { phone, pin } }, { onSuccess })}
       />
     </Sheet>
   );

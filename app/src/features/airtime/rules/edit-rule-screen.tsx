@@ -8,17 +8,15 @@ const TITLE = 'Edit auto-recharge';
 
 export function EditRuleScreen() {
   const { params, query } = useRule();
-  const edit = useChange('PUT /airtime-rules/:id', (rule) => {
-    keepRule(rule);
-    router.dismissTo(`/airtime/rules/${rule.id}`);
-  });
+  const edit = useChange('PUT /airtime-rules/:id', keepRule);
+  const onSuccess = () => router.dismissTo(`/airtime/rules/${params.id}`);
 
   return query.data ? (
     <RuleForm
       title={TITLE}
       saveLabel="Save changes"
       rule={query.data}
-      onSave={(body) => edit.mutateAsync({ params, body })}
+      onSave={(body) => edit.mutateAsync({ params, body }, { onSuccess })}
     />
   ) : (
     <LoadingScreen title={TITLE} query={query} />

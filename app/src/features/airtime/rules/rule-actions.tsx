@@ -70,11 +70,11 @@ export function RuleActions({ rule }: { rule: AirtimeRule }) {
 
 export function DeleteRule({ rule }: { rule: AirtimeRule }) {
   const [asking, setAsking] = useState(false);
-  const removal = useChange('DELETE /airtime-rules/:id', () => {
+  const removal = useChange('DELETE /airtime-rules/:id', () => showToast({ title: 'Auto-recharge deleted' }));
+  function leave() {
     setAsking(false);
-    showToast({ title: 'Auto-recharge deleted' });
     router.dismissTo('/airtime/rules');
-  });
+  }
   return (
     <>
       <IconButton icon={Trash} label="Delete" onPress={() => setAsking(true)} />
@@ -84,7 +84,7 @@ export function DeleteRule({ rule }: { rule: AirtimeRule }) {
           detail={`We will stop sending ${describeRecharge(rule)}. Its receipts stay in Activity.`}
           confirmLabel="Delete auto-recharge"
           progress={removal}
-          onConfirm={() => removal.mutate({ params: { id: rule.id } })}
+          onConfirm={() => removal.mutate({ params: { id: rule.id } }, { onSuccess: leave })}
           onClose={() => setAsking(false)}
         />
       )}
