@@ -93,7 +93,9 @@ test('a pending charge settles on the screen by itself, and leaves a notice', as
   await expect(outcome(page, 'Successful')).toBeVisible();
   await page.goto('/');
   await expect(balanceCard(page)).toContainText('₦1,500.00');
-  await tap(page, 'Notices, some unread');
+  await expect(button(page, 'Notices, some unread')).toBeVisible();
+  await openTab(page, 'Activity');
+  await tap(page, /^New notice.*Wallet fund/);
   await button(page, /Wallet funded.*New/).click();
   await expect(outcome(page, 'Successful')).toBeVisible();
   await expect.poll(async () => (await user.get('/notices')).items).toMatchObject([{ read: true }]);

@@ -158,7 +158,9 @@ test('a ticket waits for a number with no account, which gets one text and then 
 
   const friend = await server.user({ phone });
   expect(await ticketsOf(friend)).toMatchObject([{ status: 'active', seat: 'F7' }]);
-  expect(await noticesOf(friend)).toMatchObject([{ type: 'ticket_received' }]);
+  expect(await noticesOf(friend)).toMatchObject([
+    { type: 'ticket_received', title: 'Ọlábísí sent you a ticket' },
+  ]);
   await expect(takeBack(user, ticket)).rejects.toMatchObject({ code: 'conflict' });
 });
 

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import { useApi } from '../../api/client';
 import { IconButton } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { useColours } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
+import { useUnreadNotice } from './unread';
 
 export function NoticeBell() {
   const { bad, canvas } = useColours();
-  // Notices are marked read all at once, so the newest speaks for the rest.
-  const unread = useApi('GET /notices', { query: { limit: 1 } }).data?.items[0]?.read === false;
+  const unread = useUnreadNotice();
   return (
     <Column>
       <IconButton

@@ -1,16 +1,12 @@
-import type { Notice } from '@faaji/contract/api/notices';
-import { formatWhen } from '@faaji/contract/time';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useChange, usePages } from '../../api/client';
 import { useNow } from '../../api/clock';
-import { Badge } from '../../ui/badge';
-import { IconDisc } from '../../ui/icon';
 import { PagedList } from '../../ui/paged-list';
-import { Item } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
+import { NoticeRow } from './notice-row';
 import { NotifyOffer } from './notify-offer';
 
 export function NoticesScreen() {
@@ -39,20 +35,5 @@ export function NoticesScreen() {
         }
       />
     </Screen>
-  );
-}
-
-function NoticeRow({ notice: { title, body, link, read, createdAt }, now }: { notice: Notice; now: number }) {
-  // It keeps its mark for this visit, though opening the list has marked it read.
-  const [isNew] = useState(!read);
-  return (
-    <Item
-      title={title}
-      wholeTitle
-      subtitle={`${body}\n${formatWhen(createdAt, now)}`}
-      before={<IconDisc glyph={Bell} tone={isNew ? 'link' : 'muted'} />}
-      after={isNew && <Badge label="New" />}
-      onPress={() => router.push(link)}
-    />
   );
 }

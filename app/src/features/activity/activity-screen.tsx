@@ -1,16 +1,20 @@
 import type { ActivityType } from '@faaji/contract/api/payments';
 import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { usePages } from '../../api/client';
 import { useNow } from '../../api/clock';
 import { NoticeBell } from '../../core/notices/bell';
+import { useUnreadNotice } from '../../core/notices/unread';
 import { ACTIVITY_TYPES, SERVICES } from '../../core/services';
 import { Button } from '../../ui/button';
 import { Chip, Rail } from '../../ui/chip';
 import { Row, Words } from '../../ui/layout';
+import { MenuItem } from '../../ui/menu-item';
 import { PagedList } from '../../ui/paged-list';
+import { ItemCard } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 import { EntryRow } from './entry-row';
 import { NoActivity } from './no-activity';
@@ -28,6 +32,7 @@ export function ActivityScreen() {
         query={entries}
         header={
           <>
+            <UnreadNotice />
             <Reports />
             <Rail>
               <Chip label="All" selected={!type} onPress={showAll} />
@@ -55,6 +60,23 @@ export function ActivityScreen() {
         }
       />
     </Screen>
+  );
+}
+
+/** A ticket that arrived or a recharge that failed moved no money, so it has no entry in the list. */
+function UnreadNotice() {
+  const notice = useUnreadNotice();
+  return (
+    notice && (
+      <ItemCard>
+        <MenuItem
+          icon={Bell}
+          title="New notice"
+          subtitle={notice.title}
+          onPress={() => router.push('/notices')}
+        />
+      </ItemCard>
+    )
   );
 }
 

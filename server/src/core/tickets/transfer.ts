@@ -18,6 +18,8 @@ import { findTicket, type HeldTicket } from './tickets.ts';
 const whatAndWhen = (show: { title: string; startsAt: Date }) =>
   `${show.title}, ${formatDateTime(show.startsAt)}`;
 
+const sentBy = (sender: Pick<Caller, 'displayName' | 'phone'>) => `${publicName(sender)} sent you a ticket`;
+
 const tellReceived = (
   tx: Transaction,
   userId: string,
@@ -66,7 +68,7 @@ async function passOn(tx: Transaction, sender: Caller, ticket: HeldTicket, phone
   if (!id) return;
 
   tx.wake(walletAccount(sender.id));
-  const news = `${publicName(sender)} sent you a ticket`;
+  const news = sentBy(sender);
   if (recipient) return tellReceived(tx, recipient.id, news, { ...ticket, id });
   const text = `${news}. Sign in to ${APP_NAME} with this number to get it. ${whatAndWhen(ticket)}`;
   await invite(tx, sender.id, phone, text);
@@ -110,16 +112,17 @@ export async function claimTickets(tx: Transaction, user: { id: string; phone: s
     .updateTable('tickets')
     .from('tickets as sent')
     .innerJoin('shows', 'shows.id', 'sent.showId')
+    .innerJoin('users as senders', 'senders.id', 'sent.ownerId')
     .set({ ownerId: user.id })
     .whereRef('sent.id', '=', 'tickets.transferredFrom')
     .where('tickets.recipientPhone', '=', user.phone)
     .where('tickets.ownerId', 'is', null)
     .where('tickets.status', '=', 'active')
     .where('endsAt', '>', tx.clock.now())
-    .returning(['tickets.id', 'title', 'startsAt', 'sent.ownerId as senderId'])
+    .returning(['tickets.id', 'title', 'startsAt', 'senders.id as senderId', 'displayName', 'phone'])
     .execute();
   for (const ticket of claimed) {
-    await tellReceived(tx, user.id, 'A ticket was waiting for you', ticket);
-    if (ticket.senderId) tx.wake(walletAccount(ticket.senderId));
+    await tellReceived(tx, user.id, sentBy(ticket), ticket);
+    tx.wake(walletAccount(ticket.senderId));
   }
 }
