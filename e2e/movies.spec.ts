@@ -114,6 +114,9 @@ test('a 600-seat map is live, names a lost seat, works by keyboard and ignores t
   await expect(button(page, /Remove seat/)).toHaveText(['A15', 'A17', 'B16']);
 
   await expect(seat(page, 'T1', 'free')).not.toBeInViewport();
+  await seat(page, 'T1', 'free').scrollIntoViewIfNeeded();
+  await expect(page.getByText('SCREEN', { exact: true })).toBeInViewport();
+  await seat(page, 'A30', 'free').scrollIntoViewIfNeeded();
   await tap(page, 'See the whole room');
   await expect(seat(page, 'T1', 'free')).toBeInViewport();
   await tap(page, 'Best seats together');

@@ -1,12 +1,9 @@
-import { memo, useId } from 'react';
-import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import { memo } from 'react';
 import { Column } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
-import { useColours } from '../../../ui/theme';
 import { size } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { type ArrowKeys, useArrowKeys } from './arrow-keys';
-import { type FloorPlan, type PlacedSeat, SCREEN_HEIGHT } from './floor-plan';
+import type { FloorPlan, PlacedSeat } from './floor-plan';
 import { SeatDrawing, type SeatState } from './seat';
 
 interface Props {
@@ -19,7 +16,6 @@ interface Props {
   onToggle: (name: string) => void;
 }
 
-/** The screen and its seats. */
 export function Auditorium({ plan, selected, taken, blocked, onToggle }: Props) {
   function stateOf({ name }: PlacedSeat): SeatState {
     if (selected.includes(name)) return 'selected';
@@ -34,7 +30,6 @@ export function Auditorium({ plan, selected, taken, blocked, onToggle }: Props) 
       {...groupProps}
       style={{ width: plan.width, height: plan.height }}
     >
-      <CinemaScreen width={plan.width} />
       {plan.seats.map((seat) => (
         <SeatButton
           key={seat.name}
@@ -66,31 +61,3 @@ const SeatButton = memo(({ seat, state, tabStop, views, onFocus, onToggle }: Sea
     <SeatDrawing state={state} size={size.touch - 8} name={seat.name} wheelchair={seat.wheelchair} />
   </Touchable>
 ));
-
-export function CinemaScreen({ width }: { width: number }) {
-  const { link } = useColours();
-  const glowId = useId();
-  const curve = `M24 28 Q${width / 2} -12 ${width - 24} 28`;
-  return (
-    <Column aria-hidden>
-      <Svg width={width} height={SCREEN_HEIGHT}>
-        <Defs>
-          <LinearGradient id={glowId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={link} stopOpacity={0.28} />
-            <Stop offset="1" stopColor={link} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Path d={`${curve} L${width} ${SCREEN_HEIGHT} H0 Z`} fill={`url(#${glowId})`} />
-        <Path d={curve} fill="none" stroke={link} strokeWidth={4} strokeLinecap="round" />
-      </Svg>
-      <Text
-        variant="caption"
-        strong
-        align="center"
-        style={{ position: 'absolute', top: 28, width, letterSpacing: 4 }}
-      >
-        SCREEN
-      </Text>
-    </Column>
-  );
-}

@@ -1,7 +1,7 @@
 import { type Seat, type SeatMap, seatsOf } from '@faaji/contract/seats';
 import { size } from '../../../ui/tokens';
 
-export const SCREEN_HEIGHT = 64;
+export const SCREEN_HEIGHT = 36;
 const AISLE = 16;
 const NARROWEST = 6 * size.touch;
 
@@ -31,11 +31,11 @@ export function floorPlan(map: SeatMap): FloorPlan {
   const width = Math.max(columns.end, NARROWEST);
   return {
     width,
-    height: SCREEN_HEIGHT + rows.end,
+    height: rows.end,
     seats: seats.map((seat) => ({
       ...seat,
       left: (width - columns.end) / 2 + (columns.starts[seat.x] ?? 0),
-      top: SCREEN_HEIGHT + (rows.starts[seat.y] ?? 0),
+      top: rows.starts[seat.y] ?? 0,
     })),
   };
 }
@@ -55,7 +55,7 @@ export function neighbour(seats: Seat[], from: Seat, key: string): Seat | undefi
     .sort((one, other) => away(one, 'y') - away(other, 'y') || away(one, 'x') - away(other, 'x'))[0];
 }
 
-/** The middle of these seats; with none, of the screen. */
+/** The middle of these seats; with none, of the front row. */
 export function middleOf(plan: FloorPlan, names: string[]): { left: number; top: number } {
   const seats = plan.seats.filter(({ name }) => names.includes(name));
   if (seats.length === 0) return { left: plan.width / 2, top: 0 };

@@ -13,6 +13,8 @@ import { type GestureResponderEvent, ScrollView } from 'react-native';
 import { IconButton } from '../../../ui/button';
 import { Column } from '../../../ui/layout';
 import { size } from '../../../ui/tokens';
+import { CinemaScreen } from './cinema-screen';
+import { SCREEN_HEIGHT } from './floor-plan';
 
 /** A place on the content at full size. */
 interface Point {
@@ -43,7 +45,10 @@ function spreadOf({ nativeEvent: { touches } }: GestureResponderEvent): number |
   return one && other && Math.hypot(one.pageX - other.pageX, one.pageY - other.pageY);
 }
 
-/** Pans by the platform's own scrolling. Zooms, by pinch or button, with a transform that redraws no child. */
+/**
+ * Seats under a cinema's screen, which stays in view. They pan by the platform's own scrolling, and zoom, by
+ * pinch or button, with a transform that redraws no child.
+ */
 export function Viewport({ width, height, start, ref, children }: PropsWithChildren<Props>) {
   const [frame, setFrame] = useState({ width, height });
   // The frame's height is kept as of the last move, so that a message appearing below does not shift the map.
@@ -83,11 +88,15 @@ export function Viewport({ width, height, start, ref, children }: PropsWithChild
   return (
     <Column
       grow
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setFrame({ width: layout.width, height: layout.height - SCREEN_HEIGHT })
+      }
       onTouchMove={onTouchMove}
       onTouchEnd={endPinch}
       onTouchCancel={endPinch}
+      style={{ overflow: 'hidden' }}
     >
+      <CinemaScreen width={Math.min(frame.width, width * scale)} />
       <ScrollView
         ref={down}
         nestedScrollEnabled
