@@ -4,9 +4,11 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@faaji/contract/time';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
+import { lockPayment } from '../src/core/checkout/payments.ts';
 import { refundTickets } from '../src/core/tickets/issue.ts';
 import { transact } from '../src/platform/scope.ts';
-import { lockWaiters } from './support/locks.ts';
+import { outcome } from './support/client.ts';
+import { lockWaiters, overlapping } from './support/locks.ts';
 import { testServer } from './support/server.ts';
 import { listen } from './support/stream.ts';
 import { addShow, giveTickets } from './support/tickets.ts';
@@ -205,11 +207,14 @@ describe('it happens once', () => {
 
   test('a scan that just beats a transfer leaves nothing to pass on', async () => {
     const [{ guest, ticket, door }, friend] = [await venue(), await server.user()];
-    const results = await collide(ticket, [
+    // The transfer has seen an active ticket, and is held at its last lock while the scan goes through.
+    const results = await overlapping(
+      server,
+      (tx) => lockPayment(tx, ticket.paymentId),
+      () => outcome(transfer(guest, ticket, friend)),
       () => door.says(ticket.qrCode),
-      () => transfer(guest, ticket, friend),
-    ]);
-    expect(results).toEqual(['admitted', 'not_transferable']);
+    );
+    expect(results).toEqual(['not_transferable', 'admitted']);
     expect((await friend.get('/tickets')).items).toEqual([]);
   });
 });
