@@ -126,3 +126,13 @@ test('customers who call together each get their own wallet, unless signed out',
   await users[1].post('/auth/sign-out', { refreshToken: users[1].refreshToken });
   expect(await balances()).toEqual(['100', 'signed_out', '300']);
 });
+
+test('deleting a row never scans a table for rows that refer to it', async () => {
+  const neverDeleted = ['users', 'stores', 'billers'];
+  const { rows } = await sql`
+    select conname from pg_constraint
+    where contype = 'f' and confrelid <> all(${neverDeleted}::regclass[]) and not exists (
+      select from pg_index where indrelid = conrelid and indkey[0] = conkey[1]
+        and coalesce(pg_get_expr(indpred, indrelid) ~ '^.[a-z_]+ IS NOT NULL.$', true))`.execute(db);
+  expect(rows).toEqual([]);
+});
