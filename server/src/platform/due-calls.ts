@@ -5,7 +5,7 @@ import type { Scope, Within } from './scope.ts';
 import { eachDue } from './sweeps.ts';
 
 // A claim holds a connection that requests need, while a call only waits.
-const CLAIMS_AT_ONCE = 4;
+export const CLAIMS_AT_ONCE = 4;
 const CALLS_AT_ONCE = 1000;
 
 function openCalls({ log }: Scope, atOnce: number) {

@@ -6,7 +6,9 @@ import { addMs, HOUR_MS } from '@faaji/contract/time';
 import { afterAll, expect, test, vi } from 'vitest';
 import { checkBooks } from '../../src/features/books/check.ts';
 import { modules } from '../../src/modules.ts';
+import { CLAIMS_AT_ONCE } from '../../src/platform/due-calls.ts';
 import { race, signedIn } from '../support/client.ts';
+import { lockWaiters } from '../support/locks.ts';
 import { prepareProduction } from '../support/production.ts';
 import { listen } from '../support/stream.ts';
 import { startNginx } from './nginx.ts';
@@ -86,7 +88,12 @@ test('due work runs once', async () => {
   await Promise.all(
     users.map((user) => user.post('/airtime-rules', { ...terms, phone: user.phone, pin: user.pin })),
   );
-  await production.db.updateTable('airtimeRules').set({ nextRunAt: new Date() }).execute();
+  // The processes sweep at different moments. Holding the payers keeps the first at work until both are.
+  await production.db.transaction().execute(async (db) => {
+    await db.selectFrom('users').select('id').forNoKeyUpdate().execute();
+    await production.db.updateTable('airtimeRules').set({ nextRunAt: new Date() }).execute();
+    await expect.poll(() => lockWaiters(production)).toBeGreaterThanOrEqual(2 * CLAIMS_AT_ONCE);
+  });
 
   for (const user of users) {
     await expect
@@ -94,6 +101,8 @@ test('due work runs once', async () => {
       .toEqual({ balanceKobo: OPENING_KOBO - AIRTIME.amountKobo, points: 1 });
     expect(await vendsTo(user)).toMatchObject([{ calls: 1 }]);
   }
+  // A second run of a rule would have broken a constraint.
+  for (const { output } of processes) expect(output).not.toContain('A sweep failed');
 });
 
 /** Buys airtime again and again. As the app does, it repeats a call that got no answer. */
