@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, utimes } from 'node:fs/promises';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -11,7 +11,7 @@ import { DAY_MS } from '@faaji/contract/time';
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
 import { demoFile, demoMedia } from '../dev/demo/media.ts';
-import { diskFiles } from '../src/platform/disk-files.ts';
+import { diskFiles, DRAFTS } from '../src/platform/disk-files.ts';
 import { makeCinema } from './support/cinema.ts';
 import { outcome } from './support/client.ts';
 import { testServer } from './support/server.ts';
@@ -160,6 +160,14 @@ test('an upload that is cut off leaves nothing behind', async () => {
   await expect.poll(storedCount).toBe(1);
   sending.destroy();
   await expect.poll(storedCount).toBe(0);
+});
+
+test('what a killed process left half received is cleared at a later start', async () => {
+  const { files } = server.ctx;
+  for (const name of ['old', 'new']) await files.save(`${DRAFTS}/${name}`, half(video));
+  await utimes(join(files.directory, DRAFTS, 'old'), 0, 0);
+  await diskFiles(files.directory);
+  expect(await readdir(join(files.directory, DRAFTS))).toEqual(['new']);
 });
 
 test('only a store’s owner uploads for it, and only so often', async () => {

@@ -5,14 +5,14 @@ export async function runEntry(databaseUrl: string | undefined, main: () => Prom
   try {
     await main();
   } catch (error) {
-    const message = explain(error, databaseUrl ?? '');
+    const message = explain(error, databaseUrl);
     if (!message) throw error;
     console.error(`\n${message}\n`);
     process.exit(1);
   }
 }
 
-function explain(error: unknown, databaseUrl: string): string | undefined {
+function explain(error: unknown, databaseUrl: string | undefined): string | undefined {
   if (error instanceof SetupError) return error.message;
   if (!(error instanceof Error)) return undefined;
   const code = 'code' in error ? String(error.code) : '';
@@ -22,10 +22,13 @@ function explain(error: unknown, databaseUrl: string): string | undefined {
   if (code === 'EACCES' && 'port' in error) {
     return `This user may not open port ${String(error.port)}. Set PORT to another, such as 3000.`;
   }
-  if (code === 'EADDRNOTAVAIL' && 'syscall' in error && error.syscall === 'listen') {
-    return 'HOST is not an address of this machine. Set it to one that is, or to 0.0.0.0 for all of them.';
+  if (code === 'EADDRNOTAVAIL' && 'address' in error && error.message.startsWith('listen')) {
+    return `${String(error.address)} is not an address of this machine. Listen on one that is, or on 0.0.0.0 for all.`;
   }
+  return databaseUrl === undefined ? undefined : explainDatabase(error, code, databaseUrl);
+}
 
+function explainDatabase(error: Error, code: string, databaseUrl: string): string | undefined {
   const url = URL.parse(databaseUrl);
   if (!url?.protocol.startsWith('postgres')) {
     return 'DATABASE_URL is not a PostgreSQL address. Write it as postgres://user:password@host:5432/database.';
@@ -42,6 +45,9 @@ function explain(error: unknown, databaseUrl: string): string | undefined {
       `PostgreSQL refused the login of "${role}". Correct the user and password in DATABASE_URL, or make the role:\n` +
       `  sudo -u postgres createuser --createdb --pwprompt ${role}`
     );
+  }
+  if (/SSL|certificate/.test(error.message)) {
+    return `There is no secure connection to PostgreSQL (${error.message}). Check sslmode and sslrootcert in DATABASE_URL.`;
   }
   if (code === '3D000')
     return `PostgreSQL has no database "${url.pathname.slice(1)}". Create it, or correct DATABASE_URL.`;

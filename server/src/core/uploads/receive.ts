@@ -5,6 +5,7 @@ import { Readable } from 'node:stream';
 import { type FileRule, fileSizeError } from '@faaji/contract/files';
 import { MINUTE_MS } from '@faaji/contract/time';
 import type { FastifyRequest } from 'fastify';
+import { DRAFTS } from '../../platform/disk-files.ts';
 import { Refusal } from '../../platform/errors.ts';
 import { countCall } from '../../platform/rates.ts';
 import type { Caller, Context } from '../context.ts';
@@ -21,7 +22,7 @@ export async function receiveFile(
 ): Promise<unknown> {
   requireSize(Number(request.headers['content-length'] ?? 0), rule);
   await countCall(ctx, 'uploads', caller.id);
-  const key = `incoming/${randomUUID()}`;
+  const key = `${DRAFTS}/${randomUUID()}`;
   try {
     await ctx.files.save(key, Readable.from(boundedBody(request.raw, rule)));
     return await work(join(ctx.files.directory, key));
