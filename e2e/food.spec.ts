@@ -28,6 +28,7 @@ test('a customer orders and follows each step that the kitchen takes', async ({ 
   await tap(page, 'View cart · 3 items · ₦6,500.00');
   await tap(page, 'Continue to checkout');
   await expect(text(page, 'Enter the address to deliver to.')).toBeVisible();
+  await expect(field(page, 'Delivery address')).toBeFocused();
   await field(page, 'Delivery address').fill(ADDRESS);
   await field(page, 'Note (optional)').fill('Green gate');
   await tap(page, 'Continue to checkout');
@@ -47,9 +48,9 @@ test('a customer orders and follows each step that the kitchen takes', async ({ 
     await expect(heading(page, news)).toBeVisible();
     await expect(button(page, 'Cancel order')).toBeHidden();
   }
-  await expect(text(page, 'Buka Royale has delivered your order.')).toBeVisible();
+  const [latest] = (await user.get('/notices')).items;
+  expect(latest.body).toContain('Buka Royale has delivered your order.');
 
-  await tap(page, 'Dismiss');
   await tap(page, 'Back');
   await expect(heading(page, 'Food')).toBeVisible();
   await expect(button(page, /^View cart/)).toBeHidden();
