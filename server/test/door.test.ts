@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { lockPayment } from '../src/core/checkout/payments.ts';
 import { refundTickets } from '../src/core/tickets/issue.ts';
+import { scanTicket } from '../src/features/door/scans.ts';
 import { transact } from '../src/platform/scope.ts';
 import { outcome } from './support/client.ts';
 import { lockWaiters, overlapping } from './support/locks.ts';
@@ -193,6 +194,21 @@ describe('it happens once', () => {
     expect(
       await collide(ticket, [() => door.scan(ticket.qrCode), () => other.scan(ticket.qrCode)]),
     ).toMatchObject([{ result: 'admitted' }, { result: 'already_used', firstScan: { by: 'Kúnlé' } }]);
+  });
+
+  test('scans that share a query admit each ticket once, and wait for no other ticket', async () => {
+    const { storeId, ticket, second, door } = await venue();
+    const scan = async ({ qrCode }) =>
+      (await scanTicket(server.ctx, qrCode, { storeId, scanId: randomUUID(), scannedBy: door.id })).result;
+    let slow;
+    await transact(server.ctx, async (tx) => {
+      await tx.db.selectFrom('tickets').select('id').where('id', '=', second.id).forUpdate().execute();
+      slow = scan(second);
+      const results = await Promise.all([scan(ticket), scan(ticket), scan(ticket)]);
+      expect(results.toSorted()).toEqual(['admitted', 'already_used', 'already_used']);
+    });
+    expect(await slow).toBe('admitted');
+    expect(await door.get(`/stores/${storeId}/headcount`)).toEqual({ admitted: 2, sold: 2 });
   });
 
   test('a transfer that just beats a scan leaves only the new ticket live', async () => {
