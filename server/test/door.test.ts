@@ -200,14 +200,14 @@ describe('it happens once', () => {
     const { storeId, ticket, second, door } = await venue();
     const scan = async ({ qrCode }) =>
       (await scanTicket(server.ctx, qrCode, { storeId, scanId: randomUUID(), scannedBy: door.id })).result;
-    let slow;
-    await transact(server.ctx, async (tx) => {
+    const [waited] = await transact(server.ctx, async (tx) => {
       await tx.db.selectFrom('tickets').select('id').where('id', '=', second.id).forUpdate().execute();
-      slow = scan(second);
-      const results = await Promise.all([scan(ticket), scan(ticket), scan(ticket)]);
+      const slow = scan(second);
+      const results: string[] = await Promise.all([scan(ticket), scan(ticket), scan(ticket)]);
       expect(results.toSorted()).toEqual(['admitted', 'already_used', 'already_used']);
+      return [slow];
     });
-    expect(await slow).toBe('admitted');
+    expect(await waited).toBe('admitted');
     expect(await door.get(`/stores/${storeId}/headcount`)).toEqual({ admitted: 2, sold: 2 });
   });
 
