@@ -14,7 +14,7 @@ export default {
       path: '^$1/src/features/',
       pathNot: '^$1/src/features/$2/',
     }),
-    forbid('only-entries-import-entries', '^(app|server)/src/(?!app/|bundles/)\\w+/', {
+    forbid('only-entries-import-entries', '^(app|server)/src/(?!app/|bundles/|commands/)\\w+/', {
       path: '^(app/src/(app|bundles)/|server/src/(main|start|modules)\\.ts)',
     }),
     forbid('core-never-imports-features', '^(app|server)/src/core/', { path: '^$1/src/features/' }),
