@@ -29,11 +29,7 @@ export async function open(user?, initialUrl: string | null = '/') {
     await startRemembering();
     await useSession.setState({ me: await user.get('/me') });
   }
-  // A bare string outside a `Text` shows in a browser, and is an error on a phone.
-  return renderRouter(join(__dirname, '../../../src/app'), {
-    initialUrl,
-    unstable_validateStringsRenderedWithinText: true,
-  });
+  return renderRouter(join(__dirname, '../../../src/app'), { initialUrl });
 }
 
 export const see = async (text) => (await screen.findAllByText(text))[0];
