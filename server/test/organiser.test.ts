@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@faaji/contract/limits';
 import { naira } from '@faaji/contract/money';
-import { addMs, DAY_MS, HOUR_MS } from '@faaji/contract/time';
+import { addMs, DAY_MS, formatDateTime, HOUR_MS } from '@faaji/contract/time';
 import { describe, expect, test } from 'vitest';
 import { loadEvents } from '../dev/demo/events.ts';
 import { startPayment } from '../src/core/checkout/confirm.ts';
@@ -17,6 +17,15 @@ const server = await testServer();
 
 const buyer = () => server.user({ balanceKobo: naira(100_000) });
 const refund = ({ id }) => transact(server.ctx, (tx) => reverse(tx, id, 'Refunded', 'Asked for'));
+
+const firstTicket = async (user) => (await user.get('/tickets')).items[0];
+const postpone = ({ edit, draft }) =>
+  edit({ startsAt: addMs(draft.startsAt, 7 * DAY_MS), endsAt: addMs(draft.endsAt, 7 * DAY_MS) });
+
+async function scan({ owner, storeId }, holder) {
+  const { qrCode } = await firstTicket(holder);
+  return (await owner.post(`/stores/${storeId}/scans`, { qrCode, scanId: randomUUID() })).result;
+}
 
 describe('an event', () => {
   test('is made once however often it is sent, and is hidden until it has a tier', async () => {
@@ -67,15 +76,52 @@ describe('an event', () => {
     expect(await mine.owner.get(mine.path)).toEqual(before);
   });
 
-  test('keeps its start once a ticket is sold, shows other edits on the ticket, and is fixed once over', async () => {
+  test('starts no earlier once a ticket is sold, shows other edits on the ticket, and is fixed once over', async () => {
     const [event, user] = [await makeEvent(server), await buyer()];
     await buyTickets(user, event);
-    expect(await outcome(event.edit({ startsAt: addMs(event.startsAt, HOUR_MS) }))).toBe('conflict');
+    await expect(event.edit({ startsAt: addMs(event.startsAt, -HOUR_MS / 2) })).rejects.toThrow(
+      'not earlier',
+    );
     await event.edit({ venue: 'The Cellar', withdrawn: true });
     expect((await user.get('/tickets')).items).toMatchObject([{ venue: 'The Cellar', status: 'active' }]);
 
     await server.advance(4 * HOUR_MS);
     expect(await outcome(event.edit())).toBe('conflict');
+  });
+
+  test('that is postponed keeps its tickets, tells each holder once, and is payable after its new day', async () => {
+    const [event, user, friend] = [await makeEvent(server), await buyer(), await server.user()];
+    await buyTickets(user, event, 3);
+    await user.post(`/tickets/${(await firstTicket(user)).id}/transfer`, {
+      phone: friend.phone,
+      pin: user.pin,
+    });
+    await postpone(event);
+    const payable = async () => (await event.owner.get(`/stores/${event.storeId}/overview`)).payableKobo;
+    expect(await scan(event, friend)).toBe('too_early');
+
+    await server.advance(7 * DAY_MS);
+    for (const holder of [user, friend]) {
+      const { items } = await holder.get('/notices');
+      expect(items.filter(({ type }) => type === 'event_moved')).toMatchObject([
+        { body: expect.stringContaining(formatDateTime(addMs(event.startsAt, 7 * DAY_MS))) },
+      ]);
+    }
+    expect(await scan(event, friend)).toBe('admitted');
+    expect(await payable()).toBe(0);
+    await server.advance(DAY_MS + HOUR_MS);
+    expect(await payable()).toBe(naira(5940));
+  });
+
+  test('is not postponed once a guest is in, or while a card is paying for the old start', async () => {
+    const [begun, selling, user] = [await makeEvent(server), await makeEvent(server), await buyer()];
+    await buyTickets(user, begun);
+    await scan(begun, user);
+    await expect(postpone(begun)).rejects.toThrow('Guests have been admitted');
+
+    const quote = await quoteTickets(user, selling);
+    const rival = (tx) => startPayment(tx, { ...quote, userId: user.id }, user.card);
+    expect(await behind(server, rival, () => outcome(postpone(selling)))).toBe('conflict');
   });
 
   test('that moves while someone is paying does not sell them the new time', async () => {

@@ -13,6 +13,7 @@ const notice = z.object({
     'lottery_result',
     'payment_settled',
     'ticket_refunded',
+    'event_moved',
     'freeze_changed',
   ]),
   title: z.string(),

@@ -7,6 +7,7 @@ import { showLock } from '../../core/tickets/issue.ts';
 import { onViolation } from '../../platform/database.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { lockName } from '../../platform/scope.ts';
+import { postpone, tellHolders } from './moving.ts';
 import { type EventKey, findOwnEvent } from './own-events.ts';
 import { resizePlaces } from './places.ts';
 
@@ -32,12 +33,11 @@ export async function saveEvent(tx: Transaction, key: EventKey, draft: EventDraf
   const exists = await tx.db.selectFrom('shows').select('id').where('id', '=', id).executeTakeFirst();
   const before = exists && (await findEditable(tx, key));
 
-  if (before?.startsAt.getTime() !== draft.startsAt.getTime()) {
-    if (before?.tiers.some((tier) => tier.remaining < tier.capacity))
-      throw new Refusal('conflict', 'People have bought tickets for this start, so it cannot move.');
-    if (draft.startsAt <= tx.clock.now())
-      throw new Refusal('invalid_request', 'Choose a start in the future.');
-  }
+  const newStart = before?.startsAt.getTime() !== draft.startsAt.getTime();
+  if (newStart && draft.startsAt <= tx.clock.now())
+    throw new Refusal('invalid_request', 'Choose a start in the future.');
+  if (before && newStart) await postpone(tx, before, draft.startsAt);
+  if (before && (newStart || before.venue !== draft.venue)) await tellHolders(tx, id);
 
   const { city, about, withdrawn, ...show } = draft;
   await tx.db

@@ -4,6 +4,7 @@ import { page } from '../../platform/pages.ts';
 import { transact } from '../../platform/scope.ts';
 import { saveEvent, saveTier } from './editing.ts';
 import { eventCities, eventsOnSale, findEvent } from './listings.ts';
+import { announceMoves } from './moving.ts';
 import { findOwnEvent, listOwnEvents } from './own-events.ts';
 import { freeLapsedPlaces } from './places.ts';
 
@@ -31,4 +32,4 @@ const handlers: Handlers<typeof eventEndpoints> = {
   },
 };
 
-export const events: Module = { handlers, sweeps: [freeLapsedPlaces] };
+export const events: Module = { handlers, sweeps: [freeLapsedPlaces, announceMoves] };

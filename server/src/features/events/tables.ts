@@ -6,5 +6,6 @@ declare module '../../platform/database.ts' {
     events: { id: string; city: string; about: string; withdrawn: boolean };
     tiers: TierDraft & { id: string; eventId: string };
     places: { tierId: string; number: number; paymentId: string | null; reservedUntil: Date | null };
+    movedTickets: { id: string };
   }
 }
