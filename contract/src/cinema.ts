@@ -26,9 +26,9 @@ export const SCHEDULE_FILE: FileRule = {
 export const parseSeatPrice = (typed: string): Parsed<number> => parseNaira(typed, SEAT_PRICE_RANGE);
 
 export const runtimeError = (minutes: number): string | undefined =>
-  minutes >= 1 && minutes <= LIMITS.filmMinutes
+  minutes >= 1 && minutes <= LIMITS.movieMinutes
     ? undefined
-    : `A film runs for 1 to ${LIMITS.filmMinutes} minutes.`;
+    : `A movie runs for 1 to ${LIMITS.movieMinutes} minutes.`;
 
 /** Reads `112`, `112 min`, `1h 52m` or `1:52` as 112 minutes. */
 export function parseRuntime(typed: string): Parsed<number> {
@@ -48,11 +48,11 @@ export function parseRating(typed: string): Parsed<number | null> {
     : { error: 'Enter 0 to 10, such as 7.1.' };
 }
 
-/** Takes the id by itself, or the address of the film's page. */
+/** Takes the id by itself, or the address of the movie's page. */
 export function parseImdbId(typed: string): Parsed<string | null> {
   if (!typed.trim()) return { value: null };
   const value = /\btt\d{7,10}\b/.exec(typed.toLowerCase())?.[0];
-  return value ? { value } : { error: 'Paste the film’s IMDb address, or its id, such as tt1234567.' };
+  return value ? { value } : { error: 'Paste the movie’s IMDb address, or its id, such as tt1234567.' };
 }
 
 export function startError(startsAt: Date, now: Date): string | undefined {

@@ -19,59 +19,59 @@ async function onSale() {
   return { cinema, show: await cinema.schedule(), fan: await server.user({ balanceKobo: naira(20_000) }) };
 }
 
-describe('films', () => {
+describe('movies', () => {
   test('a title is listed once, however it is spelled and however many try at once', async () => {
     const cinema = await openCinema(server);
     const titles = ['Bísí’s Will & Way', "bisi's will and way", 'BISIS WILL & WAY'];
-    const tally = await race(12, (index) => cinema.saveFilm({ title: titles[index % 3] }, randomUUID()));
+    const tally = await race(12, (index) => cinema.saveMovie({ title: titles[index % 3] }, randomUUID()));
     expect(tally).toEqual({ ok: 1, conflict: 11 });
   });
 
-  test('once a second cinema schedules a film, only an admin edits it, with a reason', async () => {
+  test('once a second cinema schedules a movie, only an admin edits it, with a reason', async () => {
     const [first, second] = [await openCinema(server), await openCinema(server)];
-    expect(await outcome(second.saveFilm(first.film, first.movieId))).toBe('forbidden');
+    expect(await outcome(second.saveMovie(first.movie, first.movieId))).toBe('forbidden');
     await first.schedule();
-    await first.saveFilm({ genre: 'Comedy' });
+    await first.saveMovie({ genre: 'Comedy' });
     await second.schedule(undefined, { movieId: first.movieId });
-    expect(await outcome(first.saveFilm())).toBe('forbidden');
-    const search = `movies?search=${first.film.title}`;
+    expect(await outcome(first.saveMovie())).toBe('forbidden');
+    const search = `movies?search=${first.movie.title}`;
     expect((await first.owner.get(`${first.path}/${search}`)).items).toMatchObject([{ editable: false }]);
 
     const admin = await server.user({ admin: true });
-    expect(await outcome(admin.put(`/admin/movies/${first.movieId}`, first.film))).toBe('invalid_request');
+    expect(await outcome(admin.put(`/admin/movies/${first.movieId}`, first.movie))).toBe('invalid_request');
     await admin.put(`/admin/movies/${first.movieId}`, {
-      ...first.film,
+      ...first.movie,
       genre: 'Epic',
       reason: 'Asked by Rex',
     });
     expect((await admin.get(`/admin/${search}`)).items).toMatchObject([{ genre: 'Epic', editable: true }]);
     const log = await server.db.selectFrom('auditLog').selectAll().where('adminId', '=', admin.id).execute();
-    expect(log).toMatchObject([{ action: 'Edited a film', reason: 'Asked by Rex' }]);
+    expect(log).toMatchObject([{ action: 'Edited a movie', reason: 'Asked by Rex' }]);
   });
 
-  test('edits to a film and a screen reach coming shows, and leave past ones', async () => {
+  test('edits to a movie and a screen reach coming shows, and leave past ones', async () => {
     const cinema = await openCinema(server);
     const [past, coming] = [await cinema.schedule(), await cinema.schedule([cinema.at('19:00', 6)])];
     await server.advance(4 * DAY_MS);
-    await cinema.saveFilm({ title: 'The Long Cut', runtimeMinutes: 150 });
+    await cinema.saveMovie({ title: 'The Long Cut', runtimeMinutes: 150 });
     await cinema.saveScreen({ name: 'Gold', seatMap: ['ooo'] });
-    expect(await cinema.owner.get(past.path)).toMatchObject({ title: cinema.film.title, capacity: 8 });
+    expect(await cinema.owner.get(past.path)).toMatchObject({ title: cinema.movie.title, capacity: 8 });
     const row = await server.db.selectFrom('shows').selectAll().where('id', '=', coming.showtimeId).execute();
     expect(row).toMatchObject([
       { title: 'The Long Cut', room: 'Gold', capacity: 3, endsAt: new Date(cinema.at('21:30', 6)) },
     ]);
   });
 
-  test('a film cannot grow into the next show', async () => {
+  test('a movie cannot grow into the next show', async () => {
     const cinema = await openCinema(server);
     await cinema.schedule([cinema.at('17:00'), cinema.at('19:00')]);
-    await expect(cinema.saveFilm({ runtimeMinutes: 121 })).rejects.toThrow(/run into .* 7:00 pm \(Screen 1/);
+    await expect(cinema.saveMovie({ runtimeMinutes: 121 })).rejects.toThrow(/run into .* 7:00 pm \(Screen 1/);
   });
 
-  test('a withdrawn film stops selling, and its tickets stay good', async () => {
+  test('a withdrawn movie stops selling, and its tickets stay good', async () => {
     const { cinema, show, fan } = await onSale();
     await buySeats(fan, show, ['A1']);
-    await cinema.saveFilm({ withdrawn: true });
+    await cinema.saveMovie({ withdrawn: true });
     expect(await outcome(holdSeats(fan, show, ['A2']))).toBe('not_on_sale');
     await expect(cinema.schedule([cinema.at('10:00')])).rejects.toThrow('has been withdrawn');
     expect((await fan.get('/tickets')).items).toMatchObject([{ status: 'active' }]);
@@ -140,7 +140,7 @@ describe('showtimes', () => {
     const on = async (days) =>
       (await cinema.owner.get(`${cinema.path}/showtimes?date=${cinema.day(days)}`)).items;
     await expect(cinema.schedule([cinema.at('20:00', 3), cinema.at('20:00')])).rejects.toThrow(
-      `8:00 pm clashes. ${cinema.film.title} is on Screen 1 from 7:00 pm until 9:00 pm.`,
+      `8:00 pm clashes. ${cinema.movie.title} is on Screen 1 from 7:00 pm until 9:00 pm.`,
     );
     await expect(cinema.schedule([cinema.at('20:00', -1)])).rejects.toThrow('has passed');
     await cinema.schedule([cinema.at('00:30', 3), cinema.at('00:30', 4)]);
@@ -203,5 +203,7 @@ test('another store reaches nothing of a cinema’s', async () => {
   ];
   expect(await race(calls.length, (index) => calls[index])).toEqual({ not_found: calls.length });
   const { storeId, owner } = await makeOrganiser(server);
-  expect(await outcome(owner.put(`/stores/${storeId}/movies/${randomUUID()}`, rival.film))).toBe('forbidden');
+  expect(await outcome(owner.put(`/stores/${storeId}/movies/${randomUUID()}`, rival.movie))).toBe(
+    'forbidden',
+  );
 });

@@ -12,14 +12,14 @@ async function manager() {
   const cinema = await openCinema(server);
   const send = (what, body, query = '') =>
     upload(server, cinema.owner, `${cinema.path}/schedule-${what}${query}`, body);
-  const row = (time, { title = cinema.film.title, screen = '1', days = 2, price = 2000 } = {}) =>
+  const row = (time, { title = cinema.movie.title, screen = '1', days = 2, price = 2000 } = {}) =>
     [title, screen, cinema.day(days), time, price].join();
   return { ...cinema, send, row };
 }
-const sheet = (rows) => ['Film,Screen,Date,Time,Price', ...rows].join('\n');
+const sheet = (rows) => ['Movie,Screen,Date,Time,Price', ...rows].join('\n');
 
 test('a preview gives each row’s cause and changes nothing; the import takes the ready rows', async () => {
-  const { send, row, schedule, at, film } = await manager();
+  const { send, row, schedule, at, movie } = await manager();
   await schedule([at('19:00')]);
   const file = sheet([
     row('1pm'),
@@ -35,17 +35,17 @@ test('a preview gives each row’s cause and changes nothing; the import takes t
   const { rows } = await send('previews', file);
   expect(rows.map(({ status, cause }) => `${status}: ${cause}`)).toEqual([
     'ready: undefined',
-    `problem: Clashes with row 2. ${film.title} is on Screen 1 from 1:00 pm until 3:00 pm.`,
+    `problem: Clashes with row 2. ${movie.title} is on Screen 1 from 1:00 pm until 3:00 pm.`,
     expect.stringContaining('problem: Clashes with the schedule.'),
     'duplicate: Already on sale.',
     'duplicate: Already in row 2.',
     'problem: Already on sale, in 2D at ₦2,000.00. Edit that one.',
     expect.stringContaining('problem: That time has passed'),
     expect.stringContaining('problem: That is over 366 days away'),
-    expect.stringMatching(/“Nope”: Unknown film.*“9”: Unknown screen/),
+    expect.stringMatching(/“Nope”: Unknown movie.*“9”: Unknown screen/),
   ]);
   expect(rows[0].showtime).toEqual({
-    title: film.title,
+    title: movie.title,
     screen: 'Screen 1',
     startsAt: at('13:00'),
     format: '2D',
@@ -54,6 +54,17 @@ test('a preview gives each row’s cause and changes nothing; the import takes t
   expect(rows[1].freeAt).toBe(at('15:15'));
   expect(await send('imports', file, '?moves=3@15:15')).toEqual({ added: 2 });
   expect(await send('imports', file)).toEqual({ added: 0 });
+});
+
+test('the preview says what a row took from above, and offers no move to one of a row’s several times', async () => {
+  const { send, row } = await manager();
+  const { rows } = await send('previews', sheet([row('1pm & 2pm'), ',,,7pm,2500']));
+  expect(rows.map(({ row: number, status, freeAt }) => [number, status, freeAt])).toEqual([
+    [2, 'ready', undefined],
+    [2, 'problem', undefined],
+    [3, 'ready', undefined],
+  ]);
+  expect(rows[2].cause).toBe('With the movie, screen and date from above.');
 });
 
 test('one file imported eight times at once goes on sale once', async () => {
@@ -68,11 +79,11 @@ test('one file imported eight times at once goes on sale once', async () => {
   ).toEqual({ 2: 1, 0: 7 });
 });
 
-test('the template imports once it names a film', async () => {
-  const { send, owner, path, film } = await manager();
+test('the template imports once it names a movie', async () => {
+  const { send, owner, path, movie } = await manager();
   const template = await owner.get(`${path}/schedule-template`);
   expect(await send('imports', template)).toEqual({ added: 0 });
-  expect(await send('imports', template.replace('Title of the film', film.title))).toEqual({ added: 1 });
+  expect(await send('imports', template.replace('Title of the movie', movie.title))).toEqual({ added: 1 });
 });
 
 test('5,000 rows go on sale, and one more is refused', { timeout: 60_000 }, async () => {

@@ -15,11 +15,11 @@ import { Refusal } from '../src/platform/errors.ts';
 const NOW = fromLagos('2027-01-07', '12:00');
 const TITLE = 'Love, Bísí’s Way';
 const CATALOGUE = {
-  films: [{ id: 'f', title: TITLE, runtimeMinutes: 90 }],
+  movies: [{ id: 'f', title: TITLE, runtimeMinutes: 90 }],
   screens: [{ id: 's', name: 'Screen 1' }],
 };
 const SHOW = { title: TITLE, startsAt: fromLagos('2027-01-16', '19:30'), priceKobo: 450_000 };
-const [HEADER, FILM] = ['Film,Date,Time,Price\n', 'love bisis way'];
+const [HEADER, MOVIE] = ['Film,Date,Time,Price\n', 'love bisis way'];
 
 /** Each row's showtime, or its cause. */
 const read = async (file) =>
@@ -96,7 +96,7 @@ describe('properties', () => {
     const cell = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[\d/:. TZ"-]{0,20}$/));
     await fc.assert(
       fc.asyncProperty(fc.array(cell), async (cells) => {
-        const result = await read(`${HEADER}${FILM},${cells.join()}`).catch((error) => error);
+        const result = await read(`${HEADER}${MOVIE},${cells.join()}`).catch((error) => error);
         expect(Array.isArray(result) || result instanceof Refusal).toBe(true);
       }),
     );
@@ -105,32 +105,85 @@ describe('properties', () => {
 
 describe('text', () => {
   test.for([
-    `${HEADER}${FILM},Saturday 16th of January,7.30 p.m.,N4500`,
-    `${HEADER}${FILM},46403,19h30,4500.00,a note`,
-    `${HEADER}${FILM},2027-01-16 00:00:00,19:30,4500\n${HEADER}`,
-    `${HEADER}${FILM},16 Jan,19:30,4.5000E+03`,
-    `Film;Date;Time;Price\n${FILM};16.01.2027;19:30;4.500,00`,
-    `Film,When,Price\n${FILM},16 Jan 7:30pm,4500`,
-    `Film,Date,Price\n${FILM},2027-01-16T18:30:00Z,4500`,
-    `sep=;\nDay;Date;Films;Showtimes;Price in naira\nSat;16/1;${FILM};7:30pm;₦4,500`,
+    `${HEADER}${MOVIE},Saturday 16th of January,7.30 p.m.,N4500`,
+    `${HEADER}${MOVIE},46403,19h30,4500.00,a note`,
+    `${HEADER}${MOVIE},2027-01-16 00:00:00,19:30,4500\n${HEADER}`,
+    `${HEADER}${MOVIE},16 Jan,19:30,4.5000E+03`,
+    `Film;Date;Time;Price\n${MOVIE};16.01.2027;19:30;4.500,00`,
+    `Film,When,Price\n${MOVIE},16 Jan 7:30pm,4500`,
+    `Film,Date,Price\n${MOVIE},2027-01-16T18:30:00Z,4500`,
+    `sep=;\nDay;Date;Films;Showtimes;Price in naira\nSat;16/1;${MOVIE};7:30pm;₦4,500`,
+    `${HEADER}${MOVIE},1/16/2027,7:30 PM,"?4,500"`,
+    `${HEADER}${MOVIE},16 Jan,7:30pm - 9pm,4.5k`,
+    `${HEADER},,,₦\n${MOVIE},16 Jan,19:30–21:00,4.500\nTotal,,,4500\nPrices may change`,
+    `Movie;Hall;Date;Time;Price\n${MOVIE};1.0;16 Jan;19:30;4500,0`,
   ])('%j is understood', async (file) => {
     expect(await read(file)).toMatchObject([SHOW]);
+  });
+
+  const starts = (rows) =>
+    rows.map((row) => (row.startsAt ? inLagos(row.startsAt).toFormat('d LLL HH:mm') : row));
+
+  test('a sheet that only ever puts the month first is read that way throughout', async () => {
+    const rows = await read(
+      `${HEADER}${MOVIE},2/3/2027,19:30,4500\n${MOVIE},2/13/2027,19:30,4500\n${MOVIE},4 Feb,19:30,4500`,
+    );
+    expect(starts(rows)).toEqual(['3 Feb 19:30', '13 Feb 19:30', '4 Feb 19:30']);
+  });
+
+  test.for(['13:10, 16:00', '1.10pm, 4pm', '13:10 / 16:00', '1:10 pm and 4 pm', '13.10 4pm'])(
+    '%j is two times, and not a date and a time',
+    async (times) => {
+      expect(starts(await read(`${HEADER}${MOVIE},16 Jan,"${times}",4500`))).toEqual([
+        '16 Jan 13:10',
+        '16 Jan 16:00',
+      ]);
+    },
+  );
+
+  test('merged cells, day headings and lists of times each spell out their showtimes', async () => {
+    const rows = await read(
+      HEADER +
+        [
+          `${MOVIE} (3D),16 Jan,"11am, 1pm & 4pm",4500`,
+          ',,7pm 9pm,',
+          ',Sun 17 Jan,,',
+          `${MOVIE},,1pm,3000`,
+          'Monday,,,',
+          `${MOVIE},,4pm,3000`,
+        ].join('\n'),
+    );
+    expect(starts(rows)).toEqual([
+      ...['11', '13', '16', '19', '21'].map((hour) => `16 Jan ${hour}:00`),
+      '17 Jan 13:00',
+      'It has no date.',
+    ]);
+    expect(rows.slice(4, 6)).toMatchObject([
+      { format: '3D', priceKobo: 450_000 },
+      { format: '2D', priceKobo: 300_000 },
+    ]);
   });
 
   test.for([
     ['Fri 16 Jan,19:30,4500', 'That date is a Saturday'],
     ['31/02/2027,19:30,4500', 'Write the day, then the month'],
-    [`02/03/2027,19:30,4500\n${FILM},02/13/2027,19:30,4500`, 'Row 3 has its month first'],
+    [
+      `02/03/2027,19:30,4500\n${MOVIE},02/13/2027,19:30,4500\n${MOVIE},14/02/2027,19:30,4500`,
+      'Row 3 has its month first',
+    ],
     ['16 Jan,7:30,4500', 'Add am or pm'],
-    ['16 Jan,1pm 4pm,4500', 'one time a row'],
+    ['16 Jan,9pm 12:15am,4500', 'one day’s times in order'],
+    ['16 Jan,10:00 - 11:45pm,4500', 'Write a time such as'],
+    ['16 Jan,"1, 4, 7pm",4500', 'Write a time such as'],
+    [',,4500', 'It has no date'],
     ['16 Jan,19:30,"4,50"', 'Enter an amount from'],
     ['16 Jan,19:30,$900', 'Use digits only'],
     ['16 Jan,,4500', 'It has no time'],
     ['16 Jan,19:30,₦4,500', 'more cells than the header'],
     ['16 Jan,19:30,150,000', 'more cells than the header'],
-    ['16 Jan,19:30,4.500', 'Kobo takes two digits'],
+    ['16 Jan,19:30,150.000', 'Kobo takes two digits'],
   ])('%j is not guessed at', async ([cells, cause]) => {
-    expect((await read(`${HEADER}${FILM},${cells}`))[0]).toContain(cause);
+    expect((await read(`${HEADER}${MOVIE},${cells}`))[0]).toContain(cause);
   });
 
   test('a file that cannot be read says why, and how to mend it', async () => {
@@ -166,6 +219,15 @@ describe('workbooks', () => {
     ['16 Jan', 19.3, 4500],
   ])('real date, time and number cells are understood (%#)', async (cells) => {
     expect(await read(await workbook(...cells))).toMatchObject([SHOW]);
+  });
+
+  test('the schedule is found behind a sheet of notes', async () => {
+    const data = [HEADER.trim().split(','), [TITLE, '16 Jan', '19:30', 4500]];
+    const sheets = [
+      { sheet: 'Notes', data: [['Send by Thursday']] },
+      { sheet: 'Week 3', data },
+    ];
+    expect(await read(await writeWorkbook(sheets).toBuffer())).toMatchObject([SHOW]);
   });
 
   test('formatting in the last cell is ignored, and a value there is refused', async () => {

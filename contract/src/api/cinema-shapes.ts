@@ -7,18 +7,18 @@ import { filled, id, instant, kobo, koboWithin, rule, text, typed } from './fiel
 import { format, movie } from './movies.ts';
 import { uploadedImage, uploadedVideo } from './uploads.ts';
 
-export const film = movie.extend({
+export const listedMovie = movie.extend({
   withdrawn: z.boolean(),
-  editable: z.boolean().describe('A cinema edits a film that it listed, until another cinema schedules it.'),
+  editable: z.boolean().describe('A cinema edits a movie that it listed, until another cinema schedules it.'),
 });
-export type Film = Wire<typeof film>;
+export type ListedMovie = Wire<typeof listedMovie>;
 
-export const filmDraft = z.object({
-  title: filled('a title', LIMITS.filmTitleLength),
+export const movieDraft = z.object({
+  title: filled('a title', LIMITS.movieTitleLength),
   genre: filled('a genre'),
   plot: text(LIMITS.aboutLength).default(''),
   certificate: z.enum(CERTIFICATES),
-  runtimeMinutes: z.int().superRefine(rule(runtimeError)).min(1).max(LIMITS.filmMinutes),
+  runtimeMinutes: z.int().superRefine(rule(runtimeError)).min(1).max(LIMITS.movieMinutes),
   rating: z
     .number()
     .min(0)
@@ -32,7 +32,7 @@ export const filmDraft = z.object({
   isImax: z.boolean().default(false),
   withdrawn: z.boolean().default(false).describe('Stops sales. Tickets already sold still admit.'),
 });
-export type FilmDraft = z.output<typeof filmDraft>;
+export type MovieDraft = z.output<typeof movieDraft>;
 
 const seatMap = z.array(z.string());
 

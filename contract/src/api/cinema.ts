@@ -5,30 +5,30 @@ import * as shapes from './cinema-shapes.ts';
 import type { Endpoints } from './endpoint.ts';
 import { date, id, pageOf, pageQuery, reason, text } from './fields.ts';
 
-const filmList = {
-  query: pageQuery.extend({ search: text(LIMITS.filmTitleLength).optional().describe('Part of a title.') }),
-  answer: pageOf(shapes.film),
+const movieList = {
+  query: pageQuery.extend({ search: text(LIMITS.movieTitleLength).optional().describe('Part of a title.') }),
+  answer: pageOf(shapes.listedMovie),
 };
 
 const scheduleFile = { access: 'owner', query: shapes.importQuery, file: SCHEDULE_FILE } as const;
 
 export const cinemaEndpoints = {
-  'GET /admin/movies': { summary: 'Every film, by title', access: 'admin', ...filmList },
+  'GET /admin/movies': { summary: 'Every movie, by title', access: 'admin', ...movieList },
   'PUT /admin/movies/:movieId': {
-    summary: 'List a film under a new UUID, or edit any film',
+    summary: 'List a movie under a new UUID, or edit any movie',
     access: 'admin',
-    body: shapes.filmDraft.extend({ reason }),
+    body: shapes.movieDraft.extend({ reason }),
   },
   'GET /stores/:storeId/movies': {
-    summary: 'The films that any cinema may schedule, and this cinema’s withdrawn ones, by title',
+    summary: 'The movies that any cinema may schedule, and this cinema’s withdrawn ones, by title',
     access: 'owner',
-    ...filmList,
+    ...movieList,
   },
   'PUT /stores/:storeId/movies/:movieId': {
-    summary: 'List a film under a new UUID, or edit one that no other cinema has scheduled',
+    summary: 'List a movie under a new UUID, or edit one that no other cinema has scheduled',
     access: 'owner',
     rate: 'listingChanges',
-    body: shapes.filmDraft,
+    body: shapes.movieDraft,
   },
   'GET /stores/:storeId/screens': {
     summary: 'A cinema’s screens, by name',
@@ -48,7 +48,7 @@ export const cinemaEndpoints = {
     answer: pageOf(shapes.ownShowtime),
   },
   'POST /stores/:storeId/showtimes': {
-    summary: 'Put a film on sale at each of these starts, or at none',
+    summary: 'Put a movie on sale at each of these starts, or at none',
     access: 'owner',
     rate: 'listingChanges',
     body: shapes.newShowtimes,

@@ -8,7 +8,7 @@ export interface DemoScreen {
   format: Format;
   priceKobo: number;
   /** What it shows every day, in order. */
-  films: MovieSlug[];
+  movies: MovieSlug[];
 }
 
 const rows = (count: number, row: string): SeatMap => Array.from({ length: count }, () => row);
@@ -32,11 +32,11 @@ const IMAX = [
   'oooo|oooo....oooo|oooo',
 ];
 
-const screen = (seatMap: SeatMap, format: Format, priceNaira: number, films: MovieSlug[]): DemoScreen => ({
+const screen = (seatMap: SeatMap, format: Format, priceNaira: number, movies: MovieSlug[]): DemoScreen => ({
   seatMap,
   format,
   priceKobo: naira(priceNaira),
-  films,
+  movies,
 });
 
 export const CINEMAS = [

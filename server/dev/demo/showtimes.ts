@@ -21,7 +21,7 @@ export async function loadShowtimes(ctx: Context): Promise<void> {
     const storeId = await demoStore(ctx, { kind: 'cinema', ...cinema });
     await transact(ctx, async (tx) => {
       await lockName(tx, `demo showtimes:${storeId}`);
-      // Once a merchant has edited a film or a screen, its programme may no longer fit. It is then left alone.
+      // Once a merchant has edited a movie or a screen, its programme may no longer fit. It is then left alone.
       for (const [index, screen] of screens.entries())
         await refusalOf(tx, () => loadScreen(tx, storeId, screen, index));
     });
@@ -74,8 +74,8 @@ async function loadScreen(
   `.execute(tx.db);
 }
 
-function programme({ films, format, priceKobo }: DemoScreen, firstShow: Date): NewShowtime[] {
-  return films.map(demoId).flatMap((movieId, slot) =>
+function programme({ movies, format, priceKobo }: DemoScreen, firstShow: Date): NewShowtime[] {
+  return movies.map(demoId).flatMap((movieId, slot) =>
     Array.from({ length: DAYS_AHEAD + 1 }, (_, day) => {
       return { movieId, format, priceKobo, startsAt: addMs(firstShow, day * DAY_MS + slot * SLOT_MS) };
     }),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { naira } from '@faaji/contract/money';
 import { addMs, DAY_MS, fromLagos, lagosDate } from '@faaji/contract/time';
 
-/** A new cinema whose `owner` has listed a two-hour film and drawn Screen 1: rows A and B, of four seats each. */
+/** A new cinema whose `owner` has listed a two-hour movie and drawn Screen 1: rows A and B, of four seats each. */
 export async function openCinema(server) {
   const { id: storeId } = await server.db
     .insertInto('stores')
@@ -11,17 +11,18 @@ export async function openCinema(server) {
     .executeTakeFirstOrThrow();
   const owner = await server.user({ ownerOf: storeId });
   const [path, movieId, screenId] = [`/stores/${storeId}`, randomUUID(), randomUUID()];
-  const film = {
-    title: `Film ${movieId.slice(0, 8)}`,
+  const movie = {
+    title: `Movie ${movieId.slice(0, 8)}`,
     genre: 'Drama',
     certificate: 'PG',
     runtimeMinutes: 120,
   };
 
-  const saveFilm = (changes = {}, id = movieId) => owner.put(`${path}/movies/${id}`, { ...film, ...changes });
+  const saveMovie = (changes = {}, id = movieId) =>
+    owner.put(`${path}/movies/${id}`, { ...movie, ...changes });
   const saveScreen = (changes = {}, id = screenId) =>
     owner.put(`${path}/screens/${id}`, { name: 'Screen 1', seatMap: ['oo|oo', 'wo|oo'], ...changes });
-  await saveFilm();
+  await saveMovie();
   await saveScreen();
 
   const opened = server.clock.now();
@@ -40,5 +41,5 @@ export async function openCinema(server) {
     const edit = (edits) => owner.put(showPath, { ...terms, startsAt: starts[0], ...edits });
     return { showtimeId: ids[0], path: showPath, edit };
   }
-  return { storeId, owner, path, movieId, screenId, film, saveFilm, saveScreen, day, at, schedule };
+  return { storeId, owner, path, movieId, screenId, movie, saveMovie, saveScreen, day, at, schedule };
 }

@@ -38,7 +38,7 @@ export async function saveProfile(
   if (store.discountPct > 0 && store.kind !== 'retail')
     throw new Refusal('invalid_request', 'Only a retail store has a discount.');
   await tx.db.updateTable('stores').set(profile).where('id', '=', storeId).execute();
-  // Tickets for coming films must name the place as its sign now does.
+  // Tickets for coming movies must name the place as its sign now does.
   await tx.db
     .updateTable('shows')
     .set({ venue: fullName(store) })

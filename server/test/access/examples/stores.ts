@@ -30,7 +30,7 @@ const onNewDish =
 const schedule = ({ cinema }) => ({
   at: cinema,
   file: Buffer.from(
-    `Film,Screen,Date,Time,Format,Price\n${cinema.film.title},Screen 1,${cinema.day(9)},19:00,2D,2000`,
+    `Movie,Screen,Date,Time,Format,Price\n${cinema.movie.title},Screen 1,${cinema.day(9)},19:00,2D,2000`,
   ),
 });
 
@@ -96,8 +96,8 @@ export const storeExamples = {
 
   'GET /stores/:storeId/movies': atCinema,
   'PUT /stores/:storeId/movies/:movieId': async ({ cinema }) => {
-    const [movieId, body] = [randomUUID(), { ...cinema.film, title: unique('Film') }];
-    await cinema.saveFilm(body, movieId);
+    const [movieId, body] = [randomUUID(), { ...cinema.movie, title: unique('Movie') }];
+    await cinema.saveMovie(body, movieId);
     return { at: cinema, params: { movieId }, body };
   },
   'GET /stores/:storeId/screens': atCinema,

@@ -6,29 +6,29 @@ import type { Handlers } from '../../../core/context.ts';
 import { page } from '../../../platform/pages.ts';
 import { transact } from '../../../platform/scope.ts';
 import { blockSeats, releaseSeats } from './box-office.ts';
-import { listFilms, saveFilm } from './films.ts';
+import { listMovies, saveMovie } from './movies.ts';
 import { importSchedule, planSchedule } from './import/plan.ts';
 import { readSchedule } from './import/sheet.ts';
 import { scheduleTemplate } from './import/template.ts';
 import { findHouse, showtimesOn } from './own-showtimes.ts';
-import { editShowtime, scheduleFilm, withdrawShowtime } from './scheduling.ts';
+import { editShowtime, scheduleMovie, withdrawShowtime } from './scheduling.ts';
 import { countedScreens, saveScreen } from './screens.ts';
 
 export const consoleHandlers: Handlers<typeof cinemaEndpoints> = {
-  'GET /admin/movies': (ctx, { query }) => listFilms(ctx, query),
+  'GET /admin/movies': (ctx, { query }) => listMovies(ctx, query),
 
   'PUT /admin/movies/:movieId': (ctx, call) =>
     transact(ctx, async (tx) => {
       const draft = withoutReason(call.body);
-      const isNew = await saveFilm(tx, call.params, draft);
-      const change = draft.withdrawn ? 'Withdrew a film' : 'Edited a film';
-      await audit(tx, call, isNew ? 'Added a film' : change, draft.title);
+      const isNew = await saveMovie(tx, call.params, draft);
+      const change = draft.withdrawn ? 'Withdrew a movie' : 'Edited a movie';
+      await audit(tx, call, isNew ? 'Added a movie' : change, draft.title);
     }),
 
-  'GET /stores/:storeId/movies': (ctx, { params, query }) => listFilms(ctx, query, params.storeId),
+  'GET /stores/:storeId/movies': (ctx, { params, query }) => listMovies(ctx, query, params.storeId),
 
   'PUT /stores/:storeId/movies/:movieId': async (ctx, { params, body }) => {
-    await transact(ctx, (tx) => saveFilm(tx, params, body));
+    await transact(ctx, (tx) => saveMovie(tx, params, body));
   },
 
   'GET /stores/:storeId/screens': (ctx, { params, query }) =>
@@ -41,7 +41,7 @@ export const consoleHandlers: Handlers<typeof cinemaEndpoints> = {
     page(showtimesOn(ctx, params.storeId, query.date), query, 'shows.startsAt', 'asc'),
 
   'POST /stores/:storeId/showtimes': (ctx, { params, body }) =>
-    transact(ctx, (tx) => scheduleFilm(tx, params.storeId, body)),
+    transact(ctx, (tx) => scheduleMovie(tx, params.storeId, body)),
 
   'GET /stores/:storeId/showtimes/:showtimeId': (ctx, { params }) => findHouse(ctx, params),
 

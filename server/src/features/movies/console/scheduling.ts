@@ -21,7 +21,7 @@ function requireStart(tx: Transaction, startsAt: Date): void {
   if (error) throw new Refusal('invalid_request', error);
 }
 
-export async function scheduleFilm(
+export async function scheduleMovie(
   tx: Transaction,
   storeId: string,
   { screenId, starts, ...terms }: NewShowtimes,

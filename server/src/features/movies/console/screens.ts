@@ -18,7 +18,7 @@ export const requireCinema = (ctx: Context, id: string) =>
     .selectFrom('stores')
     .select('id')
     .where((eb) => eb.and({ id, kind: 'cinema' }))
-    .executeTakeFirstOrThrow(() => new Refusal('forbidden', 'Only a cinema can list films and screens.'));
+    .executeTakeFirstOrThrow(() => new Refusal('forbidden', 'Only a cinema can list movies and screens.'));
 
 export const screensOf = (ctx: Context, storeId: string) =>
   ctx.db.selectFrom('screens').selectAll().where('storeId', '=', storeId);

@@ -22,24 +22,25 @@ function leadingNumbers(typed: string): number[] {
   return /^\d\d? \d\d?$/.test(`${first} ${second}`) ? [Number(first), Number(second)] : [];
 }
 
-export function isMonthFirst(typed: string): boolean {
+/** Which comes first in a date of numbers alone. A number over 12 can only be the day. */
+export function orderOf(typed: string): 'day' | 'month' | 'either' | undefined {
   const [first = 0, second = 0] = leadingNumbers(typed);
-  return first <= 12 && second > 12;
+  if (first === second || Math.min(first, second) > 12) return undefined;
+  if (first > 12) return 'day';
+  return second > 12 ? 'month' : 'either';
 }
 
-export function readsEitherWay(typed: string): boolean {
-  const [first = 0, second = 0] = leadingNumbers(typed);
-  return first !== second && first <= 12 && second <= 12;
-}
-
-function dayMonthYear([first = '', second = '', third]: string[]): [string, string, string | undefined] {
+function dayMonthYear(
+  [first = '', second = '', third]: string[],
+  monthFirst: boolean,
+): [string, string, string | undefined] {
   if (/^\d{4}$/.test(first)) return [third ?? '', second, first];
-  return numberIn(MONTHS, first) ? [second, first, third] : [first, second, third];
+  return monthFirst || numberIn(MONTHS, first) ? [second, first, third] : [first, second, third];
 }
 
-function dateOf(words: string[], now: Date): DateTime | undefined {
+function dateOf(words: string[], now: Date, monthFirst: boolean): DateTime | undefined {
   if (/^\d{5}$/.test(words.join(' '))) return DAY_ZERO.plus({ days: Number(words[0]) });
-  const [day, monthWord, year] = dayMonthYear(words);
+  const [day, monthWord, year] = dayMonthYear(words, monthFirst);
   const month = numberIn(MONTHS, monthWord) || monthWord;
   if (words.length > 3 || !/^\d\d? \d\d? (\d\d|\d{4})?$/.test(`${day} ${month} ${year ?? ''}`))
     return undefined;
@@ -55,12 +56,13 @@ function dateOf(words: string[], now: Date): DateTime | undefined {
     .toSorted((one, other) => away(one) - away(other))[0];
 }
 
-/** Reads `16/01/2027`, `16-Jan-27`, `Sat 16 Jan` and the like, day first, as `2027-01-16`. */
-export function parseDate(typed: string, now: Date): Parsed<string> {
+/** Reads `16/01/2027`, `16-Jan-27`, `Sat 16 Jan` and the like as `2027-01-16`. */
+export function parseDate(typed: string, now: Date, sheetIsMonthFirst = false): Parsed<string> {
   const words = wordsOf(typed);
   const date = dateOf(
     words.filter((word) => !numberIn(WEEKDAYS, word)),
     now,
+    sheetIsMonthFirst && orderOf(typed) !== undefined,
   );
   const value = date?.toISODate();
   if (!date || !value) return { error: 'Write the day, then the month, such as 16/01/2027 or 16 Jan.' };

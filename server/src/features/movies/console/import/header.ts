@@ -2,10 +2,11 @@ import { Refusal } from '../../../../platform/errors.ts';
 import { nameKey } from '../names.ts';
 
 export const HEADER_WITHIN_ROWS = 50;
+const HEADING_LENGTH = 200;
 
 /** What managers call each column. Where a sheet has two, such as Date and Day, the earlier name wins. */
 const NAMES = {
-  film: ['film', 'movie', 'filmtitle', 'movietitle', 'filmname', 'moviename', 'title', 'feature'],
+  movie: ['movie', 'film', 'movietitle', 'filmtitle', 'moviename', 'filmname', 'title', 'feature'],
   screen: [
     'screen',
     'screenname',
@@ -22,7 +23,8 @@ const NAMES = {
   format: ['format', '2d3d', 'experience', 'version'],
   price: ['price', 'ticketprice', 'seatprice', 'adultprice', 'amount', 'cost', 'rate', 'fee'],
 };
-type Column = keyof typeof NAMES;
+export const COLUMNS = ['movie', 'screen', 'date', 'time', 'format', 'price'] as const;
+type Column = (typeof COLUMNS)[number];
 
 export type TypedRow = Record<Column, string> & {
   /** Its number in the spreadsheet. */
@@ -31,11 +33,14 @@ export type TypedRow = Record<Column, string> & {
   overflows: boolean;
 };
 
-const ADVICE = 'Head the columns Film, Screen, Date, Time, Format and Price, as in the template.';
+const ADVICE = 'Head the columns Movie, Screen, Date, Time, Format and Price, as in the template.';
 
 /** Drops a note or a unit: `Date (dd/mm)`, `Prices in ₦`. */
 const headingKey = (cell: string) =>
-  nameKey(cell.replace(/\([^()]*\)|\[[^[\]]*\]/g, '')).replace(/s?((in)?(₦|ngn|naira))?$/, '');
+  nameKey(cell.slice(0, HEADING_LENGTH).replace(/\([^()]*\)|\[[^[\]]*\]/g, '')).replace(
+    /s?((in)?(₦|ngn|naira))?$/,
+    '',
+  );
 
 export function isHeader(cells: string[]): boolean {
   const keys = cells.map(headingKey);
@@ -50,17 +55,20 @@ function placeOf(column: Column, keys: string[]): number {
   return keys.indexOf(name);
 }
 
+export const headerIndex = (lines: string[][]): number =>
+  lines.slice(0, HEADER_WITHIN_ROWS).findIndex(isHeader);
+
 /** Finds the header below any title, and with it the meaning of each column. */
 export function findHeader(lines: string[][]) {
-  const index = lines.slice(0, HEADER_WITHIN_ROWS).findIndex(isHeader);
+  const index = headerIndex(lines);
   const headings = lines[index];
   if (!headings) throw new Refusal('invalid_request', `We can’t find the header row. ${ADVICE}`);
   const keys = headings.map(headingKey);
-  const missing = (['film', 'date', 'price'] as const).find((column) => placeOf(column, keys) < 0);
+  const missing = (['movie', 'date', 'price'] as const).find((column) => placeOf(column, keys) < 0);
   if (missing) throw new Refusal('invalid_request', `There is no ${missing} column. ${ADVICE}`);
 
   const each = <Value>(valueOf: (column: Column) => Value): Record<Column, Value> => ({
-    film: valueOf('film'),
+    movie: valueOf('movie'),
     screen: valueOf('screen'),
     date: valueOf('date'),
     time: valueOf('time'),
@@ -70,7 +78,7 @@ export function findHeader(lines: string[][]) {
   const places = each((column) => placeOf(column, keys));
   return {
     index,
-    isRepeatedBy: (cells: string[]) => [places.film, places.price].every((at) => cells[at] === headings[at]),
+    isRepeatedBy: (cells: string[]) => [places.movie, places.price].every((at) => cells[at] === headings[at]),
     label: (cells: string[], row: number): TypedRow => ({
       ...each((column) => cells[places[column]] ?? ''),
       row,

@@ -6,7 +6,7 @@ import { storeAccount } from '../../../../core/ledger/accounts.ts';
 import { lockSchedule } from '../../locks.ts';
 import { addShowtimes } from '../../showtimes.ts';
 import { bookedSlots, describeSlot, Timetable } from '../../timetable.ts';
-import { listedFilms } from '../films.ts';
+import { listedMovies } from '../movies.ts';
 import { screensOf } from '../screens.ts';
 import type { TypedRow } from './header.ts';
 import { type Moves, type Showing, understand } from './rows.ts';
@@ -34,20 +34,21 @@ function judge(showtime: Showing, timetable: Timetable<Entry>, now: Date): Omit<
 
 /** Judges every row, in three queries however many there are. */
 export async function planSchedule(ctx: Context, storeId: string, typedRows: TypedRow[], moves: Moves) {
-  const films = await listedFilms(ctx).execute();
+  const movies = await listedMovies(ctx).execute();
   const screens = await screensOf(ctx, storeId).where('withdrawn', '=', false).execute();
   const timetable = new Timetable<Entry>(await bookedSlots(ctx, storeId).execute());
   const now = ctx.clock.now();
 
   const ready: Showing[] = [];
-  const rows = understand(typedRows, { films, screens }, now, moves).map((read): JudgedRow => {
+  const rows = understand(typedRows, { movies, screens }, now, moves).map((read): JudgedRow => {
     if (!read.showtime) return { ...read, status: 'problem' };
     const verdict = judge(read.showtime, timetable, now);
     if (verdict.status === 'ready') {
       timetable.add({ ...read.showtime, row: read.row });
       ready.push(read.showtime);
     }
-    return { ...read, ...verdict };
+    // A move names only a row, so it cannot single out one of several times.
+    return { ...read, ...verdict, freeAt: read.sharesRow ? undefined : verdict.freeAt };
   });
   return { rows, ready };
 }

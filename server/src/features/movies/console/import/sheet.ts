@@ -9,9 +9,9 @@ const SEPARATORS = ['\t', ';', ',', '|'];
 /** Leaves room for titles and empty rows. */
 const MOST_LINES = 4 * LIMITS.sheetRows;
 const MOST_COLUMNS = 52;
-const CELL_LENGTH = 2 * LIMITS.filmTitleLength;
+const CELL_LENGTH = 2 * LIMITS.movieTitleLength;
 
-const tooManyRows = () =>
+export const tooManyRows = () =>
   new Refusal(
     'too_large',
     `A schedule has ${formatCount(LIMITS.sheetRows)} rows at most. Import it in parts.`,

@@ -13,8 +13,8 @@ export async function scheduleTemplate(
 ): Promise<Readable> {
   const screens = await screensOf(ctx, storeId).where('withdrawn', '=', false).orderBy('name').execute();
   const columns: CsvColumn<{ name: string }>[] = [
-    // No real film, so that an example left in by mistake cannot go on sale.
-    { header: 'Film', text: () => 'Title of the film' },
+    // No real movie, so that an example left in by mistake cannot go on sale.
+    { header: 'Movie', text: () => 'Title of the movie' },
     { header: 'Screen', text: ({ name }) => name },
     // A month in words means the same to a spreadsheet set to any country.
     { header: 'Date', text: () => inLagos(ctx.clock.now()).plus({ days: 1 }).toFormat('d LLL yyyy') },

@@ -3,9 +3,12 @@ import { DAY_MS, MINUTE_MS } from '@faaji/contract/time';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
 import { Refusal } from '../../../../platform/errors.ts';
+import { headerIndex } from './header.ts';
 
 /** Deflate expands a thousandfold at most, so a step this small cannot overshoot the limit by much. */
 const STEP_BYTES = 4096;
+
+const SHEETS_SEARCHED = 5;
 
 const EMPTY_CELL = /<c\s[^<>]*\/>/g;
 const EMPTY_ROW = /<row\s[^<>]*(?:\/>|><\/row>)/g;
@@ -15,9 +18,11 @@ const FAR_ADDRESS = /(?<!xmlns:)\br\s*=\s*["'](?!(?:A?[A-Z])?\d{1,5}["'])/;
 const tooLarge = (cause: string) =>
   new Refusal('too_large', `That workbook ${cause}. Copy the schedule alone into a new one.`);
 
+const isSheet = (part: Buffer) => part.includes('sheetData');
+
 export const isWorkbook = (bytes: Buffer): boolean => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
 
-/** The first sheet, each cell as the text that a person would have typed. */
+/** The first sheet that has a schedule's header, each cell as the text that a person would have typed. */
 export async function readWorkbook(bytes: Buffer): Promise<string[][]> {
   try {
     // The reader bounds nothing, so it is given only parts that have been measured.
@@ -25,8 +30,12 @@ export async function readWorkbook(bytes: Buffer): Promise<string[][]> {
       unpack(bytes),
       ([name, chunks]) => [name, trimmed(Buffer.concat(chunks))] as const,
     );
-    const rows = await readSheet(Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 })));
-    return rows.map((cells) => cells.map(cellText));
+    const workbook = Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
+    const sheets = parts.filter(([, part]) => isSheet(part)).length;
+    for (let number = 1; ; number++) {
+      const lines = (await readSheet(workbook, number)).map((cells) => cells.map(cellText));
+      if (number >= Math.min(sheets, SHEETS_SEARCHED) || headerIndex(lines) >= 0) return lines;
+    }
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw new Refusal('wrong_file', 'We can’t open that workbook. Save it again as .xlsx or as CSV UTF-8.');
@@ -56,7 +65,7 @@ function unpack(bytes: Buffer): Map<string, Uint8Array[]> {
 
 /** The reader fills in every cell up to the farthest, and one stray value can make that billions. */
 function trimmed(part: Buffer): Buffer {
-  if (!part.includes('sheetData')) return part;
+  if (!isSheet(part)) return part;
   const xml = part.toString().replace(EMPTY_CELL, '').replace(EMPTY_ROW, '');
   if (FAR_ADDRESS.test(xml)) throw tooLarge('has cells far outside the schedule');
   return Buffer.from(xml);

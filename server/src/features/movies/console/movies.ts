@@ -1,4 +1,4 @@
-import type { FilmDraft } from '@faaji/contract/api/cinema-shapes';
+import type { MovieDraft } from '@faaji/contract/api/cinema-shapes';
 import { formatDateTime } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../../core/context.ts';
@@ -11,29 +11,29 @@ import { onOverlap } from '../timetable.ts';
 import { nameKey } from './names.ts';
 import { requireCinema } from './screens.ts';
 
-export const listedFilms = (ctx: Context) =>
+export const listedMovies = (ctx: Context) =>
   ctx.db.selectFrom('movies').select(['id', 'title', 'runtimeMinutes']).where('withdrawn', '=', false);
 
 /** As one cinema sees them, or with no `storeId` as an admin does. */
-export function listFilms(ctx: Context, query: PageQuery & { search?: string }, storeId?: string) {
+export function listMovies(ctx: Context, query: PageQuery & { search?: string }, storeId?: string) {
   const editable = storeId ? sql<boolean>`editor_id is not distinct from ${storeId}` : sql<boolean>`true`;
-  const films = ctx.db
+  const movies = ctx.db
     .selectFrom('movies')
     .selectAll()
     .select(editable.as('editable'))
     .where((eb) => eb('withdrawn', '=', false).or(editable))
     .where(mentions(sql.ref('title'), query.search ?? ''));
-  return page(films, query, 'movies.title', 'asc');
+  return page(movies, query, 'movies.title', 'asc');
 }
 
-/** Saves for a cinema, or with no `storeId` for an admin. Returns whether the film is new. */
-export async function saveFilm(
+/** Saves for a cinema, or with no `storeId` for an admin. Returns whether the movie is new. */
+export async function saveMovie(
   tx: Transaction,
   { movieId: id, storeId }: { movieId: string; storeId?: string },
-  draft: FilmDraft,
+  draft: MovieDraft,
 ): Promise<boolean> {
   if (storeId) await requireCinema(tx, storeId);
-  await lockName(tx, 'film titles');
+  await lockName(tx, 'movie titles');
   const before = await tx.db
     .selectFrom('movies')
     .select(['editorId', 'title', 'withdrawn'])
@@ -41,7 +41,7 @@ export async function saveFilm(
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (before && storeId && before.editorId !== storeId)
-    throw new Refusal('forbidden', 'This film is shared with other cinemas. Ask an admin to change it.');
+    throw new Refusal('forbidden', 'This movie is shared with other cinemas. Ask an admin to change it.');
   const newlyListed = !before || before.withdrawn || before.title !== draft.title;
   if (newlyListed && !draft.withdrawn) await requireNewTitle(tx, id, draft.title);
 
@@ -55,17 +55,17 @@ export async function saveFilm(
 }
 
 async function requireNewTitle(tx: Transaction, id: string, title: string): Promise<void> {
-  const others = await listedFilms(tx).where('id', '!=', id).execute();
-  const twin = others.find((film) => nameKey(film.title) === nameKey(title));
+  const others = await listedMovies(tx).where('id', '!=', id).execute();
+  const twin = others.find((movie) => nameKey(movie.title) === nameKey(title));
   if (!twin) return;
-  const advice = 'If yours is another film, add its year to the title.';
+  const advice = 'If yours is another movie, add its year to the title.';
   throw new Refusal('conflict', `${twin.title} is already listed, and any cinema can schedule it. ${advice}`);
 }
 
 async function updateComingShows(
   tx: Transaction,
   movieId: string,
-  { title, posterUrl, runtimeMinutes }: FilmDraft,
+  { title, posterUrl, runtimeMinutes }: MovieDraft,
 ) {
   const endOf = (start: string) => sql<Date>`${sql.ref(start)} + make_interval(mins => ${runtimeMinutes})`;
   const coming = comingShowtimes(tx).where('showtimes.movieId', '=', movieId);
