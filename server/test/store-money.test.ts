@@ -6,7 +6,7 @@ import { startPayment } from '../src/core/checkout/confirm.ts';
 import { lockPayment } from '../src/core/checkout/payments.ts';
 import { closeStoreDays } from '../src/core/stores/days.ts';
 import { checkBooks } from '../src/features/books/check.ts';
-import { recordPayout } from '../src/features/payouts/payouts.ts';
+import { payClosedAccount, payStore } from '../src/features/payouts/payouts.ts';
 import { refundSale } from '../src/features/sales/sales.ts';
 import { transact } from '../src/platform/scope.ts';
 import { addShowtime, buySeats, holdSeats, makeCinema, quoteSeats } from './support/cinema.ts';
@@ -26,12 +26,13 @@ const untilNoonTomorrow = () =>
 const nextDay = () => server.clock.advance(untilNoonTomorrow());
 beforeEach(nextDay);
 
+const payout = (amountKobo, bankReference = 'NIP1') => ({ amountKobo, bankReference, reason });
+
 async function cinema(options = {}) {
   const show = await makeCinema(server, options);
   const { storeId } = show;
   const owner = await server.user({ ownerOf: storeId });
   const buyer = await server.user({ balanceKobo: naira(100_000_000) });
-  const payout = (amountKobo, bankReference = 'NIP1') => ({ amountKobo, bankReference, reason });
   return {
     ...show,
     owner,
@@ -43,7 +44,7 @@ async function cinema(options = {}) {
     payOut: (amountKobo, reference?) =>
       admin.post(`/admin/stores/${storeId}/payouts`, payout(amountKobo, reference)),
     payingOut: (amountKobo) => (tx) =>
-      recordPayout(tx, storeId, { caller: admin, body: payout(amountKobo, 'NIP0') }),
+      payStore(tx, storeId, { caller: admin, body: payout(amountKobo, 'NIP0') }),
   };
 }
 
@@ -91,6 +92,27 @@ describe('refunding an order', () => {
 });
 
 describe('payouts', () => {
+  test('an admin pays out what a closed account is owed, once, and nothing from an open one', async () => {
+    const amountKobo = naira(500);
+    const user = await server.user({ balanceKobo: amountKobo });
+    const payOut = (bankReference) =>
+      admin.post(`/admin/customers/${user.id}/payouts`, payout(amountKobo, bankReference));
+    expect(await outcome(payOut('NIP 1'))).toBe('conflict');
+    const payment = await user.pay({ kind: 'airtime', phone: user.phone, amountKobo });
+    await user.post('/me/close', { pin: user.pin });
+    await admin.post(`/admin/payments/${payment.id}/reverse`, { reason: 'Never delivered' });
+    const before = await admin.get('/admin/books');
+
+    const rival = (tx) => payClosedAccount(tx, user.id, { caller: admin, body: payout(amountKobo, 'NIP 1') });
+    expect(await behind(server, rival, () => outcome(payOut('nip1')))).toBe('ok');
+    expect(await outcome(payOut('NIP 2'))).toBe('insufficient_funds');
+    expect(await admin.get('/admin/books')).toMatchObject({
+      exact: true,
+      cashKobo: before.cashKobo - amountKobo,
+    });
+    expect((await admin.get('/admin/audit-log')).items[0].subject).toContain(`${user.id}, NIP1`);
+  });
+
   test('a ticket is payable the day after its show, and a bank reference counts once', async () => {
     const store = await cinema({ startsInMs: DAY_MS, store: { name: 'Payable Pictures' } });
     const listed = async () =>
@@ -146,7 +168,7 @@ describe('figures', () => {
     expect(days.map(({ salesKobo }) => salesKobo)).toEqual([0, 0, 0, 0, 0, 0, naira(6000)]);
     expect(days.at(-1)).toMatchObject({ orders: 2, refunds: 1, refundsKobo: naira(2000) });
     expect((await store.get(`attendance?date=${today()}`)).items).toMatchObject([
-      { capacity: 80, sold: 2, boxOffice: 1, admitted: 0, salesKobo: naira(4000) },
+      { capacity: 80, sold: 2, blocked: 1, admitted: 0, salesKobo: naira(4000) },
     ]);
   });
 
@@ -186,7 +208,7 @@ describe('figures', () => {
       expect.stringMatching(/"Payout","NIP1",,,-500.00,29699500.03$/),
       expect.stringMatching(/"Closing balance",,,,,29699500.03$/),
     ]);
-    expect(await checkBooks(server)).toMatchObject({ exact: true });
+    expect(await checkBooks(server.ctx)).toMatchObject({ exact: true });
   });
 
   test('a sale that commits after midnight is not left out of its day', async () => {

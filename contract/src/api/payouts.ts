@@ -42,6 +42,13 @@ export type StoreStatement = Wire<typeof statement>;
 const payout = z.object({ id, amountKobo: kobo, bankReference: z.string(), createdAt: instant });
 export type Payout = Wire<typeof payout>;
 
+const payoutDraft = z.object({
+  amountKobo: anyAmount,
+  bankReference: filled('the bank’s reference'),
+  reason,
+});
+export type PayoutDraft = z.output<typeof payoutDraft>;
+
 const payouts = { summary: 'A store’s payouts, newest first', query: pageQuery, answer: pageOf(payout) };
 
 export const payoutEndpoints = {
@@ -69,11 +76,13 @@ export const payoutEndpoints = {
   'POST /admin/stores/:storeId/payouts': {
     summary: 'Record a bank transfer to a store; safe to repeat, since a bank reference counts once',
     access: 'admin',
-    body: z.object({
-      amountKobo: anyAmount,
-      bankReference: filled('the bank’s reference'),
-      reason,
-    }),
+    body: payoutDraft,
+    answer: payout,
+  },
+  'POST /admin/customers/:id/payouts': {
+    summary: 'Record a bank transfer of what a closed account is owed; safe to repeat',
+    access: 'admin',
+    body: payoutDraft,
     answer: payout,
   },
 } as const satisfies Endpoints;

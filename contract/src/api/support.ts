@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import type { Endpoints, Wire } from './endpoint.ts';
-import { kobo, pageOf, pageQuery, reason, text } from './fields.ts';
+import { id, kobo, pageOf, pageQuery, reason, text } from './fields.ts';
 import { paymentFlag } from './flags.ts';
 import { payment } from './payments.ts';
 
@@ -13,6 +13,7 @@ const foundPayment = payment
 export type FoundPayment = Wire<typeof foundPayment>;
 
 const paymentCase = payment.extend({
+  userId: id,
   customer,
   phone: z.string(),
   balanceKobo: kobo,

@@ -7,14 +7,14 @@ import { searchStores } from '../../core/stores/stores.ts';
 import { csvFile } from '../../platform/csv.ts';
 import { page } from '../../platform/pages.ts';
 import { transact } from '../../platform/scope.ts';
-import { payoutsTo, recordPayout } from './payouts.ts';
+import { payClosedAccount, payoutsTo, payStore } from './payouts.ts';
 import { statement, STATEMENT_COLUMNS } from './statement.ts';
 import { summarise } from './summary.ts';
 
 type PayoutHandlers = Handlers<typeof payoutEndpoints>;
 
 const listPayouts: PayoutHandlers['GET /stores/:storeId/payouts'] = (ctx, { params, query }) =>
-  page(payoutsTo(ctx, params.storeId), query, 'payouts.createdAt', 'desc');
+  page(payoutsTo(ctx, params), query, 'payouts.createdAt', 'desc');
 
 const handlers: PayoutHandlers = {
   'GET /stores/:storeId/statement': async (ctx, { params, query }) => ({
@@ -36,7 +36,10 @@ const handlers: PayoutHandlers = {
   },
 
   'POST /admin/stores/:storeId/payouts': (ctx, call) =>
-    transact(ctx, (tx) => recordPayout(tx, call.params.storeId, call)),
+    transact(ctx, (tx) => payStore(tx, call.params.storeId, call)),
+
+  'POST /admin/customers/:id/payouts': (ctx, call) =>
+    transact(ctx, (tx) => payClosedAccount(tx, call.params.id, call)),
 };
 
 export const payouts: Module = { handlers };

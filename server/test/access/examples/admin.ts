@@ -37,6 +37,12 @@ export const adminExamples = {
   'GET /admin/customers': () => ({}),
   'PUT /admin/customers/:id/freeze': async ({ server }) => on(await server.user(), { frozen: true }),
 
+  'POST /admin/customers/:id/payouts': async ({ server }) => {
+    const user = await server.user({ balanceKobo: naira(100) });
+    await server.db.updateTable('users').set({ closedAt: new Date() }).where('id', '=', user.id).execute();
+    return on(user, { amountKobo: naira(1), bankReference: unique('NIP') });
+  },
+
   'GET /admin/payments': () => ({}),
   'GET /admin/payments/:id': ({ gift }) => ({ params: { id: gift.id } }),
   'POST /admin/payments/:id/ask-again': async ({ server, customer }) =>
@@ -77,7 +83,7 @@ export const adminExamples = {
   'GET /admin/movies': () => ({}),
   'PUT /admin/movies/:movieId': ({ cinema }) => ({
     params: { movieId: randomUUID() },
-    body: { ...cinema.film, title: unique('Film'), reason },
+    body: { ...cinema.movie, title: unique('Movie'), reason },
   }),
 
   'GET /admin/billers': () => ({}),
