@@ -1,22 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { countItems, nameLine, ORDER_STEPS } from '@faaji/contract/food';
-import { addMs, DAY_MS, HOUR_MS, MINUTE_MS, startOfLagosDay } from '@faaji/contract/time';
+import { addMs, MINUTE_MS } from '@faaji/contract/time';
 import type { Transaction } from '../../../src/core/context.ts';
 import { findRestaurant } from '../../../src/features/food/restaurants.ts';
-import { DAYS_AGO, demandOn, paidByCard, purchaseAt } from './regulars.ts';
+import { missedSales, paidByCard, purchaseAt } from './regulars.ts';
 
 const BEST_DAY_ORDERS = 20;
 const STEP_MS = 10 * MINUTE_MS;
-
-/** From late morning to night, and long enough ago to have been delivered. */
-const orderTimes = (now: Date) =>
-  DAYS_AGO.map((days) => addMs(startOfLagosDay(now), -days * DAY_MS))
-    .flatMap((day) =>
-      Array.from({ length: BEST_DAY_ORDERS * demandOn(day) }, () =>
-        addMs(day, randomInt(11 * HOUR_MS, 22 * HOUR_MS)),
-      ),
-    )
-    .filter((time) => addMs(time, ORDER_STEPS.length * STEP_MS) < now);
 
 export async function sellFood(tx: Transaction, storeId: string): Promise<void> {
   const { name: title, deliveryFeeKobo } = await findRestaurant(tx, storeId);
@@ -26,7 +16,11 @@ export async function sellFood(tx: Transaction, storeId: string): Promise<void> 
     .where('storeId', '=', storeId)
     .execute();
 
-  const sales = orderTimes(tx.clock.now()).map((time) => {
+  const deliveredBy = addMs(tx.clock.now(), -ORDER_STEPS.length * STEP_MS);
+  const times = (await missedSales(tx, storeId, BEST_DAY_ORDERS)).filter((time) => time < deliveredBy);
+  if (times.length === 0) return;
+
+  const sales = times.map((time) => {
     const items = menu
       .slice(randomInt(menu.length))
       .slice(0, 3)

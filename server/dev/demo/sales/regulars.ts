@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { pointsFor } from '@faaji/contract/money';
-import { addMs, DAY_MS, inLagos, startOfLagosDay } from '@faaji/contract/time';
+import { addMs, DAY_MS, HOUR_MS, inLagos, startOfLagosDay } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { PaymentRow } from '../../../src/core/checkout/tables.ts';
@@ -16,6 +16,8 @@ const REGULARS = NAMES.map((displayName, index) => ({
   displayName,
   phone: `+234807000${1000 + index}`,
 }));
+
+export const REGULAR_IDS = REGULARS.map(({ id }) => id);
 
 export const DAYS_AGO = [6, 5, 4, 3, 2, 1, 0];
 
@@ -40,10 +42,29 @@ export async function addRegulars(tx: Transaction): Promise<boolean> {
   return added.length === REGULARS.length;
 }
 
+/** The times, from late morning to night, at which regulars would have paid a store since they last did. */
+export async function missedSales(tx: Transaction, storeId: string, onBestDay: number): Promise<Date[]> {
+  const now = tx.clock.now();
+  const { lastAt } = await tx.db
+    .selectFrom('payments')
+    .select((eb) => eb.fn.max<Date | null>('createdAt').as('lastAt'))
+    .where('payee', '=', storeAccount(storeId))
+    .where('userId', 'in', REGULAR_IDS)
+    .executeTakeFirstOrThrow();
+  return DAYS_AGO.map((days) => addMs(startOfLagosDay(now), 11 * HOUR_MS - days * DAY_MS))
+    .flatMap((opening) => {
+      const length = Math.floor(onBestDay * demandOn(opening));
+      return Array.from({ length }, (_, index) =>
+        addMs(opening, Math.floor((index * 11 * HOUR_MS) / length)),
+      );
+    })
+    .filter((time) => time < now && (!lastAt || time > lastAt));
+}
+
 /** A payment's id, and a regular to make it. */
 export const purchaseAt = (createdAt: Date) => ({
   id: uuid({ msecs: createdAt.getTime() }),
-  userId: REGULARS[randomInt(REGULARS.length)]?.id ?? '',
+  userId: REGULAR_IDS[randomInt(REGULAR_IDS.length)] ?? '',
   createdAt,
 });
 

@@ -8,7 +8,7 @@ import type { Transaction } from '../../../src/core/context.ts';
 import { newSecrets } from '../../../src/core/tickets/secrets.ts';
 import { addShowtimes } from '../../../src/features/movies/showtimes.ts';
 import { refusalOf } from '../../../src/platform/scope.ts';
-import { DAYS_AGO, demandOn, paidByCard, purchaseAt } from './regulars.ts';
+import { DAYS_AGO, demandOn, paidByCard, purchaseAt, REGULAR_IDS } from './regulars.ts';
 
 const showsBetween = (tx: Transaction, storeId: string, firstDay: number, lastDay: number) =>
   tx.db
@@ -18,18 +18,21 @@ const showsBetween = (tx: Transaction, storeId: string, firstDay: number, lastDa
     .selectAll('showtimes')
     .select(['title', 'seatMap'])
     .select(sql<string[]>`array(select seat from taken_seats where showtime_id = showtimes.id)`.as('taken'))
-    .where((eb) => eb.and({ 'screens.storeId': storeId, cancelled: false }))
+    .where('screens.storeId', '=', storeId)
     .where('startsAt', '>', addMs(startOfLagosDay(tx.clock.now()), firstDay * DAY_MS))
     .where('startsAt', '<', addMs(startOfLagosDay(tx.clock.now()), (lastDay + 1) * DAY_MS));
 type Show = InferResult<ReturnType<typeof showsBetween>>[number];
 
 /** The past week had the programme that tomorrow has. */
 async function addPastShows(tx: Transaction, storeId: string): Promise<void> {
+  const booked = await showsBetween(tx, storeId, 1 - DAYS_AGO.length, 0).execute();
+  const slotOf = ({ screenId, startsAt }: Show) => `${screenId} ${startsAt.getTime()}`;
+  const slots = new Set(booked.map(slotOf));
   const past = (await showsBetween(tx, storeId, 1, 1).execute())
     .flatMap((show) =>
       DAYS_AGO.map((days) => ({ ...show, startsAt: addMs(show.startsAt, -(days + 1) * DAY_MS) })),
     )
-    .filter(({ startsAt }) => startsAt <= tx.clock.now());
+    .filter((show) => !show.cancelled && show.startsAt <= tx.clock.now() && !slots.has(slotOf(show)));
   for (const screenId of new Set(past.map((show) => show.screenId))) {
     const shows = past.filter((show) => show.screenId === screenId);
     await refusalOf(tx, () => addShowtimes(tx, { storeId, screenId }, shows));
@@ -60,21 +63,32 @@ function ordersFor({ id: showtimeId, startsAt, format, priceKobo, ...show }: Sho
 export async function sellTickets(tx: Transaction, storeId: string): Promise<void> {
   await addPastShows(tx, storeId);
   const now = tx.clock.now();
-  const shows = await showsBetween(tx, storeId, 1 - DAYS_AGO.length, 0).execute();
+  const visited = tx.db.selectFrom('tickets').select('showId').where('ownerId', 'in', REGULAR_IDS);
+  const shows = await showsBetween(tx, storeId, 1 - DAYS_AGO.length, 0)
+    .where('cancelled', '=', false)
+    .where('showtimes.id', 'not in', visited)
+    .execute();
   const orders = shows.flatMap((show) => ordersFor(show, now));
   await paidByCard(tx, storeId, orders);
 
   const tickets = orders.flatMap(({ id: payment, userId: owner, createdAt: at, terms }) => {
     const ticket = { show: terms.showtimeId, payment, owner, at, tier: terms.format };
-    const status = terms.startsAt <= now ? 'used' : 'active';
-    return terms.seats.map((seat) => ({ ...ticket, ...newSecrets(), seat, status }));
+    return terms.seats.map((seat) => ({ ...ticket, ...newSecrets(), seat }));
   });
   await sql`
     with issued as (
-      insert into tickets (show_id, payment_id, owner_id, created_at, tier, seat, status, qr_code, short_code)
+      insert into tickets (show_id, payment_id, owner_id, created_at, tier, seat, qr_code, short_code)
       select * from jsonb_to_recordset(${JSON.stringify(tickets)}) as sold (
-        show uuid, payment uuid, owner uuid, at timestamptz, tier text, seat text, status text,
+        show uuid, payment uuid, owner uuid, at timestamptz, tier text, seat text,
         "qrCode" text, "shortCode" text)
       returning show_id, seat, payment_id)
     insert into taken_seats (showtime_id, seat, payment_id) select * from issued`.execute(tx.db);
+
+  await tx.db
+    .updateTable('tickets')
+    .set({ status: 'used' })
+    .where('status', '=', 'active')
+    .where('ownerId', 'in', REGULAR_IDS)
+    .where('showId', 'in', tx.db.selectFrom('shows').select('id').where('startsAt', '<=', now))
+    .execute();
 }
