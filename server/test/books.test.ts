@@ -12,7 +12,7 @@ import { testServer } from './support/server.ts';
 import { airtime, stall } from './support/stalled.ts';
 
 const server = await testServer();
-const empty = await checkBooks(server);
+const empty = await checkBooks(server.ctx);
 
 const admin = await server.user({ admin: true });
 const user = await server.user({ balanceKobo: naira(10_000) });
@@ -63,7 +63,7 @@ test('the books say who is owed every kobo that came in', async () => {
 test('a damaged wallet is named, with what the ledger says it holds', async () => {
   await damage('wallets', { userId: user.id }, { balanceKobo: naira(5700) + 1, points: 40 });
   const whose = { subjectId: user.id, subject: formatPhone(user.phone) };
-  expect(await checkBooks(server)).toMatchObject({
+  expect(await checkBooks(server.ctx)).toMatchObject({
     exact: false,
     totalKobo: naira(10_009) + 1,
     cashKobo: naira(10_000),
@@ -87,7 +87,7 @@ test('pages can read the last check, and it is renewed hourly', async () => {
 
 test('money left in clearing is found, though the totals agree', async () => {
   await damage('payments', { id: pending.id }, { status: 'failed' });
-  expect(await checkBooks(server)).toMatchObject({
+  expect(await checkBooks(server.ctx)).toMatchObject({
     exact: false,
     totalKobo: naira(10_000),
     faults: [{ kind: 'clearing', subject: pending.reference, ledgerKobo: naira(500), recordedKobo: 0 }],
@@ -96,7 +96,7 @@ test('money left in clearing is found, though the totals agree', async () => {
 
 test('held money that no transfer waits for is found', async () => {
   await damage('transfers', { id: held.id }, { status: 'refunded' });
-  expect((await checkBooks(server)).faults).toMatchObject([
+  expect((await checkBooks(server.ctx)).faults).toMatchObject([
     { kind: 'held', subjectId: held.id, ledgerKobo: naira(700), recordedKobo: 0 },
   ]);
 });
@@ -116,7 +116,7 @@ test('money that moves half-way through a check does not upset it', async () => 
         amountKobo: 1,
       });
     },
-    () => checkBooks(server),
+    () => checkBooks(server.ctx),
   );
   expect(books).toMatchObject({ exact: true, totalKobo: naira(10_000) });
 });
@@ -128,11 +128,11 @@ test('a store’s closed days are checked against the ledger', async () => {
   const closedDays = () =>
     closeStoreDays.run(server.ctx).then(() => server.db.selectFrom('storeDays').select('day').execute());
   await expect.poll(closedDays).toHaveLength(1);
-  expect((await checkBooks(server)).exact).toBe(true);
+  expect((await checkBooks(server.ctx)).exact).toBe(true);
 
   await damage('storeDays', { storeId }, { closingKobo: naira(5000), salesKobo: naira(3000) });
   const whose = { subjectId: storeId, subject: 'Marina Picture House', ledgerKobo: naira(1979) };
-  expect((await checkBooks(server)).faults).toEqual([
+  expect((await checkBooks(server.ctx)).faults).toEqual([
     { kind: 'store', ...whose, recordedKobo: naira(5000) },
     { kind: 'store_days', ...whose, recordedKobo: naira(2979) },
   ]);

@@ -127,5 +127,5 @@ test('the demo has three flags and exact books, however often it loads', async (
     { customer: 'Halima Danjo', reason: 'large_debit' },
     { customer: 'Seyi Akinlade', reason: 'passed_on' },
   ]);
-  expect(await checkBooks(server)).toMatchObject({ exact: true, clearingKobo: naira(15_000) });
+  expect(await checkBooks(server.ctx)).toMatchObject({ exact: true, clearingKobo: naira(15_000) });
 });

@@ -74,7 +74,7 @@ const LEFT_BEHIND = {
 };
 
 async function expectExactBooks() {
-  expect(await checkBooks(server)).toMatchObject({ exact: true });
+  expect(await checkBooks(server.ctx)).toMatchObject({ exact: true });
 }
 afterEach(expectExactBooks);
 
@@ -82,7 +82,7 @@ test.each(Object.keys(server.ctx.kinds))(
   'reversing %s undoes it, its fee and its points, and puts the books back',
   async (kind) => {
     const user = await customer();
-    const before = await checkBooks(server);
+    const before = await checkBooks(server.ctx);
     const payment = await buy(user, kind);
     expect(payment).toMatchObject({ status: 'success', feeKobo: naira(25) });
 
@@ -91,7 +91,7 @@ test.each(Object.keys(server.ctx.kinds))(
     expect((await user.get(`/payments/${payment.id}`)).timeline.at(-2).detail).toBe(reason);
     const [path, items] = LEFT_BEHIND[kind] ?? ['/activity?type=reversal', [{ status: 'success' }]];
     expect(await user.get(path)).toMatchObject({ items });
-    expect(await checkBooks(server)).toEqual(before);
+    expect(await checkBooks(server.ctx)).toEqual(before);
     expect(await logged(payment)).toEqual(['Reversed a payment']);
   },
 );

@@ -43,7 +43,11 @@ test('the dump has rows in every table', () => {
 });
 
 test('its books are exact once it is migrated', async () => {
-  expect(await checkBooks(server)).toMatchObject({ exact: true, feesKobo: naira(100), heldKobo: naira(700) });
+  expect(await checkBooks(server.ctx)).toMatchObject({
+    exact: true,
+    feesKobo: naira(100),
+    heldKobo: naira(700),
+  });
 });
 
 test('everyone signs in, and reads every list and receipt', async () => {
@@ -87,5 +91,5 @@ test('the work that was under way finishes', async () => {
   expect(await listOf(customer, `/airtime-rules/${dueRule.id}/runs`)).toMatchObject([{ status: 'success' }]);
   const [unaccepted] = await listOf(customer, '/orders');
   expect(unaccepted.cancellation).toMatchObject({ title: 'Not accepted in time' });
-  expect(await checkBooks(server)).toMatchObject({ exact: true, clearingKobo: 0 });
+  expect(await checkBooks(server.ctx)).toMatchObject({ exact: true, clearingKobo: 0 });
 });

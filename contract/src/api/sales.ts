@@ -49,7 +49,7 @@ const showAttendance = z.object({
   cancelled: z.boolean(),
   capacity: z.int(),
   sold: z.int().describe('Tickets that have not been refunded.'),
-  boxOffice: z.int().describe('Seats blocked for the box office, which `sold` leaves out.'),
+  blocked: z.int().describe('Seats blocked for the box office, which `sold` leaves out.'),
   admitted: z.int(),
   salesKobo: kobo,
 });

@@ -1,5 +1,6 @@
 import type { Books } from '@faaji/contract/api/books';
 import { sql } from 'kysely';
+import type { Context } from '../../core/context.ts';
 import type { Database } from '../../platform/database.ts';
 import { findFaults, MOVEMENTS } from './faults.ts';
 
@@ -31,7 +32,7 @@ const walletTotals = (db: Database) =>
     .executeTakeFirstOrThrow();
 
 /** Recomputes every balance from the whole ledger. It reads one snapshot, so payments can go on meanwhile. */
-export const checkBooks = (ctx: { db: Database }): Promise<Books> =>
+export const checkBooks = (ctx: Pick<Context, 'db' | 'modules'>): Promise<Books> =>
   ctx.db
     .transaction()
     .setIsolationLevel('repeatable read')
@@ -42,6 +43,6 @@ export const checkBooks = (ctx: { db: Database }): Promise<Books> =>
       const owed = { ...inLedger, ...(await walletTotals(db)) };
       // Transfers sum to nothing, so these accounts hold just what the outside world has put in and not taken out.
       const [totalKobo, cashKobo] = [sum(owed), sum(inLedger)];
-      const faults = await findFaults(db);
+      const faults = await findFaults(db, ctx.modules);
       return { ...owed, totalKobo, cashKobo, faults, exact: faults.length === 0 && totalKobo === cashKobo };
     });

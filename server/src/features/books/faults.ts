@@ -3,6 +3,7 @@ import { LIMITS } from '@faaji/contract/limits';
 import { formatPhone } from '@faaji/contract/phone';
 import { type RawBuilder, sql } from 'kysely';
 import { referenceOf } from '../../core/checkout/payments.ts';
+import type { Module } from '../../core/context.ts';
 import type { Database } from '../../platform/database.ts';
 
 /** Each transfer twice: as a loss to one account and a gain to another. */
@@ -32,7 +33,7 @@ interface Check {
   recorded: RawBuilder<unknown>;
 }
 
-const CHECKS: Check[] = [
+const checksOf = (modules: Module[]): Check[] => [
   {
     kind: 'wallet',
     ledger: byCustomer('wallet:'),
@@ -51,7 +52,10 @@ const CHECKS: Check[] = [
   {
     kind: 'held',
     ledger: byPayment('held'),
-    recorded: sql`select id, amount_kobo as kobo from transfers where status = 'held'`,
+    recorded: sql.join(
+      modules.flatMap(({ heldMoney }) => heldMoney ?? []),
+      sql` union all `,
+    ),
   },
   {
     kind: 'store',
@@ -90,8 +94,8 @@ async function mismatches(db: Database, { kind, ledger, recorded }: Check): Prom
   }));
 }
 
-export async function findFaults(db: Database): Promise<Fault[]> {
+export async function findFaults(db: Database, modules: Module[]): Promise<Fault[]> {
   const faults: Fault[] = [];
-  for (const check of CHECKS) faults.push(...(await mismatches(db, check)));
+  for (const check of checksOf(modules)) faults.push(...(await mismatches(db, check)));
   return faults;
 }

@@ -1,14 +1,21 @@
 import { addMs, DAY_MS, fromLagos, startOfLagosDay } from '@faaji/contract/time';
 import { sql } from 'kysely';
-import type { Context } from '../../core/context.ts';
+import type { Context, Module } from '../../core/context.ts';
 
-const counts = sql<{ sold: number; admitted: number; boxOffice: number; salesKobo: number }>`(
+const blockedBy = (modules: Module[]) =>
+  sql.join([sql.lit(0), ...modules.flatMap(({ blockedPlaces }) => blockedPlaces ?? [])], sql` + `);
+
+const counts = ({ modules }: Context) => sql<{
+  sold: number;
+  admitted: number;
+  blocked: number;
+  salesKobo: number;
+}>`(
   select
     sold,
     admitted,
     (select coalesce(sum(amount_kobo), 0) from payments where id = any(payment_ids)) as sales_kobo,
-    (select count(*) from taken_seats
-      where showtime_id = shows.id and hold_id is null and payment_id is null) as box_office
+    ${blockedBy(modules)} as blocked
   from (
     select count(*) as sold, count(*) filter (where status = 'used') as admitted, array_agg(payment_id) as payment_ids
     from tickets where show_id = shows.id and status in ('active', 'used')) live)`;
@@ -17,7 +24,7 @@ const counts = sql<{ sold: number; admitted: number; boxOffice: number; salesKob
 export function attendance(ctx: Context, storeId: string, date?: string) {
   const shows = ctx.db
     .selectFrom('shows')
-    .crossJoinLateral(counts.as('counts'))
+    .crossJoinLateral(counts(ctx).as('counts'))
     .selectAll(['shows', 'counts'])
     .where('storeId', '=', storeId);
   if (!date) return shows.where('endsAt', '>', startOfLagosDay(ctx.clock.now()));

@@ -1,4 +1,5 @@
 import type { sendEndpoints } from '@faaji/contract/api/send';
+import { sql } from 'kysely';
 import { present } from '../../core/checkout/payments.ts';
 import type { Handlers, Module } from '../../core/context.ts';
 import { page } from '../../platform/pages.ts';
@@ -27,4 +28,10 @@ const handlers: Handlers<typeof sendEndpoints> = {
     present(await transact(ctx, (tx) => takeBack(tx, caller.id, params.id))),
 };
 
-export const send: Module = { handlers, personal, sweeps: [refundUnclaimed], onSignUp: claimMoney };
+export const send: Module = {
+  handlers,
+  personal,
+  sweeps: [refundUnclaimed],
+  onSignUp: claimMoney,
+  heldMoney: sql`select id, amount_kobo as kobo from transfers where status = 'held'`,
+};
