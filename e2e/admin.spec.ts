@@ -2,10 +2,8 @@ import { naira } from '@faaji/contract/money';
 import { formatPhone } from '@faaji/contract/phone';
 import { MINUTE_MS } from '@faaji/contract/time';
 import { airtime, stall } from '../server/test/support/stalled.ts';
-import { button, tap, text } from './support/screen.ts';
+import { button, DESKTOP, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
-
-const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
 test('an admin reverses a stuck payment, finds it again, and sees the books catch a damaged wallet', async ({
   server,

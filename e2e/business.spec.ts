@@ -1,21 +1,20 @@
 import { addMs, DAY_MS, fromLagos, lagosDate } from '@faaji/contract/time';
 import { giveCamera, photographTicket } from './support/camera.ts';
-import { addFilm, drawScreen, importWeek } from './support/cinema-console.ts';
+import { addMovie, drawScreen, importWeek } from './support/cinema-console.ts';
 import { coldStart, keptFiles, test } from './support/network.ts';
 import { addCard, balanceCard, outcome, pay, startFunding } from './support/pay.ts';
-import { openTab, signUp, tap, text } from './support/screen.ts';
+import { DESKTOP, openTab, signUp, tap, text } from './support/screen.ts';
 import { addStore } from './support/stores.ts';
 import { expect } from './support/test.ts';
 
 test.use({ demo: false });
 
-const DESKTOP = { viewport: { width: 1280, height: 800 } };
 const [OWNER, FAN, PIN] = ['+2348035550171', '+2347015550172', '4826'];
-const [CINEMA, FILM] = ['Onikan Picture House', 'Cocoa House'];
+const [CINEMA, MOVIE] = ['Onikan Picture House', 'Cocoa House'];
 
 async function buySeats(page, { day, seats, total }) {
   await page.goto('/movies');
-  await text(page, FILM).click();
+  await text(page, MOVIE).click();
   for (const step of [day, /^7:30 pm 2D/, 'Choose seats for 7:30 pm']) await tap(page, step);
   for (const seat of seats) await tap(page, new RegExp(`^D${seat}, row`));
   await tap(page, 'Continue to checkout');
@@ -49,14 +48,14 @@ test('from one admin to a cinema that sells, admits offline, cancels a show, and
   const storeId = await test.step('open a cinema', () =>
     addStore(admin, { name: CINEMA, ownerPhone: OWNER, city: 'Lagos', area: 'Onikan' }));
 
-  await test.step('add a film, draw a screen and import a week', async () => {
+  await test.step('add a movie, draw a screen and import a week', async () => {
     // The invitation is texted in the background, and must not arrive on top of the sign-in code.
     await expect.poll(() => server.textsTo(OWNER)).toEqual([expect.stringContaining(CINEMA)]);
     await signUp(owner, server, OWNER, PIN);
     await tap(owner, new RegExp(`^${CINEMA}`));
-    await addFilm(owner, { title: FILM });
+    await addMovie(owner, { title: MOVIE });
     await drawScreen(owner);
-    await importWeek(owner, { title: FILM, now: eve });
+    await importWeek(owner, { title: MOVIE, now: eve });
   });
 
   const qrCode = await test.step('sell a seat for tonight, and two for tomorrow', async () => {
@@ -98,7 +97,7 @@ test('from one admin to a cinema that sells, admits offline, cancels a show, and
   await test.step('cancel tomorrow’s show', async () => {
     await owner.goto(`/console/${storeId}/showtimes`);
     await owner.getByLabel('Go to a day').fill(lagosDate(addMs(evening, DAY_MS)));
-    await tap(owner, new RegExp(`^7:30 pm ${FILM}.*\\b2\\b`));
+    await tap(owner, new RegExp(`^7:30 pm ${MOVIE}.*\\b2\\b`));
     await tap(owner, 'Cancel this show');
     await owner.getByLabel('Reason').fill('The projector has failed');
     await tap(owner, 'Cancel and refund everyone');

@@ -2,21 +2,21 @@ import { join } from 'node:path';
 import { naira } from '@faaji/contract/money';
 import { openCinema } from '../server/test/support/cinema-console.ts';
 import { buySeats } from '../server/test/support/cinema.ts';
-import { addFilm, drawScreen, importWeek, weekOf } from './support/cinema-console.ts';
-import { button, tap, text } from './support/screen.ts';
+import { addMovie, drawScreen, importWeek, weekOf } from './support/cinema-console.ts';
+import { button, DESKTOP, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
 const media = (path) => join(import.meta.dirname, '../server/dev/demo/media', path);
 
-test('an owner lists a film, draws a screen and imports a week, then mends a clash', async ({
+test('an owner lists a movie, draws a screen and imports a week, then mends a clash', async ({
   server,
   open,
 }) => {
   const { storeId, owner } = await openCinema(server);
-  const page = await open(owner, `/console/${storeId}/films`, { viewport: { width: 1280, height: 800 } });
+  const page = await open(owner, `/console/${storeId}/movies`, DESKTOP);
   const week = { title: 'Cocoa House', screen: 'Gold', now: server.clock.now() };
 
-  await addFilm(page, {
+  await addMovie(page, {
     ...week,
     poster: media('posters/harmattan.webp'),
     trailer: media('trailers/harmattan.mp4'),
@@ -30,13 +30,13 @@ test('an owner lists a film, draws a screen and imports a week, then mends a cla
   });
   await importWeek(page, week);
 
-  const [film] = (await owner.get(`/movies?cinemaId=${storeId}`)).items;
-  expect(await owner.get(`/movies/${film.id}`)).toMatchObject({
+  const [movie] = (await owner.get(`/movies?cinemaId=${storeId}`)).items;
+  expect(await owner.get(`/movies/${movie.id}`)).toMatchObject({
     runtimeMinutes: 120,
     posterUrl: expect.any(String),
     trailerUrl: expect.any(String),
   });
-  const [first] = (await owner.get(`/movies/${film.id}/showtimes`)).items;
+  const [first] = (await owner.get(`/movies/${movie.id}/showtimes`)).items;
   expect(await owner.get(`/showtimes/${first.id}`)).toMatchObject({
     priceKobo: naira(4500),
     seatMap: ['..oooo|ooooo', 'oo.ooo|ooooo', '', ...Array(5).fill('oooooo|ooooo'), 'wooooo|ooooo'],
@@ -45,7 +45,7 @@ test('an owner lists a film, draws a screen and imports a week, then mends a cla
   const lines = weekOf(week).map((cells) => cells.join('\t'));
   await tap(page, 'Import schedule');
   await page.getByLabel('Or paste rows').fill([...lines, lines[1].replace('7:30pm', '20:00')].join('\n'));
-  await tap(page, 'Preview');
+  for (const step of ['Close', 'Not now', 'Preview']) await tap(page, step);
   await expect(text(page, '7 already there')).toBeVisible();
   await expect(text(page, 'Cocoa House is on Gold from 7:30 pm until 9:30 pm.')).toBeVisible();
   await tap(page, 'Move to 9:45 pm');
@@ -57,12 +57,12 @@ test('on a phone, an owner repeats a showtime, runs its box office and changes i
   server,
   open,
 }) => {
-  const { storeId, owner, path, film, day } = await openCinema(server);
+  const { storeId, owner, path, movie, day } = await openCinema(server);
   const fan = await server.user({ balanceKobo: naira(3000) });
   const page = await open(owner, `/console/${storeId}/showtimes?open=new`);
-  const openShow = () => page.getByRole('button', { name: film.title }).click();
+  const openShow = () => page.getByRole('button', { name: movie.title }).click();
 
-  await page.getByLabel('Search for the film').fill(film.title);
+  await page.getByLabel('Search for the movie').fill(movie.title);
   await openShow();
   await page.getByLabel('Date', { exact: true }).fill(day());
   await page.getByLabel('Price').fill('3,000');

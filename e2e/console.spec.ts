@@ -1,4 +1,4 @@
-import { button, tap } from './support/screen.ts';
+import { button, DESKTOP, tap } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
 const field = (page, name) => page.getByRole('textbox', { name });
@@ -8,9 +8,9 @@ test('every way out of a changed form asks first, and an unchanged one just clos
   server,
   open,
 }) => {
-  const page = await open(await server.user({ admin: true }), '/console/admin/data-plans', {
-    viewport: { width: 1280, height: 800 },
-  });
+  const page = await open(await server.user({ admin: true }), '/account', DESKTOP);
+  await tap(page, /^Operations/);
+  await tap(page, 'Data plans');
   await expect(button(page, 'Audit log')).toBeInViewport({ ratio: 1 });
   await tap(page, /^2 GB/);
   await tap(page, /^7 GB/);
@@ -19,15 +19,26 @@ test('every way out of a changed form asks first, and an unchanged one just clos
     await tap(page, wayOut);
     await tap(dialog(page, 'Leave without saving?'), 'Not now');
   }
+  await page.evaluate('history.back()');
+  await tap(dialog(page, 'Leave without saving?'), 'Not now');
+  const reloading = page.waitForEvent('dialog').then((question) => question.dismiss());
+  await Promise.all([reloading, page.evaluate('location.reload()')]);
   await tap(page, 'Glo');
   await expect(button(page, /^125 MB/)).toBeVisible();
+  await page.setViewportSize({ width: 800, height: 1280 });
+  await expect(button(page, 'Pages')).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('Half typed');
+  await page.setViewportSize(DESKTOP.viewport);
 
   await tap(page, 'Close');
   await tap(page, 'Discard changes');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await tap(page, 'Songs');
-  await expect(button(page, 'Add a song')).toBeVisible();
+  await tap(page, 'Add song');
+  await field(page, 'Title').fill('Half typed');
+  await page.evaluate('history.back()');
+  await tap(page, 'Discard changes');
+  await expect(button(page, /^Operations/)).toBeVisible();
 });
 
 test('on a phone, a toast shows over the open sheet', async ({ server, open }) => {

@@ -2,7 +2,7 @@ import { naira } from '@faaji/contract/money';
 import { DAY_MS } from '@faaji/contract/time';
 import { buyTickets, makeEvent, makeOrganiser } from '../server/test/support/events.ts';
 import { outcome, pay } from './support/pay.ts';
-import { tap, text } from './support/screen.ts';
+import { button, DESKTOP, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
 test('a customer finds an event from Home, and buys two tickets of a tier', async ({ server, open }) => {
@@ -51,9 +51,9 @@ test('an organiser puts an event on sale, watches it sell and withdraws it', asy
   const fan = await server.user({ balanceKobo: naira(20_000) });
   const onSale = async () =>
     (await fan.get('/events?city=Enugu')).items.filter((event) => event.storeId === storeId);
-  const page = await open(owner, `/console/${storeId}/events`, { viewport: { width: 1280, height: 800 } });
+  const page = await open(owner, `/console/${storeId}/events`, DESKTOP);
 
-  await tap(page, 'New event');
+  await tap(page, 'Add event');
   await page.getByLabel('Title').fill('Coal City Poetry');
   await page.getByLabel('City', { exact: true }).fill('Enugu');
   await page.getByLabel('Start date').fill('2099-03-14');
@@ -61,17 +61,17 @@ test('an organiser puts an event on sale, watches it sell and withdraws it', asy
   await expect(text(page, 'Enter a venue.')).toBeVisible();
   await page.getByLabel('Venue').fill('The Reading Room');
   await tap(page, 'Save event');
-  await tap(page, 'Add a tier');
+  await tap(page, 'Add tier');
   await page.getByLabel('Name').fill('Regular');
   await page.getByLabel('Price').fill('2,500');
   await page.getByLabel('Number of tickets').fill('1,200');
   await tap(page, 'Save tier');
-  await expect(text(page, '0 of 1,200 sold')).toBeVisible();
+  await expect(button(page, /^Regular.*0 of 1,200 sold/)).toBeVisible();
 
   const event = await fan.get(`/events/${(await onSale())[0].id}`);
   expect(event).toMatchObject({ startsAt: '2099-03-14T18:00:00.000Z', endsAt: '2099-03-14T21:00:00.000Z' });
   await buyTickets(fan, { tierId: event.tiers[0].id }, 3);
-  await text(page, '3 of 1,200 sold').click();
+  await tap(page, /^Regular.*3 of 1,200 sold/);
   await page.getByLabel('Number of tickets').fill('2');
   await tap(page, 'Save tier');
   await expect(text(page, 'cannot go below the 3 tickets')).toBeVisible();

@@ -8,7 +8,7 @@ import {
   sellOut,
 } from '../server/test/support/food.ts';
 import { pay } from './support/pay.ts';
-import { button, tap, text } from './support/screen.ts';
+import { button, DESKTOP, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
 const PHOTO = join(import.meta.dirname, '../server/dev/demo/media/dishes/egusi.webp');
@@ -66,7 +66,9 @@ test('with the streams cut, the customer and the kitchen still keep up', async (
   }
   const kitchen = await openWithoutStreams(place.staff, kitchenPath(place));
   await expect(heading(kitchen, 'New · 0')).toBeVisible();
+  const bell = kitchen.waitForResponse(/bell.*\.wav/);
   const order = await user.pay(foodRequest(place));
+  expect((await bell).ok()).toBe(true);
   await expect(heading(kitchen, 'New · 1')).toBeVisible({ timeout: 20_000 });
   const page = await openWithoutStreams(user, `/orders/${order.id}`);
   await expect(heading(page, 'Waiting for the store')).toBeVisible();
@@ -123,7 +125,7 @@ test('a customer cancels, then orders again without what has sold out', async ({
 test('the owner of a new restaurant sets its menu, hours and delivery fee', async ({ server, open }) => {
   const { storeId, owner } = await bareRestaurant(server);
   const seen = () => owner.get(`/restaurants/${storeId}`);
-  const page = await open(owner, `/console/${storeId}/menu`, { viewport: { width: 1280, height: 800 } });
+  const page = await open(owner, `/console/${storeId}/menu`, DESKTOP);
   async function describeItem(name, price, section) {
     await tap(page, 'Add item');
     await field(page, 'Name').fill(name);
@@ -151,7 +153,7 @@ test('the owner of a new restaurant sets its menu, hours and delivery fee', asyn
   await expect.poll(seen).toMatchObject({ sections: [{ items: [egusi] }, { name: 'Drinks' }] });
 
   await tap(page, 'Edit Kunu');
-  await page.getByRole('checkbox', { name: 'Withdraw from the menu' }).click();
+  await page.getByRole('checkbox', { name: 'On the menu' }).click();
   await save('item');
   await page.goto(`/console/${storeId}/hours`);
   await page.getByLabel('Monday opens').fill('18:00');
@@ -159,7 +161,7 @@ test('the owner of a new restaurant sets its menu, hours and delivery fee', asyn
   await tap(page, 'Copy Monday to all');
   await page.getByRole('checkbox', { name: 'Sunday' }).click();
   await field(page, 'Delivery fee').fill('1,200');
-  await tap(page, 'Save');
+  await tap(page, 'Save hours and fee');
   await expect(text(page, 'Hours and fee saved')).toBeVisible();
   expect(await seen()).toMatchObject({
     sections: [{ name: 'Soups' }],

@@ -3,11 +3,9 @@ import { naira } from '@faaji/contract/money';
 import { formatPhone } from '@faaji/contract/phone';
 import { DAY_MS } from '@faaji/contract/time';
 import { buyTickets, makeEvent } from '../server/test/support/events.ts';
-import { button, tap, text } from './support/screen.ts';
+import { button, DESKTOP, tap, text } from './support/screen.ts';
 import { addStore } from './support/stores.ts';
 import { expect, test } from './support/test.ts';
-
-const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
 test('a shop is opened, trades, refunds, is paid out, and finds its statement exact', async ({
   server,
@@ -25,7 +23,7 @@ test('a shop is opened, trades, refunds, is paid out, and finds its statement ex
   await tap(desk, /^Bodija Books/);
   await tap(desk, 'Store page');
   await desk.getByLabel('Discount').fill('10%');
-  await tap(desk, 'Save');
+  await tap(desk, 'Save store page');
   await expect(text(desk, 'Store page saved')).toBeVisible();
 
   await tap(desk, 'Staff');
@@ -69,9 +67,9 @@ test('a shop is opened, trades, refunds, is paid out, and finds its statement ex
 test('an organiser sees an event fill, then cancels it from a phone', async ({ server, open }) => {
   const [event, buyer] = [await makeEvent(server), await server.user({ balanceKobo: naira(6000) })];
   const page = await open(event.owner, `/console/${event.storeId}/home`);
-  await expect(text(page, '0/100')).toBeVisible();
+  await expect(text(page, '0 of 100 sold')).toBeVisible();
   await buyTickets(buyer, event, 3);
-  await expect(text(page, '3/100')).toBeVisible();
+  await expect(text(page, '3 of 100 sold')).toBeVisible();
 
   await tap(page, 'Pages');
   await tap(page, 'Events');

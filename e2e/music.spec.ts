@@ -1,6 +1,6 @@
 import { addMs, DAY_MS, lagosDate, MINUTE_MS } from '@faaji/contract/time';
 import { demoFile } from '../server/dev/demo/media.ts';
-import { button, tap, text } from './support/screen.ts';
+import { button, DESKTOP, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
 const STREAM = '**/songs/*/stream/**';
@@ -94,10 +94,10 @@ test('an admin uploads, schedules, releases and withdraws a song', async ({ open
   const [admin, customer] = [await server.user({ admin: true }), await server.user()];
   const titles = async () => (await customer.get('/songs')).items.map(({ title }) => title);
   const dayFromNow = (days) => lagosDate(addMs(server.clock.now(), days * DAY_MS));
-  const page = await open(admin, '/console/admin/songs', { viewport: { width: 1280, height: 800 } });
+  const page = await open(admin, '/console/admin/songs', DESKTOP);
   const row = button(page, /^Okada Blues/);
 
-  await tap(page, 'Add a song');
+  await tap(page, 'Add song');
   await choose(page, 'Upload recording', 'songs/up-nepa.webp');
   await expect(page.getByRole('alert')).toContainText('Choose an MP3 or M4A recording');
 

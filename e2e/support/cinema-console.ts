@@ -10,9 +10,9 @@ async function chooseFile(page, buttonName, file) {
 }
 
 /** `poster` and `trailer` are paths of files to upload. */
-export async function addFilm(page, { title, runtime = '2h', poster = '', trailer = '' }) {
-  await tap(page, 'Films');
-  await tap(page, 'New film');
+export async function addMovie(page, { title, runtime = '2h', poster = '', trailer = '' }) {
+  await tap(page, 'Movies');
+  await tap(page, 'Add movie');
   await page.getByLabel('Title').fill(title);
   await page.getByLabel('Genre').fill('Drama');
   await page.getByLabel('Running time').fill(runtime);
@@ -22,24 +22,24 @@ export async function addFilm(page, { title, runtime = '2h', poster = '', traile
     await chooseFile(page, `Upload ${name}`, file);
     await expect(button(page, `Replace ${name}`)).toBeVisible();
   }
-  await tap(page, 'Save film');
-  await expect(button(page, 'Save film')).toBeHidden();
+  await tap(page, 'Save movie');
+  await expect(button(page, 'Save movie')).toBeHidden();
 }
 
 /** Rows A to H of 12 seats, with a middle aisle and a wheelchair place at H1, and whatever `drawMore` adds. */
 export async function drawScreen(page, name = 'Screen 1', drawMore?) {
   await tap(page, 'Screens');
-  await tap(page, 'New screen');
+  await tap(page, 'Add screen');
   await page.getByLabel('Name').fill(name);
   for (const step of ['Aisle', 'A6, seat', 'Wheelchair', 'H1, seat']) await tap(page, step);
   await drawMore?.();
   await tap(page, 'Save screen');
-  await expect(button(page, 'New screen')).toBeVisible();
+  await expect(button(page, 'Add screen')).toBeVisible();
 }
 
 /** Seven rows for a spreadsheet: 7:30 pm at ₦4,500, on each day after `now`. */
 export const weekOf = ({ title, now, screen = 'Screen 1' }) => [
-  ['Film', 'Screen', 'Date', 'Time', 'Price'],
+  ['Movie', 'Screen', 'Date', 'Time', 'Price'],
   ...[1, 2, 3, 4, 5, 6, 7].map((days) => [
     title,
     screen,

@@ -5,7 +5,7 @@ export async function addStore(
   page,
   { name, ownerPhone, kind = 'Cinema', city = 'Ibadan', area = 'Bodija' },
 ) {
-  await tap(page, 'New store');
+  await tap(page, 'Add store');
   const form = page.getByRole('dialog', { name: 'New store' });
   await tap(form, kind);
   const fields = {
@@ -17,7 +17,7 @@ export async function addStore(
   };
   for (const [label, value] of Object.entries(fields))
     await form.getByLabel(label, { exact: true }).fill(value);
-  await tap(form, 'Add store');
+  await tap(form, 'Save store');
   await page.getByRole('dialog', { name }).waitFor();
   await page.waitForURL(/open=[\da-f-]{36}/);
   return new URL(page.url()).searchParams.get('open');

@@ -5,14 +5,15 @@ import { customersPage } from '../features/account/console/customers-page';
 import { billersPage } from '../features/bills/console/billers-page';
 import { dataPlansPage } from '../features/data/console/data-plans-page';
 import { donationsPage } from '../features/donate/console/donations-page';
-import { doorReportPage } from '../features/door/report-page';
+import { doorPage } from '../features/door/console/door-page';
+import { doorReportPage } from '../features/door/console/report-page';
 import { eventsPage } from '../features/events/console/events-page';
 import { deliveryPage } from '../features/food/console/delivery-page';
 import { kitchenPage } from '../features/food/console/kitchen-page';
 import { menuPage } from '../features/food/console/menu-page';
 import { posterPage } from '../features/instore/console/poster-page';
 import { tillPage } from '../features/instore/console/till-page';
-import { adminFilmsPage, filmsPage } from '../features/movies/console/films/films-page';
+import { adminMoviesPage, moviesPage } from '../features/movies/console/movies/movies-page';
 import { screensPage } from '../features/movies/console/screens/screens-page';
 import { showtimesPage } from '../features/movies/console/showtimes/showtimes-page';
 import { songsPage } from '../features/music/console/songs-page';
@@ -23,7 +24,6 @@ import { servicesPage } from '../features/operations/console/services-page';
 import { transactionsPage } from '../features/operations/console/transactions-page';
 import { payoutsPage } from '../features/payouts/console/payouts-page';
 import { statementPage } from '../features/payouts/console/statement-page';
-import { doorPage } from '../features/sales/console/door-page';
 import { ordersPage } from '../features/sales/console/orders-page';
 import { overviewPage } from '../features/sales/console/overview-page';
 import { profilePage } from '../features/stores/console/profile-page';
@@ -42,7 +42,7 @@ const PAGES: ConsolePage[] = [
   donationsPage,
   ordersPage,
   showtimesPage,
-  filmsPage,
+  moviesPage,
   screensPage,
   eventsPage,
   menuPage,
@@ -61,7 +61,7 @@ const PAGES: ConsolePage[] = [
   booksPage,
   billersPage,
   dataPlansPage,
-  adminFilmsPage,
+  adminMoviesPage,
   songsPage,
   servicesPage,
   auditPage,

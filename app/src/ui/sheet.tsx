@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
 import { Failure } from './callout';
@@ -9,7 +9,9 @@ import { CENTRED_COLUMN } from './screen';
 import { Heading, Text } from './text';
 import { useColours } from './theme';
 import { SheetToasts } from './toast';
-import { radius } from './tokens';
+import { radius, size } from './tokens';
+
+const IN_THE_MIDDLE = { marginVertical: 'auto', maxHeight: '95%', borderRadius: radius.sheet } as const;
 
 interface Props {
   title: string;
@@ -22,6 +24,7 @@ interface Props {
 export function Sheet({ title, onClose, scroll = true, children }: PropsWithChildren<Props>) {
   const { canvas, scrim, line } = useColours();
   const { top, bottom } = useSafeAreaInsets();
+  const onDesktop = useWindowDimensions().width >= 2 * size.column;
   return (
     <Modal
       transparent
@@ -51,6 +54,7 @@ export function Sheet({ title, onClose, scroll = true, children }: PropsWithChil
               boxShadow: `0 0 0 1px ${line}`,
               backgroundColor: canvas,
             },
+            onDesktop && IN_THE_MIDDLE,
           ]}
         >
           <Row padding={16} style={{ paddingBottom: 8 }}>

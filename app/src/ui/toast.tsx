@@ -20,41 +20,50 @@ interface Toast {
   onPress?: () => void;
 }
 
-/** `sheets` are those that are open, the front one last. */
-const useToast = create<{ toast?: Toast; sheets: string[] }>(() => ({ sheets: [] }));
+/** `slots` are those that sheets and screens have of their own, the front one last. */
+const useToast = create<{ toast?: Toast; slots: string[] }>(() => ({ slots: [] }));
 const hide = () => useToast.setState({ toast: undefined });
 
 export const showToast = (toast: Toast): void => useToast.setState({ toast });
 
 export function ToastHost() {
-  const { toast, sheets } = useToast();
+  const { toast, slots } = useToast();
   useEffect(() => {
     const timer = toast && setTimeout(hide, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   useEffect(() => hide, []);
-  return <Slot toast={sheets.length === 0 ? toast : undefined} />;
+  return <Slot toast={slots.length === 0 ? toast : undefined} />;
 }
 
 /** Nothing outside a sheet can draw over it, so the one in front shows the toast itself. */
-export function SheetToasts() {
+export const SheetToasts = () => <OwnSlot />;
+
+/** For a screen whose buttons are at its top. */
+export const BottomToasts = () => <OwnSlot atBottom />;
+
+function OwnSlot({ atBottom }: { atBottom?: boolean }) {
   const id = useId();
-  const { toast, sheets } = useToast();
+  const { toast, slots } = useToast();
   useEffect(() => {
-    useToast.setState((state) => ({ sheets: [...state.sheets, id] }));
-    return () => useToast.setState((state) => ({ sheets: state.sheets.filter((other) => other !== id) }));
+    useToast.setState((state) => ({ slots: [...state.slots, id] }));
+    return () => useToast.setState((state) => ({ slots: state.slots.filter((other) => other !== id) }));
   }, [id]);
-  return <Slot toast={sheets.at(-1) === id ? toast : undefined} />;
+  return <Slot atBottom={atBottom} toast={slots.at(-1) === id ? toast : undefined} />;
 }
 
-function Slot({ toast }: { toast?: Toast }) {
-  const { top } = useSafeAreaInsets();
+function Slot({ toast, atBottom }: { toast?: Toast; atBottom?: boolean }) {
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    // One that leads nowhere lets taps through to the header under it.
+    // One that leads nowhere lets taps through to what is under it.
     <Column
       role="status"
       aria-live="polite"
-      style={[CENTRED_COLUMN, { position: 'absolute', top, pointerEvents: toast?.onPress ? 'auto' : 'none' }]}
+      style={[
+        CENTRED_COLUMN,
+        atBottom ? { bottom } : { top },
+        { position: 'absolute', pointerEvents: toast?.onPress ? 'auto' : 'none' },
+      ]}
     >
       {toast && <Banner {...toast} />}
     </Column>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,6 +6,7 @@ import { Column, Row } from '../../ui/layout';
 import { OfflineBanner } from '../../ui/offline-banner';
 import { Heading, Text } from '../../ui/text';
 import { useColours } from '../../ui/theme';
+import { BottomToasts } from '../../ui/toast';
 import { Sidebar, TopBar } from './navigation';
 import { useIsWide } from './pages';
 
@@ -27,7 +29,7 @@ export function ConsoleScreen({ title, subtitle, actions, panel, children }: Pro
     >
       {wide ? <Sidebar /> : <TopBar />}
       <Column role="main" grow style={{ paddingTop: 8 }}>
-        <OfflineBanner />
+        <OfflineBanner note="Nothing new arrives, or can be saved, until you reconnect." />
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -55,6 +57,7 @@ export function ConsoleScreen({ title, subtitle, actions, panel, children }: Pro
           </Row>
           {children}
         </ScrollView>
+        {useIsFocused() && <BottomToasts />}
       </Column>
       {panel}
     </KeyboardAvoidingView>

@@ -3,8 +3,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import { Screen } from '../../ui/screen';
 import { Empty } from '../../ui/states';
 import { useMe } from '../session';
+import { LiveStore } from './live-store';
 import { type ConsolePage, OpenConsole, type Workplace } from './pages';
-import { useLeaveGuard } from './unsaved';
+import { PageGuard } from './unsaved';
 
 const isFor = (store: Workplace, { place, ownerOnly }: ConsolePage) =>
   place !== 'admin' &&
@@ -15,7 +16,7 @@ const isFor = (store: Workplace, { place, ownerOnly }: ConsolePage) =>
 export function Console({ all }: { all: ConsolePage[] }) {
   const { place, slug } = useLocalSearchParams<{ place: string; slug: string }>();
   const me = useMe();
-  const { guarded } = useLeaveGuard();
+
   const store = me.stores.find(({ id }) => id === place);
   const pages = all.filter((page) =>
     store ? isFor(store, page) : me.role === 'admin' && place === 'admin' && page.place === place,
@@ -35,6 +36,12 @@ export function Console({ all }: { all: ConsolePage[] }) {
     );
   }
   return (
-    <OpenConsole value={{ store, pages, slug: open.slug }}>{guarded(<open.Page key={place} />)}</OpenConsole>
+    <OpenConsole value={{ store, pages, slug: open.slug }}>
+      {store && <LiveStore />}
+      {pages.map(({ slug: key, Alarm }) => Alarm && <Alarm key={key} />)}
+      <PageGuard>
+        <open.Page key={place} />
+      </PageGuard>
+    </OpenConsole>
   );
 }

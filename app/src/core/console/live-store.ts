@@ -1,7 +1,8 @@
 import { SECOND_MS } from '@faaji/contract/time';
+import { use } from 'react';
 import { refreshAll } from '../../api/client';
 import { useStream } from '../../api/stream';
-import { useWorkplace } from './pages';
+import { OpenConsole, useWorkplace } from './pages';
 
 let refreshing = false;
 let outOfDate = false;
@@ -18,7 +19,13 @@ async function refreshInTurn(): Promise<void> {
   refreshing = false;
 }
 
-/** Reloads a console page as its store's sales, orders or admissions change, once a second at most. */
-export function useLiveStore(): void {
-  useStream('GET /stores/:storeId/stream', { params: { storeId: useWorkplace().id } }, refreshInTurn);
+/** Reloads a store's console as its sales, orders or admissions change, once a second at most. */
+export function LiveStore() {
+  const inBackground = use(OpenConsole).pages.some(({ Alarm }) => Alarm);
+  useStream(
+    'GET /stores/:storeId/stream',
+    { params: { storeId: useWorkplace().id }, inBackground },
+    refreshInTurn,
+  );
+  return null;
 }

@@ -15,8 +15,7 @@ import { radius } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { Avatar } from '../avatar';
 import { useMe } from '../session';
-import { OpenConsole } from './pages';
-import { useLeave } from './unsaved';
+import { goToPage, OpenConsole } from './pages';
 
 const SIDEBAR_WIDTH = 220;
 
@@ -37,7 +36,6 @@ function PlaceName() {
 }
 
 function Links() {
-  const leave = useLeave();
   const { store, pages, slug: openSlug } = use(OpenConsole);
   const { onBrand } = useColours();
   return pages.map(({ slug, label, icon, Count }) => {
@@ -47,7 +45,7 @@ function Links() {
       <Touchable
         key={slug}
         aria-current={isOpen ? 'page' : undefined}
-        onPress={() => leave(() => router.replace(`/console/${store?.id ?? 'admin'}/${slug}`))}
+        onPress={() => goToPage(store?.id ?? 'admin', slug)}
         style={[
           { paddingHorizontal: 12, borderRadius: radius.control },
           isOpen && { backgroundColor: onBrand },
@@ -66,7 +64,6 @@ function Links() {
 }
 
 export function Sidebar() {
-  const leave = useLeave();
   const me = useMe();
   return (
     <Column role="navigation" style={{ width: SIDEBAR_WIDTH, backgroundColor: useColours().brand }}>
@@ -74,7 +71,7 @@ export function Sidebar() {
         <PlaceName />
         <Links />
       </ScrollView>
-      <Touchable onPress={() => leave(exit)}>
+      <Touchable onPress={exit}>
         <Row padding={16}>
           <Avatar name={me.displayName} />
           <Column grow>
@@ -93,7 +90,6 @@ export function Sidebar() {
 }
 
 export function TopBar() {
-  const leave = useLeave();
   const [menuOpen, setMenuOpen] = useState(false);
   const { top } = useSafeAreaInsets();
   return (
@@ -102,11 +98,7 @@ export function TopBar() {
       style={{ maxHeight: '100%', paddingTop: top, backgroundColor: useColours().brand }}
     >
       <Row gap={0} style={{ paddingHorizontal: 8 }}>
-        <Touchable
-          aria-label="Leave the console"
-          onPress={() => leave(exit)}
-          style={{ alignItems: 'center' }}
-        >
+        <Touchable aria-label="Leave the console" onPress={exit} style={{ alignItems: 'center' }}>
           <Icon glyph={ChevronLeft} colour="onBrand" />
         </Touchable>
         <Column grow>

@@ -1,5 +1,6 @@
 import type { Me } from '@faaji/contract/api/identity';
 import type { StoreKind } from '@faaji/contract/api/stores';
+import { router } from 'expo-router';
 import { type ComponentType, createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Glyph } from '../../ui/icon';
@@ -15,6 +16,8 @@ export interface ConsolePage {
   Page: ComponentType;
   /** How much is waiting there, shown beside the label. */
   Count?: ComponentType;
+  /** Calls for attention from whichever page is open, even in a hidden tab. */
+  Alarm?: ComponentType;
 }
 
 export type Workplace = Me['stores'][number];
@@ -29,6 +32,9 @@ export function useWorkplace(): Workplace {
   if (!store) throw new Error('useWorkplace is for the pages of a store’s console');
   return store;
 }
+
+export const goToPage = (place: string, slug: string, query?: { search?: string; open?: string }): void =>
+  router.replace({ pathname: '/console/[place]/[slug]', params: { place, slug, ...query } });
 
 /** Whether there is room for the sidebar and for tables. */
 export const useIsWide = (): boolean => useWindowDimensions().width >= 900;

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../ui/button';
 import { Card, Column, Row } from '../../ui/layout';
@@ -7,7 +7,16 @@ import { Sheet } from '../../ui/sheet';
 import { Heading } from '../../ui/text';
 import { useLeaveGuard } from './unsaved';
 
-const WIDTH = 400;
+const BESIDE_PAGE = { width: 400, margin: 24, marginLeft: 0 };
+const OVER_PAGE = {
+  position: 'absolute',
+  top: 0,
+  right: 0,
+  bottom: 0,
+  width: BESIDE_PAGE.width,
+  maxWidth: '100%',
+  boxShadow: '0 0 24px #0006',
+} as const;
 const NARROWEST_WINDOW = 1200;
 
 interface Props {
@@ -23,7 +32,10 @@ interface Props {
 export function Panel({ title, onClose, footer, over, children }: PropsWithChildren<Props>) {
   const { leave, guarded } = useLeaveGuard();
   const close = () => leave(onClose);
-  if (useWindowDimensions().width < NARROWEST_WINDOW || over)
+  const roomy = useWindowDimensions().width >= NARROWEST_WINDOW;
+  // Decided once: moving between a sheet and a card, as a tablet turns, would start its contents afresh.
+  const [isCard] = useState(roomy && !over);
+  if (!isCard)
     return (
       <Sheet title={title} onClose={close}>
         {guarded(
@@ -35,13 +47,7 @@ export function Panel({ title, onClose, footer, over, children }: PropsWithChild
       </Sheet>
     );
   return guarded(
-    <Card
-      role="dialog"
-      aria-label={title}
-      gap={0}
-      padding={0}
-      style={{ width: WIDTH, margin: 24, marginLeft: 0 }}
-    >
+    <Card role="dialog" aria-label={title} gap={0} padding={0} style={roomy ? BESIDE_PAGE : OVER_PAGE}>
       <Row padding={16} style={{ paddingBottom: 4 }}>
         <Heading grow>{title}</Heading>
         <IconButton icon={X} label="Close" onPress={close} />

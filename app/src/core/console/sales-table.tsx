@@ -1,17 +1,15 @@
 import type { Sale } from '@faaji/contract/api/sales';
-import { LIMITS } from '@faaji/contract/limits';
 import { formatWhen } from '@faaji/contract/time';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api/client';
 import { serverNow } from '../../api/clock';
 import { Amount } from '../../ui/amount';
 import { Badge } from '../../ui/badge';
-import { SearchField } from '../../ui/fields';
-import { useSettled } from '../../ui/settled';
+import { Section } from '../../ui/rows';
 import { Empty } from '../../ui/states';
 import { STATUSES } from '../checkout/statuses';
-import { useLiveStore } from './live-store';
+import { useSearch } from './filters';
 import { useOpenRow } from './open-row';
 import { useWorkplace } from './pages';
 import { Table, type TableColumn, TwoLines } from './table';
@@ -22,8 +20,14 @@ const COLUMNS: TableColumn<Sale>[] = [
     share: 1.5,
     cell: (sale) => <TwoLines title={sale.customer} detail={formatWhen(sale.createdAt, serverNow())} />,
   },
-  { title: 'For', share: 2, cell: (sale) => <TwoLines title={sale.title} detail={sale.subtitle} /> },
-  { title: 'Reference', share: 1.25, cell: (sale) => sale.reference },
+  {
+    title: 'For',
+    share: 2,
+    // Only tickets have a title of their own. Any other payment's is the store's name.
+    cell: ({ kind, title, subtitle }) =>
+      kind === 'movie' || kind === 'event' ? <TwoLines title={title} detail={subtitle} /> : subtitle,
+  },
+  { title: 'Reference', share: 1.25, titled: true, cell: (sale) => sale.reference },
   { title: 'Status', share: 1.25, cell: (sale) => <Badge {...STATUSES[sale.status]} /> },
   {
     title: 'Amount',
@@ -34,45 +38,48 @@ const COLUMNS: TableColumn<Sale>[] = [
 ];
 
 const BESIDE_PANEL = COLUMNS.filter(({ title }) => title !== 'Reference');
+const useColumns = () => (useOpenRow().openId ? BESIDE_PANEL : COLUMNS);
 
 interface Props {
   /** Shown until the first payment. */
   empty: ReactNode;
 }
 
-/** A store's payments as they land, with a search box. It keeps the rest of its page current, and a row opens `SalePanel`. */
+/** A store's payments as they land, with a search box. A row opens `SalePanel`. */
 export function SalesTable({ empty }: Props) {
-  const { openId, onOpen } = useOpenRow();
-  const [typed, setTyped] = useState('');
-  const search = useSettled(typed.trim());
+  const { search, box, clear } = useSearch({
+    label: 'Search payments',
+    placeholder: 'Name, phone or reference',
+  });
   const params = { storeId: useWorkplace().id };
   const sales = usePages('GET /stores/:storeId/sales', { params, query: { search } });
-  useLiveStore();
 
   const noMatch = (
     <Empty
       icon={Search}
       title="No payment matches"
       detail="Try a name, a whole phone number, or the reference on the receipt."
-      action={{ label: 'Show all payments', onPress: () => setTyped('') }}
+      action={{ label: 'Show all payments', onPress: clear }}
     />
   );
   return (
     <>
-      <SearchField
-        label="Search payments"
-        placeholder="Name, number or reference"
-        maxLength={LIMITS.nameLength}
-        value={typed}
-        onChangeText={setTyped}
-      />
-      <Table
-        query={sales}
-        columns={openId ? BESIDE_PANEL : COLUMNS}
-        empty={search ? noMatch : empty}
-        openId={openId}
-        onOpen={onOpen}
-      />
+      {box}
+      <Table query={sales} columns={useColumns()} empty={search ? noMatch : empty} opens />
     </>
+  );
+}
+
+export function LatestSales() {
+  const sales = usePages('GET /stores/:storeId/sales', {
+    params: { storeId: useWorkplace().id },
+    query: { limit: 5 },
+  });
+  const columns = useColumns();
+  if (sales.data?.length === 0) return null;
+  return (
+    <Section title="Latest payments">
+      <Table query={sales} columns={columns} empty={null} opens />
+    </Section>
   );
 }

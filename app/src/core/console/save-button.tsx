@@ -2,6 +2,7 @@ import { type AnyFormApi, useStore } from '@tanstack/react-form';
 import { useOfflineReason } from '../../api/connection';
 import { Button } from '../../ui/button';
 import { Failure } from '../../ui/callout';
+import { showToast } from '../../ui/toast';
 import { useUnsavedForm } from './unsaved';
 
 export interface Progress {
@@ -51,3 +52,9 @@ export function SaveButton({ form, uploading, whenInvalid, disabledBecause, ...b
     />
   );
 }
+
+/** What follows a save: a word that it worked, and the form closes. */
+export const afterSaving = (title: string, close: () => void) => (): void => {
+  showToast({ title });
+  close();
+};

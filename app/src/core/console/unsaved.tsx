@@ -1,24 +1,47 @@
 import { type AnyFormApi, useStore } from '@tanstack/react-form';
-import { createContext, type ReactNode, use, useEffect, useId, useMemo, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { guardBrowserExits } from '../../device/leaving';
 import { ConfirmSheet } from '../../ui/sheet';
 
-const Guard = createContext<{
-  /** For this guard and each one around it, the forms inside it that have changes. */
-  lists: Set<string>[];
-  leave: (go: () => void) => void;
-}>({ lists: [], leave: (go) => go() });
+const Guard = createContext({
+  /** Counts a changed form in or out, for this guard and each one around it. */
+  count: (_step: 1 | -1): void => undefined,
+  leave: (go: () => void) => go(),
+});
 
 /** `leave` asks first if a form inside `guarded` has unsaved changes. A page has one guard, and so has each panel. */
 export function useLeaveGuard() {
-  const outer = use(Guard);
+  const countOutside = use(Guard).count;
+  const [changedForms, setChangedForms] = useState(0);
   const [asked, setAsked] = useState<{ go: () => void }>();
-  const guard = useMemo(() => {
-    const unsaved = new Set<string>();
-    return {
-      lists: [...outer.lists, unsaved],
-      leave: (go: () => void) => (unsaved.size > 0 ? setAsked({ go }) : go()),
-    };
-  }, [outer]);
+  const unsaved = changedForms > 0;
+
+  const count = useCallback(
+    (step: 1 | -1) => {
+      setChangedForms((forms) => forms + step);
+      countOutside(step);
+    },
+    [countOutside],
+  );
+  const guard = useMemo(
+    () => ({
+      count,
+      leave: (go: () => void) => (unsaved ? setAsked({ go }) : go()),
+    }),
+    [count, unsaved],
+  );
 
   const guarded = (children: ReactNode) => (
     <Guard value={guard}>
@@ -37,21 +60,29 @@ export function useLeaveGuard() {
       )}
     </Guard>
   );
-  return { leave: guard.leave, guarded };
+  return { unsaved, leave: guard.leave, guarded };
 }
 
-/** For whatever takes the open form's place, such as another row or another page. */
+/** Guards every way off a page: a link, Back, a reload and a closed tab. */
+export function PageGuard({ children }: PropsWithChildren) {
+  const navigation = useNavigation();
+  const { unsaved, leave, guarded } = useLeaveGuard();
+  usePreventRemove(unsaved, ({ data: { action } }) => leave(() => navigation.dispatch(action)));
+  useEffect(() => (unsaved ? guardBrowserExits(leave) : undefined), [unsaved, leave]);
+  return guarded(children);
+}
+
+/** For whatever takes the open form's place on the same page, such as another row. */
 export const useLeave = () => use(Guard).leave;
 
+/** Call it from inside the `Panel` that should ask. */
 export function useUnsaved(changed: boolean): void {
-  const { lists } = use(Guard);
-  const id = useId();
-  useEffect(() => {
-    if (changed) for (const list of lists) list.add(id);
-    return () => {
-      for (const list of lists) list.delete(id);
-    };
-  }, [changed, id, lists]);
+  const { count } = use(Guard);
+  useLayoutEffect(() => {
+    if (!changed) return undefined;
+    count(1);
+    return () => count(-1);
+  }, [changed, count]);
 }
 
 export function useUnsavedForm(form: AnyFormApi): void {

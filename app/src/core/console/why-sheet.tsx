@@ -4,10 +4,10 @@ import { Button } from '../../ui/button';
 import { Choice } from '../../ui/choice';
 import { bind } from '../../ui/form';
 import { Column } from '../../ui/layout';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { Panel } from './panel';
 import { ReasonField, reasonGiven } from './reason-field';
-import { ChangeButton, type Progress } from './save-button';
+import { type Progress, SaveButton } from './save-button';
 
 interface Props {
   title: string;
@@ -35,7 +35,7 @@ export function WhySheet({
 }: PropsWithChildren<Props>) {
   const form = useForm({ defaultValues: { reason: '' }, onSubmit: ({ value }) => onConfirm(value.reason) });
   return (
-    <Sheet {...sheet}>
+    <Panel over {...sheet}>
       <Text colour="muted">{detail}</Text>
       {children}
       <form.Field name="reason" validators={reasonGiven}>
@@ -54,14 +54,9 @@ export function WhySheet({
         )}
       </form.Field>
       <Column gap={8}>
-        <ChangeButton
-          variant="danger"
-          label={confirmLabel}
-          saving={progress}
-          onPress={() => form.handleSubmit()}
-        />
+        <SaveButton variant="danger" label={confirmLabel} form={form} saving={progress} />
         <Button label="Not now" onPress={sheet.onClose} />
       </Column>
-    </Sheet>
+    </Panel>
   );
 }

@@ -2,7 +2,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { PhotoButton } from '../../core/scanner/photo-button';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import type { Scans } from './use-scans';
 import { isUnlisted } from './words';
 
@@ -26,8 +26,7 @@ export function Actions({ scans, onNext, onType }: Props) {
     <>
       {remedy ? (
         <Row>
-          <Button grow {...next} />
-          <Button grow variant="main" {...remedy} />
+          <Button compact grow {...next} /> <Button compact grow variant="main" {...remedy} />
         </Row>
       ) : (
         (scans.verdict || scans.isPending) && (
@@ -35,7 +34,9 @@ export function Actions({ scans, onNext, onType }: Props) {
         )
       )}
       <Row>
-        <Button compact grow icon={Keyboard} label="Type the code" onPress={onType} />
+        <Column style={{ flex: 1.1 }}>
+          <Button compact icon={Keyboard} label="Type the code" onPress={onType} />
+        </Column>
         <PhotoButton onCode={scans.check} />
       </Row>
     </>

@@ -6,9 +6,8 @@ import { useNow } from '../../api/clock';
 import { useOnline } from '../../api/connection';
 import { useStream } from '../../api/stream';
 import { Column, Row } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-import { useColours } from '../../ui/theme';
-import { radius } from '../../ui/tokens';
 import type { DoorStatus } from './offline/offline-door';
 import { describeShow } from './words';
 
@@ -56,7 +55,6 @@ export function LiveHeadcount(props: Props) {
 }
 
 function Tally({ admitted, sold }: Headcount) {
-  const { good, sunken } = useColours();
   return (
     <>
       <Row align="baseline">
@@ -67,12 +65,7 @@ function Tally({ admitted, sold }: Headcount) {
           {formatCount(sold - admitted)} to come
         </Text>
       </Row>
-      <Row aria-hidden gap={0} style={{ borderRadius: radius.round, backgroundColor: sunken }}>
-        <Column
-          style={{ flexGrow: admitted, height: 8, borderRadius: radius.round, backgroundColor: good }}
-        />
-        <Column style={{ flexGrow: sold - admitted }} />
-      </Row>
+      <ProgressBar label="Guests in" share={admitted / Math.max(1, sold)} />
     </>
   );
 }

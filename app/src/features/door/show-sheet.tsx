@@ -5,13 +5,13 @@ import Check from 'lucide-react-native/icons/check';
 import { usePages } from '../../api/client';
 import { useNow } from '../../api/clock';
 import { useOnline } from '../../api/connection';
+import { whenAndWhere } from '../../core/console/show-marks';
 import { Badge } from '../../ui/badge';
 import { PagedList } from '../../ui/paged-list';
 import { Item, ItemCard } from '../../ui/rows';
 import { Sheet } from '../../ui/sheet';
 import { Empty } from '../../ui/states';
 import type { DoorStatus } from './offline/offline-door';
-import { whenAndWhere } from './words';
 
 const CHOSEN = <Badge icon={Check} label="Chosen" />;
 

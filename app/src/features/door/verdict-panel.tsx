@@ -3,12 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import { useNow } from '../../api/clock';
+import { whenAndWhere } from '../../core/console/show-marks';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Heading, Text } from '../../ui/text';
 import { useColours } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
-import { type Ruling, whenAndWhere } from './words';
+import type { Ruling } from './words';
 
 const GLYPHS = { good: Check, wait: Clock, bad: X };
 

@@ -2,6 +2,7 @@ import type { Conflict, DoorShow } from '@faaji/contract/api/door';
 import { doorsOpenAt, type ScanResult } from '@faaji/contract/door';
 import { formatWhen, HOUR_MS, MINUTE_MS } from '@faaji/contract/time';
 import { APP_NAME, plural } from '@faaji/contract/words';
+import { whenAndWhere } from '../../core/console/show-marks';
 import type { DoorVerdict } from './offline/offline-door';
 
 export interface Ruling {
@@ -32,9 +33,6 @@ export const isUnlisted = ({ result, listedAt }: DoorVerdict): boolean =>
 
 export const rulingOn = (verdict: DoorVerdict): Ruling =>
   isUnlisted(verdict) ? { ...NOT_CHECKED, title: 'Not on list' } : VERDICTS[verdict.result];
-
-export const whenAndWhere = ({ startsAt, room }: DoorShow, now: number): string =>
-  [formatWhen(startsAt, now), room].filter(Boolean).join(' · ');
 
 export const describeShow = (show: DoorShow, now: number): string =>
   `${show.title} · ${whenAndWhere(show, now)}`;

@@ -6,8 +6,9 @@ import { useForm } from '@tanstack/react-form';
 import { useChange } from '../../../api/client';
 import { useNow } from '../../../api/clock';
 import { Panel } from '../../../core/console/panel';
+import { PayoutForm } from '../../../core/console/payout-form';
 import { ReasonField, reasonGiven } from '../../../core/console/reason-field';
-import { SaveButton } from '../../../core/console/save-button';
+import { afterSaving, SaveButton } from '../../../core/console/save-button';
 import { Callout } from '../../../ui/callout';
 import { bind } from '../../../ui/form';
 import { Column } from '../../../ui/layout';
@@ -39,15 +40,28 @@ export function CustomerPanel({ customer, onClose }: { customer: Customer; onClo
         <Fact label="Id" value={id} />
       </Column>
       {closedAt ? (
-        balanceKobo > 0 && (
-          <Callout tone="wait">
-            This money was refunded after the account closed. It is owed to its former holder.
-          </Callout>
-        )
+        balanceKobo > 0 && <Owed key={id} customer={customer} onPaid={onClose} />
       ) : (
         <FreezeForm key={id} customer={customer} />
       )}
     </Panel>
+  );
+}
+
+function Owed({ customer: { id, balanceKobo }, onPaid }: { customer: Customer; onPaid: () => void }) {
+  const record = useChange('POST /admin/customers/:id/payouts', afterSaving('Payout recorded', onPaid));
+  return (
+    <>
+      <Callout tone="wait">
+        This was refunded after the account closed. Once its former holder proves who they are, pay them at
+        the bank and record it here.
+      </Callout>
+      <PayoutForm
+        payableKobo={balanceKobo}
+        saving={record}
+        onSave={(body) => record.mutate({ params: { id }, body })}
+      />
+    </>
   );
 }
 

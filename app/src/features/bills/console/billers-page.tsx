@@ -9,9 +9,9 @@ import { AddButton, useOpenRow } from '../../../core/console/open-row';
 import type { ConsolePage } from '../../../core/console/pages';
 import { Panel } from '../../../core/console/panel';
 import { OnSaleBadge } from '../../../core/console/plan-form';
+import { afterSaving } from '../../../core/console/save-button';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
 import { Empty } from '../../../ui/states';
-import { showToast } from '../../../ui/toast';
 import { BillerForm } from './biller-form';
 import { Plans } from './plans';
 
@@ -31,17 +31,15 @@ const COLUMNS: TableColumn<Biller>[] = [
   },
   {
     title: 'Status',
+    right: true,
     cell: ({ onSale }) => <OnSaleBadge onSale={onSale} />,
   },
 ];
 
 function Billers() {
   const billers = usePages('GET /admin/billers', {});
-  const { openId, row: biller, isNew, onOpen, close } = useOpenRow(billers.data);
-  function onSaved() {
-    showToast({ title: 'Biller saved' });
-    close();
-  }
+  const { openId, row: biller, isNew, close } = useOpenRow(billers.data);
+
   return (
     <ConsoleScreen
       title="Billers"
@@ -51,7 +49,7 @@ function Billers() {
         (biller || isNew) && (
           <Panel key={openId} title={biller ? billerName(biller) : 'New biller'} onClose={close}>
             {biller?.service === 'internet' && <Plans biller={biller} />}
-            <BillerForm biller={biller} onSaved={onSaved} />
+            <BillerForm biller={biller} onSaved={afterSaving('Biller saved', close)} />
           </Panel>
         )
       }
@@ -59,8 +57,7 @@ function Billers() {
       <Table
         query={billers}
         columns={COLUMNS}
-        openId={openId}
-        onOpen={onOpen}
+        opens
         empty={<Empty icon={Zap} title="No billers yet" detail="Add each one that your provider can pay." />}
       />
     </ConsoleScreen>

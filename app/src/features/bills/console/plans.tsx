@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useChange } from '../../../api/client';
 import { Panel } from '../../../core/console/panel';
 import { PlanForm } from '../../../core/console/plan-form';
+import { afterSaving } from '../../../core/console/save-button';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
 import { Icon } from '../../../ui/icon';
@@ -45,8 +46,9 @@ export function Plans({ biller }: { biller: Biller }) {
 }
 
 function PlanPanel({ billerId, plan, onClose }: { billerId: string; plan?: Plan; onClose: () => void }) {
-  const adding = useChange('POST /admin/billers/:id/plans', onClose);
-  const editing = useChange('PUT /admin/plans/:id', onClose);
+  const onSaved = afterSaving('Plan saved', onClose);
+  const adding = useChange('POST /admin/billers/:id/plans', onSaved);
+  const editing = useChange('PUT /admin/plans/:id', onSaved);
   const saving = plan ? editing : adding;
   return (
     <Panel over title={plan ? 'Edit plan' : 'New plan'} onClose={onClose}>

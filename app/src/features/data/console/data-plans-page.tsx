@@ -9,10 +9,10 @@ import { AddButton, useOpenRow } from '../../../core/console/open-row';
 import type { ConsolePage } from '../../../core/console/pages';
 import { Panel } from '../../../core/console/panel';
 import { OnSaleBadge, PlanForm } from '../../../core/console/plan-form';
+import { afterSaving } from '../../../core/console/save-button';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
 import { Choice } from '../../../ui/choice';
 import { Empty } from '../../../ui/states';
-import { showToast } from '../../../ui/toast';
 
 const COLUMNS: TableColumn<DataPlan>[] = [
   { title: 'Plan', share: 2, cell: ({ name, code }) => <TwoLines title={name} detail={code} /> },
@@ -21,10 +21,7 @@ const COLUMNS: TableColumn<DataPlan>[] = [
 ];
 
 function PlanPanel({ network, plan, onClose }: { network: Network; plan?: DataPlan; onClose: () => void }) {
-  function onSaved() {
-    showToast({ title: 'Plan saved' });
-    onClose();
-  }
+  const onSaved = afterSaving('Plan saved', onClose);
   const adding = useChange('POST /admin/data-plans', onSaved);
   const editing = useChange('PUT /admin/data-plans/:id', onSaved);
   return (
@@ -45,7 +42,7 @@ function PlanPanel({ network, plan, onClose }: { network: Network; plan?: DataPl
 function DataPlans() {
   const [network, setNetwork] = useState<Network>('MTN');
   const plans = usePages('GET /admin/data-plans', { query: { network } });
-  const { openId, row: plan, isNew, onOpen, close } = useOpenRow(plans.data);
+  const { openId, row: plan, isNew, close } = useOpenRow(plans.data);
   return (
     <ConsoleScreen
       title="Data plans"
@@ -57,8 +54,7 @@ function DataPlans() {
       <Table
         query={plans}
         columns={COLUMNS}
-        openId={openId}
-        onOpen={onOpen}
+        opens
         empty={
           <Empty
             icon={Wifi}

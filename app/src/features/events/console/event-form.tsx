@@ -1,6 +1,7 @@
 import type { OwnEvent } from '@faaji/contract/api/events';
 import { LIMITS } from '@faaji/contract/limits';
 import { addMs, DAY_MS, fromLagos, HOUR_MS, lagosDate, lagosTime, type Moment } from '@faaji/contract/time';
+import { plural } from '@faaji/contract/words';
 import { useForm } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -10,10 +11,12 @@ import { useWorkplace } from '../../../core/console/pages';
 import { Panel } from '../../../core/console/panel';
 import { SaveButton } from '../../../core/console/save-button';
 import { UploadField } from '../../../core/console/upload-field';
+import { Callout } from '../../../ui/callout';
 import { Field } from '../../../ui/field';
 import { bind, required } from '../../../ui/form';
 import { Row } from '../../../ui/layout';
 import { WhenField } from '../../../ui/when-field';
+import { totalOf } from './marks';
 
 const NAMES = [
   { name: 'title', label: 'Title' },
@@ -42,6 +45,7 @@ interface Props {
 export function EventForm({ event, onSaved, onClose }: Props) {
   const storeId = useWorkplace().id;
   const [defaultValues] = useState(() => valuesOf(event));
+  const sold = event ? totalOf(event, 'sold') : 0;
   const [uploading, setUploading] = useState(false);
   const save = useChange('PUT /stores/:storeId/events/:eventId', onSaved);
   const form = useForm({
@@ -53,16 +57,25 @@ export function EventForm({ event, onSaved, onClose }: Props) {
       }),
   });
 
-  /** The end's day follows the start's. */
+  /** The end follows the start, so the event keeps its length. */
   function moveStart(next: WallTime) {
     const { start, end } = form.state.values;
-    const movedMs = fromLagos(next.date).getTime() - fromLagos(start.date).getTime();
+    const movedMs = Date.parse(toInstant(next)) - Date.parse(toInstant(start));
     form.setFieldValue('start', next);
-    form.setFieldValue('end', { ...end, date: lagosDate(addMs(fromLagos(end.date), movedMs)) });
+    form.setFieldValue('end', toWall(addMs(toInstant(end), movedMs)));
   }
 
+  const footer = (
+    <SaveButton
+      label="Save event"
+      form={form}
+      saving={save}
+      uploading={uploading}
+      whenInvalid="Fill in the title, venue and city above."
+    />
+  );
   return (
-    <Panel title={event ? 'Edit event' : 'New event'} onClose={onClose}>
+    <Panel title={event ? 'Edit event' : 'New event'} onClose={onClose} footer={footer}>
       {NAMES.map(({ name, label }) => (
         <form.Field key={name} name={name} validators={required(`Enter a ${name}.`)}>
           {(field) => <Field label={label} maxLength={LIMITS.nameLength} {...bind(field)} />}
@@ -74,6 +87,12 @@ export function EventForm({ event, onSaved, onClose }: Props) {
       <form.Field name="end">
         {(field) => <WallTimeField label="End" value={field.state.value} onChange={field.handleChange} />}
       </form.Field>
+      {sold > 0 && (
+        <Callout>
+          With {plural(sold, 'ticket')} sold, it can start later but not earlier. Tickets stay good, and their
+          holders are told of a new start or venue.
+        </Callout>
+      )}
       <form.Field name="about">
         {(field) => (
           <Field
@@ -97,13 +116,6 @@ export function EventForm({ event, onSaved, onClose }: Props) {
           />
         )}
       </form.Field>
-      <SaveButton
-        label="Save event"
-        form={form}
-        saving={save}
-        uploading={uploading}
-        whenInvalid="Fill in the title, venue and city above."
-      />
     </Panel>
   );
 }

@@ -4,10 +4,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useApi, useChange } from '../../../api/client';
+import { useNow } from '../../../api/clock';
 import { CancelShow } from '../../../core/console/cancel-show';
 import { useWorkplace } from '../../../core/console/pages';
 import { Panel } from '../../../core/console/panel';
-import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
 import { Callout, Failure } from '../../../ui/callout';
 import { Icon } from '../../../ui/icon';
@@ -17,8 +17,8 @@ import { Loaded } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { WhenAndWhere } from '../when-and-where';
 import { EventForm } from './event-form';
+import { SaleStanding } from './marks';
 import { TierForm } from './tier-form';
-import { isOver, soldOf, standingOf } from './words';
 
 type Editing = 'details' | { tier?: OwnTier };
 
@@ -46,11 +46,11 @@ interface Props {
 }
 
 function Overview({ event, onEdit }: Props) {
-  const editable = !isOver(event);
+  const editable = Date.parse(event.endsAt) > useNow() && !event.cancelled;
   return (
     <>
       <Row>
-        <Badge {...standingOf(event)} />
+        <SaleStanding event={event} />
       </Row>
       <WhenAndWhere event={event} />
       {event.tiers.length > 0 && (
@@ -69,7 +69,7 @@ function Overview({ event, onEdit }: Props) {
 function TierItem({ tier, onEdit }: { tier: OwnTier; onEdit?: () => void }) {
   const facts = [
     formatNaira(tier.priceKobo),
-    `${soldOf([tier])} sold`,
+    `${formatCount(tier.sold)} of ${formatCount(tier.capacity)} sold`,
     tier.reserved > 0 && `${formatCount(tier.reserved)} awaiting a card`,
     tier.withdrawn && 'withdrawn',
   ];
@@ -90,8 +90,8 @@ function Actions({ event, onEdit }: Props) {
   return (
     <Column gap={8}>
       {bare && <Callout>It goes on sale once it has a tier, such as Regular or VIP.</Callout>}
-      <Button variant={bare ? 'main' : 'plain'} icon={Plus} label="Add a tier" onPress={() => onEdit({})} />
-      <Button icon={Pencil} label="Edit details" onPress={() => onEdit('details')} />
+      <Button variant={bare ? 'main' : 'plain'} icon={Plus} label="Add tier" onPress={() => onEdit({})} />
+      <Button icon={Pencil} label="Edit or postpone" onPress={() => onEdit('details')} />
       <Failure error={save.error} />
       <Button
         variant={withdrawn ? 'plain' : 'danger'}

@@ -1,40 +1,43 @@
 import type { OwnEvent } from '@faaji/contract/api/events';
 import { formatWhen } from '@faaji/contract/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
 import { usePages } from '../../../api/client';
 import { serverNow } from '../../../api/clock';
 import { ConsoleScreen } from '../../../core/console/console-screen';
-import { useLiveStore } from '../../../core/console/live-store';
+import { useFilter } from '../../../core/console/filters';
 import { AddButton, useOpenRow } from '../../../core/console/open-row';
 import { type ConsolePage, useWorkplace } from '../../../core/console/pages';
-import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
-import { Badge } from '../../../ui/badge';
-import { Chip } from '../../../ui/chip';
-import { Row } from '../../../ui/layout';
+import { Pictured, Table, type TableColumn } from '../../../core/console/table';
+import { Picture } from '../../../ui/picture';
 import { Empty } from '../../../ui/states';
 import { EventForm } from './event-form';
 import { EventPanel } from './event-panel';
-import { soldOf, standingOf } from './words';
+import { SaleStanding, TicketGauge } from './marks';
 
 const COLUMNS: TableColumn<OwnEvent>[] = [
   {
     title: 'Event',
-    share: 2,
-    cell: (event) => <TwoLines title={event.title} detail={formatWhen(event.startsAt, serverNow())} />,
+    share: 2.9,
+    cell: (event) => (
+      <Pictured title={event.title} detail={formatWhen(event.startsAt, serverNow())}>
+        <Picture url={event.imageUrl} width={64} height={44} corner={8} placeholder={CalendarDays} />
+      </Pictured>
+    ),
   },
-  { title: 'Status', share: 1.25, cell: (event) => <Badge {...standingOf(event)} /> },
-  { title: 'Sold', right: true, cell: (event) => soldOf(event.tiers) },
+  { title: 'Tickets', share: 1.8, cell: (event) => <TicketGauge event={event} /> },
+  { title: 'Status', share: 1.25, right: true, cell: (event) => <SaleStanding event={event} /> },
 ];
 
 function Events() {
   const { openId, isNew, onOpen, close } = useOpenRow();
-  const [when, setWhen] = useState<'upcoming' | 'past'>('upcoming');
+  const [when, chips] = useFilter([
+    { label: 'Upcoming', value: 'upcoming' },
+    { label: 'Past', value: 'past' },
+  ]);
   const events = usePages('GET /stores/:storeId/events', {
     params: { storeId: useWorkplace().id },
     query: { when },
   });
-  useLiveStore();
 
   const panel = isNew ? (
     <EventForm onSaved={onOpen} onClose={close} />
@@ -42,16 +45,17 @@ function Events() {
     <EventPanel key={openId} eventId={openId} onClose={close} />
   ) : null;
   return (
-    <ConsoleScreen title="Events" actions={<AddButton label="New event" />} panel={panel}>
-      <Row>
-        <Chip label="Upcoming" selected={when === 'upcoming'} onPress={() => setWhen('upcoming')} />
-        <Chip label="Past" selected={when === 'past'} onPress={() => setWhen('past')} />
-      </Row>
+    <ConsoleScreen
+      title="Events"
+      subtitle="Open one to set its tiers, postpone it or cancel it"
+      actions={<AddButton label="Add event" />}
+      panel={panel}
+    >
+      {chips}
       <Table
         query={events}
         columns={COLUMNS}
-        openId={openId}
-        onOpen={onOpen}
+        opens
         empty={
           <Empty
             icon={CalendarDays}

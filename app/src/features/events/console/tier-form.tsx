@@ -7,9 +7,9 @@ import { useForm } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useChange } from '../../../api/client';
+import { OfferedBox } from '../../../core/console/offered-box';
 import { Panel } from '../../../core/console/panel';
 import { SaveButton } from '../../../core/console/save-button';
-import { Checkbox } from '../../../ui/choice';
 import { Field } from '../../../ui/field';
 import { AmountField } from '../../../ui/fields';
 import { bind, checkedBy, required } from '../../../ui/form';
@@ -45,8 +45,9 @@ export function TierForm({ event, tier, onSaved, onClose }: Props) {
       }),
   });
 
+  const footer = <SaveButton label="Save tier" form={form} saving={save} />;
   return (
-    <Panel title={tier ? 'Edit tier' : 'New tier'} onClose={onClose}>
+    <Panel title={tier ? 'Edit tier' : 'New tier'} onClose={onClose} footer={footer}>
       <form.Field name="name" validators={required('Enter a name.')}>
         {(field) => (
           <Field
@@ -75,12 +76,7 @@ export function TierForm({ event, tier, onSaved, onClose }: Props) {
           />
         )}
       </form.Field>
-      <form.Field name="withdrawn">
-        {(field) => (
-          <Checkbox label="On sale" value={!field.state.value} onChange={(on) => field.handleChange(!on)} />
-        )}
-      </form.Field>
-      <SaveButton label="Save tier" form={form} saving={save} />
+      <form.Field name="withdrawn">{(field) => <OfferedBox label="On sale" field={field} />}</form.Field>
     </Panel>
   );
 }

@@ -66,7 +66,7 @@ function DeliveryForm({ storeId, saved }: { storeId: string; saved: Delivery }) 
           />
         )}
       </form.Field>
-      <SaveButton label="Save" form={form} saving={saving} />
+      <SaveButton label="Save hours and fee" form={form} saving={saving} />
     </Column>
   );
 }

@@ -6,11 +6,11 @@ import { valueOf } from '@faaji/contract/parsed';
 import { useForm } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useChange } from '../../../api/client';
+import { OfferedBox } from '../../../core/console/offered-box';
 import { Panel } from '../../../core/console/panel';
-import { SaveButton } from '../../../core/console/save-button';
+import { afterSaving, SaveButton } from '../../../core/console/save-button';
 import { UploadField } from '../../../core/console/upload-field';
 import { Chip, Rail } from '../../../ui/chip';
-import { Checkbox } from '../../../ui/choice';
 import { Field } from '../../../ui/field';
 import { AmountField } from '../../../ui/fields';
 import { bind, checkedBy } from '../../../ui/form';
@@ -34,8 +34,9 @@ const draftOf = (item: MenuItem | undefined, sections: MenuSection[]) => ({
 });
 
 export function ItemPanel({ storeId, sections, item, onClose }: MenuPanelProps & { item?: MenuItem }) {
-  const add = useChange('POST /stores/:storeId/menu/items', onClose);
-  const edit = useChange('PUT /stores/:storeId/menu/items/:id', onClose);
+  const onSaved = afterSaving('Item saved', onClose);
+  const add = useChange('POST /stores/:storeId/menu/items', onSaved);
+  const edit = useChange('PUT /stores/:storeId/menu/items/:id', onSaved);
   const [uploading, setUploading] = useState(false);
   const saving = item ? edit : add;
   const form = useForm({
@@ -47,8 +48,9 @@ export function ItemPanel({ storeId, sections, item, onClose }: MenuPanelProps &
     },
   });
 
+  const footer = <SaveButton label="Save item" form={form} saving={saving} uploading={uploading} />;
   return (
-    <Panel title={item ? 'Edit item' : 'New item'} onClose={onClose}>
+    <Panel title={item ? 'Edit item' : 'New item'} onClose={onClose} footer={footer}>
       <form.Field name="name" validators={checkedBy(parseMenuName)}>
         {(field) => <Field {...bind(field)} label="Name" maxLength={LIMITS.nameLength} />}
       </form.Field>
@@ -91,12 +93,7 @@ export function ItemPanel({ storeId, sections, item, onClose }: MenuPanelProps &
           />
         )}
       </form.Field>
-      <form.Field name="withdrawn">
-        {(field) => (
-          <Checkbox label="Withdraw from the menu" value={field.state.value} onChange={field.handleChange} />
-        )}
-      </form.Field>
-      <SaveButton label="Save item" form={form} saving={saving} uploading={uploading} />
+      <form.Field name="withdrawn">{(field) => <OfferedBox label="On the menu" field={field} />}</form.Field>
     </Panel>
   );
 }

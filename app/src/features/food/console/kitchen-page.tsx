@@ -1,18 +1,15 @@
 import type { KitchenOrder } from '@faaji/contract/api/food';
 import { ACCEPT_WITHIN_MINUTES, nameLine, type OrderStatus } from '@faaji/contract/food';
-import { LIMITS } from '@faaji/contract/limits';
 import { formatNaira } from '@faaji/contract/money';
 import { formatDateTime } from '@faaji/contract/time';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { useState } from 'react';
-import { usePages } from '../../../api/client';
 import { ConsoleScreen } from '../../../core/console/console-screen';
-import { useLiveStore } from '../../../core/console/live-store';
-import { type ConsolePage, useIsWide, useWorkplace } from '../../../core/console/pages';
+import { useFilter } from '../../../core/console/filters';
+import { type ConsolePage, useIsWide } from '../../../core/console/pages';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
 import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
-import { Chip } from '../../../ui/chip';
 import { Column } from '../../../ui/layout';
 import { Empty, Loaded } from '../../../ui/states';
 import { Heading, Text } from '../../../ui/text';
@@ -20,33 +17,24 @@ import { useColours } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
 import { ORDER_STATUSES, orderNumber } from '../orders/statuses';
 import { OrderCard } from './order-card';
+import { OrderBell, useOrders, WaitingCount } from './orders';
 import { RefuseSheet } from './refuse-sheet';
 
 function Kitchen() {
-  const { id: storeId } = useWorkplace();
-  useLiveStore();
-  const [live, setLive] = useState(true);
+  const [live, chips] = useFilter([
+    { label: 'Under way', value: true },
+    { label: 'Finished', value: false },
+  ]);
   return (
     <ConsoleScreen
       title="Kitchen"
-      subtitle={`An order that is not accepted in ${ACCEPT_WITHIN_MINUTES} minutes is refunded.`}
-      actions={
-        <>
-          <Chip label="Under way" selected={live} onPress={() => setLive(true)} />
-          <Chip label="Finished" selected={!live} onPress={() => setLive(false)} />
-        </>
-      }
+      subtitle={`A bell rings until each order is accepted. After ${ACCEPT_WITHIN_MINUTES} minutes, it is refunded.`}
+      actions={chips}
     >
-      {live ? <Board storeId={storeId} /> : <Finished storeId={storeId} />}
+      {live ? <Board /> : <Finished />}
     </ConsoleScreen>
   );
 }
-
-const useOrders = (storeId: string, live: boolean) =>
-  usePages('GET /stores/:storeId/food-orders', {
-    params: { storeId },
-    query: { live, limit: LIMITS.pageItems },
-  });
 
 const LANES: { title: string; statuses: OrderStatus[]; empty: string }[] = [
   { title: 'New', statuses: ['placed'], empty: 'Orders appear here the moment they are paid.' },
@@ -54,8 +42,8 @@ const LANES: { title: string; statuses: OrderStatus[]; empty: string }[] = [
   { title: 'With the rider', statuses: ['dispatched'], empty: 'Nothing on the road.' },
 ];
 
-function Board({ storeId }: { storeId: string }) {
-  const orders = useOrders(storeId, true);
+function Board() {
+  const orders = useOrders(true);
   const [refusing, setRefusing] = useState<KitchenOrder>();
   const wide = useIsWide();
   const { sunken } = useColours();
@@ -113,13 +101,18 @@ const COLUMNS: TableColumn<KitchenOrder>[] = [
   },
   { title: 'Items', share: 2, cell: ({ items }) => items.map(nameLine).join(', ') },
   { title: 'Status', cell: ({ status }) => <Badge {...ORDER_STATUSES[status]} /> },
-  { title: 'Details', share: 2, cell: ({ cancellation, address }) => cancellation?.detail ?? address },
+  {
+    title: 'Details',
+    share: 2,
+    titled: true,
+    cell: ({ cancellation, address }) => cancellation?.detail ?? address,
+  },
   { title: 'Total', right: true, cell: ({ totalKobo }) => formatNaira(totalKobo) },
 ];
 
-const Finished = ({ storeId }: { storeId: string }) => (
+const Finished = () => (
   <Table
-    query={useOrders(storeId, false)}
+    query={useOrders(false)}
     columns={COLUMNS}
     empty={
       <Empty
@@ -137,4 +130,6 @@ export const kitchenPage: ConsolePage = {
   icon: ChefHat,
   place: ['restaurant'],
   Page: Kitchen,
+  Count: WaitingCount,
+  Alarm: OrderBell,
 };

@@ -4,7 +4,7 @@ import { useForm } from '@tanstack/react-form';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useChange } from '../../../api/client';
 import { Panel } from '../../../core/console/panel';
-import { SaveButton } from '../../../core/console/save-button';
+import { afterSaving, SaveButton } from '../../../core/console/save-button';
 import { IconButton } from '../../../ui/button';
 import { Field } from '../../../ui/field';
 import { bind, checkedBy } from '../../../ui/form';
@@ -12,7 +12,7 @@ import { Text } from '../../../ui/text';
 import type { MenuPanelProps } from './item-panel';
 
 export function SectionsPanel({ storeId, sections, onClose }: MenuPanelProps) {
-  const saving = useChange('PUT /stores/:storeId/menu/sections', onClose);
+  const saving = useChange('PUT /stores/:storeId/menu/sections', afterSaving('Sections saved', onClose));
   const form = useForm({
     defaultValues: { sections: sections.map(({ id, name }) => ({ id, name })) },
     onSubmit: ({ value }) => saving.mutate({ params: { storeId }, body: value }),

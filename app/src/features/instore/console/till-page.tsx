@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { ConsoleScreen } from '../../../core/console/console-screen';
-import { type ConsolePage, useWorkplace } from '../../../core/console/pages';
+import { type ConsolePage, goToPage, useWorkplace } from '../../../core/console/pages';
 import { SalePanel } from '../../../core/console/sale-panel';
 import { SalesTable } from '../../../core/console/sales-table';
 import { Empty } from '../../../ui/states';
@@ -23,7 +22,7 @@ function Till() {
             detail="Put your poster by the till, and keep this page open."
             action={{
               label: 'Get the poster',
-              onPress: () => router.navigate(`/console/${id}/${posterPage.slug}`),
+              onPress: () => goToPage(id, posterPage.slug),
             }}
           />
         }

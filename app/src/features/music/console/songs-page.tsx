@@ -1,5 +1,5 @@
 import type { ManagedSong } from '@faaji/contract/api/music';
-import { formatDay, formatTime } from '@faaji/contract/time';
+import { formatWhen } from '@faaji/contract/time';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -9,9 +9,8 @@ import { serverNow } from '../../../api/clock';
 import { ConsoleScreen } from '../../../core/console/console-screen';
 import { AddButton, useOpenRow } from '../../../core/console/open-row';
 import type { ConsolePage } from '../../../core/console/pages';
-import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
+import { Pictured, Table, type TableColumn } from '../../../core/console/table';
 import { Badge } from '../../../ui/badge';
-import { Column, Row } from '../../../ui/layout';
 import { Picture } from '../../../ui/picture';
 import { Empty } from '../../../ui/states';
 import { formatLength } from '../words';
@@ -28,38 +27,32 @@ const COLUMNS: TableColumn<ManagedSong>[] = [
     title: 'Song',
     share: 2,
     cell: (song) => (
-      <Row gap={12} style={{ alignSelf: 'stretch' }}>
+      <Pictured title={song.title} detail={`${song.artist} · ${formatLength(song.durationMs)}`}>
         <Picture url={song.coverUrl} width={44} height={44} corner={8} placeholder={Music} />
-        <Column grow>
-          <TwoLines title={song.title} detail={`${song.artist} · ${formatLength(song.durationMs)}`} />
-        </Column>
-      </Row>
+      </Pictured>
     ),
   },
   {
     title: 'Release',
-    cell: (song) => (
-      <TwoLines title={formatDay(song.releaseAt, serverNow())} detail={formatTime(song.releaseAt)} />
-    ),
+    cell: (song) => formatWhen(song.releaseAt, serverNow()),
   },
-  { title: 'Status', cell: (song) => <Badge {...STATUSES[song.status]} /> },
+  { title: 'Status', right: true, cell: (song) => <Badge {...STATUSES[song.status]} /> },
 ];
 
 function Songs() {
   const songs = usePages('GET /admin/songs', {});
-  const { openId, row: song, isNew, onOpen, close } = useOpenRow(songs.data);
+  const { openId, row: song, isNew, close } = useOpenRow(songs.data);
   return (
     <ConsoleScreen
       title="Songs"
       subtitle="Until its release, only admins can see or hear a song."
-      actions={<AddButton label="Add a song" />}
+      actions={<AddButton label="Add song" />}
       panel={(song || isNew) && <SongPanel key={openId} song={song} onClose={close} />}
     >
       <Table
         query={songs}
         columns={COLUMNS}
-        openId={openId}
-        onOpen={onOpen}
+        opens
         empty={<Empty icon={Music} title="No songs yet" detail="Add a song, and choose when it comes out." />}
       />
     </ConsoleScreen>

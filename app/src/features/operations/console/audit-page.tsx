@@ -11,8 +11,11 @@ import { Empty } from '../../../ui/states';
 const COLUMNS: TableColumn<AuditEntry>[] = [
   { title: 'What', share: 2, cell: ({ action, subject }) => <TwoLines title={action} detail={subject} /> },
   { title: 'Why', share: 2, cell: ({ reason }) => reason },
-  { title: 'Who', cell: ({ admin }) => admin },
-  { title: 'When', right: true, cell: ({ createdAt }) => formatWhen(createdAt, serverNow()) },
+  {
+    title: 'Who',
+    right: true,
+    cell: ({ admin, createdAt }) => <TwoLines title={admin} detail={formatWhen(createdAt, serverNow())} />,
+  },
 ];
 
 function AuditLog() {

@@ -3,12 +3,15 @@ import { formatNaira } from '@faaji/contract/money';
 import { formatPhone } from '@faaji/contract/phone';
 import { inFours } from '@faaji/contract/short-codes';
 import { plural } from '@faaji/contract/words';
+import User from 'lucide-react-native/icons/user';
 import { useApi } from '../../../api/client';
 import { Steps } from '../../../core/checkout/receipt/timeline';
 import { paidAt, standing } from '../../../core/checkout/receipt/words';
+import { goToPage } from '../../../core/console/pages';
 import { Panel } from '../../../core/console/panel';
 import { Amount } from '../../../ui/amount';
 import { Badge } from '../../../ui/badge';
+import { Button } from '../../../ui/button';
 import { Column, Divider, Row } from '../../../ui/layout';
 import { Fact, Section } from '../../../ui/rows';
 import { Loaded } from '../../../ui/states';
@@ -55,10 +58,10 @@ const Headline = ({ payment }: { payment: PaymentCase }) => (
 );
 
 function Details({ payment }: { payment: PaymentCase }) {
-  const { phone, balanceKobo, facts, tokens, feeKobo, paidWith, attempts, externalRef } = payment;
+  const { userId, phone, balanceKobo, facts, tokens, feeKobo, paidWith, attempts, externalRef } = payment;
   return (
     <Section title="Details">
-      <Fact label="Phone" value={formatPhone(phone)} />
+      <Fact label="Phone" value={formatPhone(phone) || 'Erased'} />
       <Fact label="Balance now" value={formatNaira(balanceKobo)} />
       <Fact label="Made" value={paidAt(payment)} />
       {paidWith && <Fact label="Source" value={paidWith} />}
@@ -71,6 +74,12 @@ function Details({ payment }: { payment: PaymentCase }) {
       ))}
       {attempts > 0 && <Fact label="Provider asked again" value={plural(attempts, 'time')} />}
       {externalRef && <Fact label="Provider’s reference" value={externalRef} />}
+      <Button
+        compact
+        icon={User}
+        label="Open this customer"
+        onPress={() => goToPage('admin', 'customers', { open: userId })}
+      />
     </Section>
   );
 }

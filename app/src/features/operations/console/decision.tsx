@@ -16,6 +16,11 @@ import { Text } from '../../../ui/text';
 import { showToast } from '../../../ui/toast';
 import { reversalOf } from './reversal';
 
+interface Props {
+  payment: PaymentCase;
+  flagId?: string;
+}
+
 type Action = 'resolve' | 'ask' | 'reverse';
 
 /** One reason, typed once, for whichever of the three actions is then pressed. */
@@ -57,16 +62,20 @@ function useDecision({ id, status }: PaymentCase, flagId = '') {
   return { form, button, error: Object.values(changes).find((change) => change.error)?.error };
 }
 
-export function Decision({ payment, flagId }: { payment: PaymentCase; flagId?: string }) {
+export function Decision({ payment, flagId }: Props) {
   const open = payment.flags.filter(({ resolvedAt }) => !resolvedAt);
   const flag = open.find(({ id }) => id === flagId) ?? open[0];
-  const reversal = reversalOf(payment);
-  const pending = payment.status === 'pending';
-  const { form, button, error } = useDecision(payment, flag?.id);
-
   if (!payment.request)
     return <Callout>This entry is not a payment, so it cannot be reversed by itself.</Callout>;
-  if (!flag && !reversal && !payment.awaiting) return null;
+  return flag || reversalOf(payment) || payment.awaiting ? (
+    <DecisionForm payment={payment} flagId={flag?.id} />
+  ) : null;
+}
+
+function DecisionForm({ payment, flagId }: Props) {
+  const reversal = reversalOf(payment);
+  const pending = payment.status === 'pending';
+  const { form, button, error } = useDecision(payment, flagId);
   return (
     <Column gap={8}>
       <form.Field name="reason" validators={reasonGiven}>
@@ -80,7 +89,7 @@ export function Decision({ payment, flagId }: { payment: PaymentCase; flagId?: s
       <Failure error={error} />
       <Row align="flex-end">
         {payment.awaiting && <Button compact grow icon={RotateCw} label="Ask again" {...button('ask')} />}
-        {flag && (
+        {flagId && (
           <Button
             compact
             grow

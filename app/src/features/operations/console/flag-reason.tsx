@@ -5,9 +5,8 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Send from 'lucide-react-native/icons/send';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { TwoLines } from '../../../core/console/table';
+import { Pictured } from '../../../core/console/table';
 import { type Glyph, IconDisc } from '../../../ui/icon';
-import { Column, Row } from '../../../ui/layout';
 import type { Tone } from '../../../ui/tokens';
 
 /** Red where money is in the wrong place, and amber where it only may be. */
@@ -23,11 +22,8 @@ const REASONS: Record<Flag['reason'], { title: string; glyph: Glyph; tone: Tone 
 export function FlagReason({ flag: { reason, detail, resolution } }: { flag: Flag }) {
   const { title, glyph, tone } = REASONS[reason];
   return (
-    <Row gap={12} style={{ alignSelf: 'stretch' }}>
+    <Pictured title={title} detail={resolution ? `Resolved: ${resolution}` : detail}>
       <IconDisc glyph={glyph} tone={resolution ? 'muted' : tone} size={32} />
-      <Column grow>
-        <TwoLines title={title} detail={resolution ? `Resolved: ${resolution}` : detail} />
-      </Column>
-    </Row>
+    </Pictured>
   );
 }

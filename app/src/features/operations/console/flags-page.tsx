@@ -3,23 +3,22 @@ import { formatCount, formatNaira } from '@faaji/contract/money';
 import { formatWhen, SECOND_MS } from '@faaji/contract/time';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
-import { useState } from 'react';
 import { useApi, usePages } from '../../../api/client';
 import { serverNow } from '../../../api/clock';
 import { ConsoleScreen } from '../../../core/console/console-screen';
+import { useFilter } from '../../../core/console/filters';
 import { useOpenRow } from '../../../core/console/open-row';
 import type { ConsolePage } from '../../../core/console/pages';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
-import { useLeave } from '../../../core/console/unsaved';
 import { SERVICES } from '../../../core/services';
 import { Badge } from '../../../ui/badge';
-import { Chip } from '../../../ui/chip';
-import { Column, Row } from '../../../ui/layout';
+import { SearchField } from '../../../ui/fields';
+import { Column } from '../../../ui/layout';
 import { Empty, Loaded } from '../../../ui/states';
 import { BooksCard, useLastCheck } from './books-card';
 import { CasePanel } from './case-panel';
 import { FlagReason } from './flag-reason';
-import { findTransactions, PaymentSearch } from './payment-search';
+import { findTransactions, PAYMENT_SEARCH } from './payment-search';
 
 const KEPT_CURRENT = { refetchInterval: 30 * SECOND_MS };
 
@@ -60,11 +59,16 @@ function OpenCount() {
 }
 
 function Flags() {
-  const [status, setStatus] = useState<keyof typeof NONE>('open');
-  const flags = usePages('GET /admin/flags', { query: { status } }, KEPT_CURRENT);
-  const { openId, row, onOpen, close } = useOpenRow(flags.data);
   const counts = useCounts();
-  const leave = useLeave();
+  const [status, chips] = useFilter([
+    { label: counts ? `To review · ${formatCount(counts.open)}` : 'To review', value: 'open' },
+    {
+      label: counts ? `Resolved · ${formatCount(counts.resolvedToday)} today` : 'Resolved',
+      value: 'resolved',
+    },
+  ]);
+  const flags = usePages('GET /admin/flags', { query: { status } }, KEPT_CURRENT);
+  const { row, close } = useOpenRow(flags.data);
   const lastCheck = useLastCheck();
   return (
     <ConsoleScreen
@@ -72,26 +76,16 @@ function Flags() {
       subtitle="A flag blocks nothing by itself"
       actions={
         <Column style={{ width: 270 }}>
-          <PaymentSearch
-            onSubmitEditing={({ nativeEvent }) => leave(() => findTransactions(nativeEvent.text))}
+          <SearchField
+            {...PAYMENT_SEARCH}
+            onSubmitEditing={({ nativeEvent }) => findTransactions(nativeEvent.text)}
           />
         </Column>
       }
       panel={row && <CasePanel key={row.id} id={row.paymentId} flagId={row.id} onClose={close} />}
     >
-      <Row wrap>
-        <Chip
-          label={counts ? `To review · ${formatCount(counts.open)}` : 'To review'}
-          selected={status === 'open'}
-          onPress={() => setStatus('open')}
-        />
-        <Chip
-          label={counts ? `Resolved · ${formatCount(counts.resolvedToday)} today` : 'Resolved'}
-          selected={status === 'resolved'}
-          onPress={() => setStatus('resolved')}
-        />
-      </Row>
-      <Table query={flags} columns={COLUMNS} empty={NONE[status]} openId={openId} onOpen={onOpen} />
+      {chips}
+      <Table query={flags} columns={COLUMNS} empty={NONE[status]} opens />
       <Loaded query={lastCheck} skeleton={[200]}>
         {(books) => <BooksCard books={books} />}
       </Loaded>

@@ -10,47 +10,40 @@ import { useOpenRow } from '../../../core/console/open-row';
 import type { ConsolePage } from '../../../core/console/pages';
 import { Panel } from '../../../core/console/panel';
 import { ReasonField, reasonGiven } from '../../../core/console/reason-field';
-import { SaveButton } from '../../../core/console/save-button';
-import { Table, type TableColumn } from '../../../core/console/table';
+import { afterSaving, SaveButton } from '../../../core/console/save-button';
+import { Pictured, Table, type TableColumn } from '../../../core/console/table';
 import { SERVICES } from '../../../core/services';
 import { Badge } from '../../../ui/badge';
 import { Checkbox } from '../../../ui/choice';
 import { AmountField } from '../../../ui/fields';
 import { bind, checkedBy } from '../../../ui/form';
 import { IconDisc } from '../../../ui/icon';
-import { Column, Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { showToast } from '../../../ui/toast';
 
 const COLUMNS: TableColumn<Service>[] = [
   {
     title: 'Service',
     share: 2,
-    cell: ({ id }) => (
-      <Row gap={12}>
+    cell: ({ id, feeKobo }) => (
+      <Pictured title={SERVICES[id].label} detail={feeKobo > 0 ? `${formatNaira(feeKobo)} fee` : 'No fee'}>
         <IconDisc glyph={SERVICES[id].icon} size={32} />
-        <Text variant="small" strong>
-          {SERVICES[id].label}
-        </Text>
-      </Row>
+      </Pictured>
     ),
   },
   {
     title: 'Status',
+    right: true,
     cell: ({ switchedOff }) =>
       switchedOff ? <Badge tone="muted" label="Switched off" /> : <Badge tone="good" label="On" />,
   },
-  { title: 'Fee', right: true, cell: ({ feeKobo }) => (feeKobo > 0 ? formatNaira(feeKobo) : 'Free') },
 ];
 
 const parseFee = (typed: string) => parseNaira(typed, FEE_RANGE);
 
 function ServicePanel({ id, feeKobo, switchedOff, onClose }: Service & { onClose: () => void }) {
   const { label } = SERVICES[id];
-  const saving = useChange('PATCH /admin/services', () => {
-    showToast({ title: `${label} saved` });
-    onClose();
-  });
+  const saving = useChange('PATCH /admin/services', afterSaving(`${label} saved`, onClose));
   const form = useForm({
     defaultValues: { fee: typedNaira(feeKobo), on: !switchedOff, reason: '' },
     onSubmit: ({ value: { fee, on, reason } }) =>
@@ -85,14 +78,14 @@ function ServicePanel({ id, feeKobo, switchedOff, onClose }: Service & { onClose
 
 function Services() {
   const services = usePages('GET /admin/services', {});
-  const { openId, row, onOpen, close } = useOpenRow(services.data);
+  const { openId, row, close } = useOpenRow(services.data);
   return (
     <ConsoleScreen
       title="Services"
       subtitle="Fees, and the switches for Lottery and Donate"
       panel={row && <ServicePanel key={openId} {...row} onClose={close} />}
     >
-      <Table query={services} columns={COLUMNS} empty={null} openId={openId} onOpen={onOpen} />
+      <Table query={services} columns={COLUMNS} empty={null} opens />
     </ConsoleScreen>
   );
 }

@@ -1,27 +1,26 @@
 import type { FoundPayment } from '@faaji/contract/api/support';
 import { formatNaira } from '@faaji/contract/money';
 import { formatWhen } from '@faaji/contract/time';
-import { useLocalSearchParams } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
 import { usePages } from '../../../api/client';
 import { serverNow } from '../../../api/clock';
 import { STATUSES } from '../../../core/checkout/statuses';
 import { ConsoleScreen } from '../../../core/console/console-screen';
+import { useFilter, useSearch } from '../../../core/console/filters';
 import { useOpenRow } from '../../../core/console/open-row';
 import type { ConsolePage } from '../../../core/console/pages';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
 import { Badge } from '../../../ui/badge';
-import { Chip } from '../../../ui/chip';
-import { Row } from '../../../ui/layout';
-import { useSettled } from '../../../ui/settled';
 import { Empty } from '../../../ui/states';
 import { Text } from '../../../ui/text';
 import { CasePanel } from './case-panel';
-import { PaymentSearch } from './payment-search';
+import { PAYMENT_SEARCH } from './payment-search';
 
-const FILTERS = [undefined, 'pending', 'failed', 'reversed'] as const;
+const UNUSUAL = (['pending', 'failed', 'reversed'] as const).map((value) => ({
+  label: STATUSES[value].label,
+  value,
+}));
 
 const COLUMNS: TableColumn<FoundPayment>[] = [
   {
@@ -45,23 +44,17 @@ const COLUMNS: TableColumn<FoundPayment>[] = [
 ];
 
 function Transactions() {
-  const [typed, setTyped] = useState(useLocalSearchParams<{ search?: string }>().search ?? '');
-  const [status, setStatus] = useState<(typeof FILTERS)[number]>();
-  const search = useSettled(typed.trim());
+  const { search, box } = useSearch(PAYMENT_SEARCH);
+  const [status, chips] = useFilter([{ label: 'All', value: undefined }, ...UNUSUAL]);
   const payments = usePages('GET /admin/payments', { query: { search, status } });
-  const { openId, onOpen, close } = useOpenRow();
+  const { openId, close } = useOpenRow();
 
-  function showAll() {
-    setTyped('');
-    setStatus(undefined);
-  }
   const empty =
     search || status ? (
       <Empty
         icon={Search}
         title="No transaction matches"
-        detail="Search by part of a name, a whole phone number, or the reference on a receipt."
-        action={{ label: 'Show all', onPress: showAll }}
+        detail="Choose All, and search by part of a name, a whole phone number, or the reference on a receipt."
       />
     ) : (
       <Empty icon={ReceiptText} title="No transactions yet" detail="Each shows here as soon as it is paid." />
@@ -73,18 +66,9 @@ function Transactions() {
       subtitle="Find a payment, follow its money, and put it right"
       panel={openId ? <CasePanel key={openId} id={openId} onClose={close} /> : null}
     >
-      <PaymentSearch value={typed} onChangeText={setTyped} />
-      <Row wrap>
-        {FILTERS.map((filter) => (
-          <Chip
-            key={filter ?? 'all'}
-            label={filter ? STATUSES[filter].label : 'All'}
-            selected={filter === status}
-            onPress={() => setStatus(filter)}
-          />
-        ))}
-      </Row>
-      <Table query={payments} columns={COLUMNS} empty={empty} openId={openId} onOpen={onOpen} />
+      {box}
+      {chips}
+      <Table query={payments} columns={COLUMNS} empty={empty} opens />
     </ConsoleScreen>
   );
 }

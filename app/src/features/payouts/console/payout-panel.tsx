@@ -1,18 +1,11 @@
 import type { Payee } from '@faaji/contract/api/payouts';
-import { LIMITS } from '@faaji/contract/limits';
-import { formatNaira, parseNaira, typedNaira } from '@faaji/contract/money';
-import { valueOf } from '@faaji/contract/parsed';
-import { useForm, useStore } from '@tanstack/react-form';
+import { formatNaira } from '@faaji/contract/money';
 import { useState } from 'react';
 import { useChange, usePages } from '../../../api/client';
 import { Panel } from '../../../core/console/panel';
-import { ReasonField, reasonGiven } from '../../../core/console/reason-field';
-import { SaveButton } from '../../../core/console/save-button';
+import { PayoutForm } from '../../../core/console/payout-form';
+import { afterSaving } from '../../../core/console/save-button';
 import { Callout } from '../../../ui/callout';
-import { Field } from '../../../ui/field';
-import { AmountField } from '../../../ui/fields';
-import { bind, checkedBy, required } from '../../../ui/form';
-import { showToast } from '../../../ui/toast';
 import { PayoutList } from './payout-list';
 
 interface Props {
@@ -21,11 +14,20 @@ interface Props {
 }
 
 export function PayoutPanel({ store, onClose }: Props) {
-  const payouts = usePages('GET /admin/stores/:storeId/payouts', { params: { storeId: store.id } });
+  const params = { storeId: store.id };
+  const payouts = usePages('GET /admin/stores/:storeId/payouts', { params });
+  // A refund can take what is payable while the reference of a transfer already made is being typed.
+  const [wasPayable] = useState(store.payableKobo > 0);
+  const record = useChange('POST /admin/stores/:storeId/payouts', afterSaving('Payout recorded', onClose));
   return (
     <Panel title={store.name} onClose={onClose}>
-      {store.payableKobo > 0 ? (
-        <PayoutForm store={store} onClose={onClose} />
+      {store.suspended && <Callout tone="wait">This store is suspended.</Callout>}
+      {wasPayable || store.payableKobo > 0 ? (
+        <PayoutForm
+          payableKobo={store.payableKobo}
+          saving={record}
+          onSave={(body) => record.mutate({ params, body })}
+        />
       ) : (
         <Callout>
           {store.owedKobo < 0
@@ -35,52 +37,5 @@ export function PayoutPanel({ store, onClose }: Props) {
       )}
       <PayoutList query={payouts} />
     </Panel>
-  );
-}
-
-function PayoutForm({ store, onClose }: Props) {
-  const parseAmount = (typed: string) => parseNaira(typed, { minKobo: 1, maxKobo: store.payableKobo });
-  const record = useChange('POST /admin/stores/:storeId/payouts', ({ amountKobo }) => {
-    showToast({ title: 'Payout recorded', detail: `${formatNaira(amountKobo)} to ${store.name}` });
-    onClose();
-  });
-  // The amount that went to the bank must not change under the admin's hands.
-  const [defaultValues] = useState({ amount: typedNaira(store.payableKobo), bankReference: '', reason: '' });
-  const form = useForm({
-    defaultValues,
-    onSubmit: ({ value: { amount, ...rest } }) =>
-      record.mutate({
-        params: { storeId: store.id },
-        body: { ...rest, amountKobo: valueOf(parseAmount(amount)) },
-      }),
-  });
-  const amountKobo = useStore(form.store, ({ values }) => parseNaira(values.amount).value);
-
-  return (
-    <>
-      {store.suspended && <Callout tone="wait">This store is suspended.</Callout>}
-      <form.Field name="amount" validators={checkedBy(parseAmount)}>
-        {(field) => <AmountField hint={`Up to ${formatNaira(store.payableKobo)}`} {...bind(field)} />}
-      </form.Field>
-      <form.Field name="bankReference" validators={required('Enter the bank’s reference.')}>
-        {(field) => (
-          <Field
-            label="Bank reference"
-            autoCapitalize="characters"
-            autoCorrect={false}
-            maxLength={LIMITS.nameLength}
-            {...bind(field)}
-          />
-        )}
-      </form.Field>
-      <form.Field name="reason" validators={reasonGiven}>
-        {(field) => <ReasonField {...bind(field)} />}
-      </form.Field>
-      <SaveButton
-        label={amountKobo ? `Record ${formatNaira(amountKobo)}` : 'Record payout'}
-        form={form}
-        saving={record}
-      />
-    </>
   );
 }

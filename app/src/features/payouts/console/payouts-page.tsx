@@ -1,16 +1,13 @@
 import type { Payee } from '@faaji/contract/api/payouts';
 import { formatNaira } from '@faaji/contract/money';
 import Landmark from 'lucide-react-native/icons/landmark';
-import { useState } from 'react';
 import { usePages } from '../../../api/client';
 import { ConsoleScreen } from '../../../core/console/console-screen';
 import { useOpenRow } from '../../../core/console/open-row';
 import type { ConsolePage } from '../../../core/console/pages';
-import { useStoreSearch } from '../../../core/console/store-search';
+import { useFilter, useStoreSearch } from '../../../core/console/filters';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
 import { Amount } from '../../../ui/amount';
-import { Chip } from '../../../ui/chip';
-import { Row } from '../../../ui/layout';
 import { Empty } from '../../../ui/states';
 import { PayoutPanel } from './payout-panel';
 
@@ -22,22 +19,29 @@ const COLUMNS: TableColumn<Payee>[] = [
       <TwoLines title={name} detail={suspended ? `${area} · Suspended` : area} />
     ),
   },
-  { title: 'Owed', right: true, cell: (store) => formatNaira(store.owedKobo) },
+  { title: 'Owed', right: true, titled: true, cell: (store) => formatNaira(store.owedKobo) },
   {
     title: 'Payable now',
     right: true,
+    titled: true,
     cell: (store) => <Amount variant="subheading" kobo={store.payableKobo} />,
   },
 ];
 
 function Payouts() {
   const { search, box } = useStoreSearch();
-  const [payable, setPayable] = useState(true);
+  const [payable, chips] = useFilter([
+    { label: 'Payable', value: true },
+    { label: 'All stores', value: false },
+  ]);
   const stores = usePages('GET /admin/store-balances', { query: { search, payable } });
-  const { openId, row, onOpen, close } = useOpenRow(stores.data);
+  const { openId, row, close } = useOpenRow(stores.data);
   const empty = payable
-    ? { title: 'Nothing is payable', action: { label: 'Show all stores', onPress: () => setPayable(false) } }
-    : { title: 'No store found', detail: 'Try another name, or add it on the Stores page.' };
+    ? {
+        title: search ? 'No payable store matches' : 'Nothing is payable',
+        detail: 'Choose All stores to see what each is owed.',
+      }
+    : { title: 'No store matches', detail: 'Try another name, or add it on the Stores page.' };
   return (
     <ConsoleScreen
       title="Payouts"
@@ -45,17 +49,8 @@ function Payouts() {
       panel={row && <PayoutPanel key={openId} store={row} onClose={close} />}
     >
       {box}
-      <Row>
-        <Chip label="Payable" selected={payable} onPress={() => setPayable(true)} />
-        <Chip label="All stores" selected={!payable} onPress={() => setPayable(false)} />
-      </Row>
-      <Table
-        query={stores}
-        columns={COLUMNS}
-        empty={<Empty icon={Landmark} {...empty} />}
-        openId={openId}
-        onOpen={onOpen}
-      />
+      {chips}
+      <Table query={stores} columns={COLUMNS} empty={<Empty icon={Landmark} {...empty} />} opens />
     </ConsoleScreen>
   );
 }

@@ -13,7 +13,6 @@ import { useOfflineReason } from '../../../api/connection';
 import { useDownload } from '../../../api/download';
 import { ConsoleScreen } from '../../../core/console/console-screen';
 import { Figures } from '../../../core/console/figures';
-import { useLiveStore } from '../../../core/console/live-store';
 import { type ConsolePage, useWorkplace } from '../../../core/console/pages';
 import { Table, type TableColumn } from '../../../core/console/table';
 import { PeriodField, thisMonth } from '../../../core/period-field';
@@ -30,11 +29,11 @@ const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: 340 };
 
 const COLUMNS: TableColumn<StoreStatement['days'][number] & { id: string }>[] = [
   { title: 'Day', cell: ({ day }) => formatDay(day, serverNow()) },
-  { title: 'Sales', right: true, cell: (day) => formatNaira(day.salesKobo) },
-  { title: 'Refunds', right: true, cell: (day) => formatNaira(-day.refundsKobo) },
-  { title: 'Points', right: true, cell: (day) => formatNaira(-day.pointsKobo) },
-  { title: 'Payouts', right: true, cell: (day) => formatNaira(-day.payoutsKobo) },
-  { title: 'Balance', right: true, cell: (day) => formatNaira(day.closingKobo) },
+  { title: 'Sales', right: true, titled: true, cell: (day) => formatNaira(day.salesKobo) },
+  { title: 'Refunds', right: true, titled: true, cell: (day) => formatNaira(-day.refundsKobo) },
+  { title: 'Points', right: true, titled: true, cell: (day) => formatNaira(-day.pointsKobo) },
+  { title: 'Payouts', right: true, titled: true, cell: (day) => formatNaira(-day.payoutsKobo) },
+  { title: 'Balance', right: true, titled: true, cell: (day) => formatNaira(day.closingKobo) },
 ];
 
 function Statement() {
@@ -44,7 +43,6 @@ function Statement() {
   const statement = useApi('GET /stores/:storeId/statement', { params, query: dates }, { enabled: !problem });
   const download = useDownload('GET /stores/:storeId/statement/csv');
   const offline = useOfflineReason();
-  useLiveStore();
 
   return (
     <ConsoleScreen

@@ -8,11 +8,12 @@ import { useApi } from '../../../api/client';
 import { useNow } from '../../../api/clock';
 import { ConsoleScreen } from '../../../core/console/console-screen';
 import { Figures } from '../../../core/console/figures';
-import { useLiveStore } from '../../../core/console/live-store';
+import { OpenScanner } from '../../../core/console/open-scanner';
 import { type ConsolePage, useWorkplace } from '../../../core/console/pages';
+import { SalePanel } from '../../../core/console/sale-panel';
+import { LatestSales } from '../../../core/console/sales-table';
 import { Callout } from '../../../ui/callout';
 import { Loaded } from '../../../ui/states';
-import { OpenScanner } from './door-page';
 import { SalesChart } from './sales-chart';
 import { filled, isFull, ShowsTable, useShows } from './shows-table';
 
@@ -20,12 +21,12 @@ function Today() {
   const { id: storeId, kind } = useWorkplace();
   const query = useApi('GET /stores/:storeId/overview', { params: { storeId } });
   const isVenue = VENUES.includes(kind);
-  useLiveStore();
   return (
     <ConsoleScreen
       title="Today"
       subtitle={inLagos(useNow()).toFormat('cccc d LLLL')}
       actions={isVenue && <OpenScanner />}
+      panel={<SalePanel />}
     >
       <Loaded query={query} skeleton={[102, 244]}>
         {(overview) => (
@@ -44,7 +45,7 @@ function Today() {
           </>
         )}
       </Loaded>
-      {isVenue && <ShowsTable />}
+      {isVenue ? <ShowsTable /> : <LatestSales />}
     </ConsoleScreen>
   );
 }

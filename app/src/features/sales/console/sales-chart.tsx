@@ -1,13 +1,15 @@
 import type { Overview } from '@faaji/contract/api/sales';
 import { formatNaira, naira } from '@faaji/contract/money';
 import { formatDate, inLagos } from '@faaji/contract/time';
-import { useWindowDimensions } from 'react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { useState } from 'react';
 import { Card, Column, Row } from '../../../ui/layout';
+import { Empty } from '../../../ui/states';
 import { Heading, Text } from '../../../ui/text';
 import { useColours } from '../../../ui/theme';
 
 const TALLEST = 128;
-const ROOM_FOR_EXACT_AMOUNTS = 1100;
+const ROOM_FOR_EXACT_AMOUNTS = 800;
 
 /** `₦1.7m` or `₦940k`, for a column too narrow for every digit. */
 function shortNaira(kobo: number): string {
@@ -19,11 +21,23 @@ function shortNaira(kobo: number): string {
 /** A column for each day, under its amount. The last is today. */
 export function SalesChart({ days }: Pick<Overview, 'days'>) {
   const { link, line } = useColours();
-  const format = useWindowDimensions().width >= ROOM_FOR_EXACT_AMOUNTS ? formatNaira : shortNaira;
+  const [width, setWidth] = useState(0);
+  const format = width >= ROOM_FOR_EXACT_AMOUNTS ? formatNaira : shortNaira;
   const bestKobo = Math.max(1, ...days.map(({ salesKobo }) => salesKobo));
   const totalKobo = days.reduce((sum, { salesKobo }) => sum + salesKobo, 0);
+  if (totalKobo === 0) {
+    return (
+      <Card>
+        <Empty
+          icon={ChartColumn}
+          title={`No sales in the last ${days.length} days`}
+          detail="Each day’s takings are charted here. Check that customers can find you, with something to pay for."
+        />
+      </Card>
+    );
+  }
   return (
-    <Card>
+    <Card onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Row wrap justify="space-between">
         <Heading>Sales by day</Heading>
         <Text variant="small" colour="muted">

@@ -1,7 +1,7 @@
 import type { Attendance } from '@faaji/contract/api/sales';
 import { LIMITS } from '@faaji/contract/limits';
 import { formatCount, formatNaira } from '@faaji/contract/money';
-import { addMs, DAY_MS, formatDay, formatTime, formatWhen, lagosDate } from '@faaji/contract/time';
+import { addMs, DAY_MS, formatDay, lagosDate } from '@faaji/contract/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -9,28 +9,35 @@ import { useState } from 'react';
 import { usePages } from '../../../api/client';
 import { serverNow, useNow } from '../../../api/clock';
 import { useWorkplace } from '../../../core/console/pages';
-import { Gauge, Standing } from '../../../core/console/show-marks';
+import { Gauge, Standing, whenAndWhere } from '../../../core/console/show-marks';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
 import { IconButton } from '../../../ui/button';
 import { Column, Row } from '../../../ui/layout';
 import { Empty } from '../../../ui/states';
 import { Heading } from '../../../ui/text';
 
-export const filled = ({ sold, boxOffice }: Attendance): number => sold + boxOffice;
+export const filled = ({ sold, blocked }: Attendance): number => sold + blocked;
 export const isFull = (show: Attendance): boolean => show.capacity > 0 && filled(show) >= show.capacity;
 
-const whenAndWhere = ({ room, venue, startsAt }: Attendance) =>
-  room ? `${formatTime(startsAt)} · ${room}` : `${formatWhen(startsAt, serverNow())} · ${venue}`;
-
 const COLUMNS: TableColumn<Attendance>[] = [
-  { title: 'Show', share: 2.5, cell: (show) => <TwoLines title={show.title} detail={whenAndWhere(show)} /> },
+  {
+    title: 'Show',
+    share: 2.5,
+    cell: (show) => <TwoLines title={show.title} detail={whenAndWhere(show, serverNow())} />,
+  },
   {
     title: 'Filled',
     share: 2,
-    cell: (show) => <Gauge label="Filled" count={filled(show)} of={show.capacity} />,
+    cell: (show) => <Gauge count={show.sold} of={show.capacity} blocked={show.blocked} />,
   },
-  { title: 'Admitted', right: true, cell: (show) => formatCount(show.admitted) },
-  { title: 'Sales in the app', share: 1.5, right: true, cell: (show) => formatNaira(show.salesKobo) },
+  { title: 'Admitted', right: true, titled: true, cell: (show) => formatCount(show.admitted) },
+  {
+    title: 'Sales in the app',
+    share: 1.5,
+    right: true,
+    titled: true,
+    cell: (show) => formatNaira(show.salesKobo),
+  },
   { title: 'Status', share: 1.25, right: true, cell: (show) => <Standing show={show} full={isFull(show)} /> },
 ];
 

@@ -5,7 +5,7 @@ import { useChange } from '../../../api/client';
 import { Avatar } from '../../../core/avatar';
 import { useWorkplace } from '../../../core/console/pages';
 import { Panel } from '../../../core/console/panel';
-import { SaveButton } from '../../../core/console/save-button';
+import { afterSaving, SaveButton } from '../../../core/console/save-button';
 import { ContactField } from '../../../core/contacts/contact-field';
 import { Button } from '../../../ui/button';
 import { Failure } from '../../../ui/callout';
@@ -15,15 +15,35 @@ import { Item } from '../../../ui/rows';
 import { Text } from '../../../ui/text';
 import { linesOf, ROLE_NAMES } from './words';
 
+interface Props {
+  member?: Member;
+  staff?: Member[];
+  onClose: () => void;
+}
+
 /** Adds someone, or with `member`, changes their role or removes them. */
-export function MemberForm({ member, onClose }: { member?: Member; onClose: () => void }) {
+export function MemberForm({ member, staff, onClose }: Props) {
   const params = { storeId: useWorkplace().id };
-  const save = useChange('PUT /stores/:storeId/staff', onClose);
-  const remove = useChange('POST /stores/:storeId/staff/remove', onClose);
+  const save = useChange(
+    'PUT /stores/:storeId/staff',
+    afterSaving(member ? 'Role saved' : 'Added to the store', onClose),
+  );
+  const remove = useChange(
+    'POST /stores/:storeId/staff/remove',
+    afterSaving('Removed from the store', onClose),
+  );
   const form = useForm({
     defaultValues: { phone: member?.phone ?? '', role: member?.role ?? 'staff' },
     onSubmit: ({ value }) => save.mutate({ params, body: value }),
   });
+  /** Adding someone twice would change their role unseen. */
+  function parseNewcomer(typed: string) {
+    const parsed = parsePhone(typed);
+    return staff?.some(({ phone }) => phone === parsed.value)
+      ? { error: 'They already work here. Open them in the list to change their role.' }
+      : parsed;
+  }
+
   return (
     <Panel title={member ? 'Change or remove' : 'Add someone'} onClose={onClose}>
       {member ? (
@@ -33,7 +53,7 @@ export function MemberForm({ member, onClose }: { member?: Member; onClose: () =
           before={<Avatar name={member.name} />}
         />
       ) : (
-        <form.Field name="phone" validators={checkedBy(parsePhone)}>
+        <form.Field name="phone" validators={checkedBy(parseNewcomer)}>
           {(field) => <ContactField hint="With no account yet, they get an SMS." {...bind(field)} />}
         </form.Field>
       )}

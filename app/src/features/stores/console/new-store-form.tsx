@@ -25,8 +25,9 @@ export function NewStoreForm({ onAdded, onClose }: { onAdded: (store: Store) => 
     onSubmit: ({ value }) => add.mutate({ body: { ...value, id, kind } }),
   });
   const cityHint = kind === 'restaurant' ? `Food is delivered in ${DELIVERY_CITY} only.` : undefined;
+  const footer = <SaveButton label="Save store" form={form} saving={add} />;
   return (
-    <Panel title="New store" onClose={onClose}>
+    <Panel title="New store" onClose={onClose} footer={footer}>
       <Choice
         label="Kind"
         options={STORE_KINDS}
@@ -56,7 +57,6 @@ export function NewStoreForm({ onAdded, onClose }: { onAdded: (store: Store) => 
       <form.Field name="reason" validators={reasonGiven}>
         {(field) => <ReasonField {...bind(field)} />}
       </form.Field>
-      <SaveButton label="Add store" form={form} saving={add} />
     </Panel>
   );
 }

@@ -79,7 +79,7 @@ function ProfileForm({ id: storeId, kind, name, about, imageUrl, discountPct }: 
           )}
         </form.Field>
       )}
-      <SaveButton label="Save" form={form} saving={save} uploading={uploading} />
+      <SaveButton label="Save store page" form={form} saving={save} uploading={uploading} />
     </Card>
   );
 }

@@ -1,16 +1,25 @@
 import type { Member } from '@faaji/contract/api/stores';
 import Users from 'lucide-react-native/icons/users';
 import { usePages } from '../../../api/client';
+import { Avatar } from '../../../core/avatar';
 import { ConsoleScreen } from '../../../core/console/console-screen';
 import { AddButton, useOpenRow } from '../../../core/console/open-row';
 import { type ConsolePage, useWorkplace } from '../../../core/console/pages';
-import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
+import { Pictured, Table, type TableColumn } from '../../../core/console/table';
 import { Badge } from '../../../ui/badge';
 import { MemberForm } from './member-form';
 import { linesOf, ROLE_NAMES } from './words';
 
 const COLUMNS: TableColumn<Member & { id: string }>[] = [
-  { title: 'Person', share: 3, cell: (member) => <TwoLines {...linesOf(member)} /> },
+  {
+    title: 'Person',
+    share: 3,
+    cell: (member) => (
+      <Pictured {...linesOf(member)}>
+        <Avatar name={member.name} />
+      </Pictured>
+    ),
+  },
   {
     title: 'Role',
     right: true,
@@ -21,22 +30,16 @@ const COLUMNS: TableColumn<Member & { id: string }>[] = [
 function Staff() {
   const staff = usePages('GET /stores/:storeId/staff', { params: { storeId: useWorkplace().id } });
   const members = staff.data?.map((member) => ({ ...member, id: member.phone.replace('+', '') }));
-  const { openId, isNew, onOpen, close } = useOpenRow();
+  const { openId, isNew, close } = useOpenRow();
   const row = members?.find(({ id }) => id === openId);
   return (
     <ConsoleScreen
       title="Staff"
       subtitle="Everyone signs in with their own number."
       actions={<AddButton label="Add someone" />}
-      panel={(row || isNew) && <MemberForm key={openId} member={row} onClose={close} />}
+      panel={(row || isNew) && <MemberForm key={openId} member={row} staff={staff.data} onClose={close} />}
     >
-      <Table
-        query={{ ...staff, data: members }}
-        columns={COLUMNS}
-        empty={null}
-        openId={openId}
-        onOpen={onOpen}
-      />
+      <Table query={{ ...staff, data: members }} columns={COLUMNS} empty={null} opens />
     </ConsoleScreen>
   );
 }

@@ -2,11 +2,13 @@ import { LIMITS } from '@faaji/contract/limits';
 import { formatNaira } from '@faaji/contract/money';
 import { formatTime, lagosDate } from '@faaji/contract/time';
 import { plural } from '@faaji/contract/words';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { usePages } from '../../../api/client';
 import { serverNow } from '../../../api/clock';
 import { CancelShow } from '../../../core/console/cancel-show';
 import { Badge } from '../../../ui/badge';
+import { Icon } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
 import { Item, Section } from '../../../ui/rows';
 import { Loaded } from '../../../ui/states';
@@ -37,7 +39,13 @@ export function StoreShows({ storeId }: { storeId: string }) {
               <Item
                 title={show.title}
                 subtitle={`${formatTime(show.startsAt)} · ${plural(show.sold, 'ticket')} · ${formatNaira(show.salesKobo)}`}
-                after={show.cancelled && <Badge label="Cancelled" tone="bad" />}
+                after={
+                  show.cancelled ? (
+                    <Badge label="Cancelled" tone="bad" />
+                  ) : (
+                    <Icon glyph={ChevronDown} colour="muted" />
+                  )
+                }
                 onPress={show.cancelled ? undefined : () => setChosenId(show.id)}
               />
               {show.id === chosenId && !show.cancelled && <CancelShow show={show} />}

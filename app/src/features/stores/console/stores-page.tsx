@@ -4,7 +4,7 @@ import { usePages } from '../../../api/client';
 import { ConsoleScreen } from '../../../core/console/console-screen';
 import { AddButton, useOpenRow } from '../../../core/console/open-row';
 import type { ConsolePage } from '../../../core/console/pages';
-import { useStoreSearch } from '../../../core/console/store-search';
+import { useStoreSearch } from '../../../core/console/filters';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
 import { Badge } from '../../../ui/badge';
 import { Empty } from '../../../ui/states';
@@ -37,13 +37,17 @@ function Stores() {
     <StorePanel key={openId} storeId={openId} onClose={close} />
   ) : null;
   return (
-    <ConsoleScreen title="Stores" actions={<AddButton label="New store" />} panel={panel}>
+    <ConsoleScreen
+      title="Stores"
+      subtitle="Every cinema, organiser, restaurant, shop and charity"
+      actions={<AddButton label="Add store" />}
+      panel={panel}
+    >
       {box}
       <Table
         query={stores}
         columns={COLUMNS}
-        openId={openId}
-        onOpen={onOpen}
+        opens
         empty={
           <Empty
             icon={Store}

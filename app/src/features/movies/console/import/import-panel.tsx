@@ -3,7 +3,6 @@ import { plural } from '@faaji/contract/words';
 import { useState } from 'react';
 import { Panel } from '../../../../core/console/panel';
 import { ChangeButton } from '../../../../core/console/save-button';
-import { useUnsaved } from '../../../../core/console/unsaved';
 import { Failure } from '../../../../ui/callout';
 import { Text } from '../../../../ui/text';
 import { showToast } from '../../../../ui/toast';
@@ -22,7 +21,6 @@ export function ImportPanel({
 }) {
   const { preview, check, commit, startOver } = useImport();
   const [pasted, setPasted] = useState('');
-  useUnsaved(pasted.trim() !== '' || preview?.moves !== undefined);
 
   if (!preview) {
     const checkPasted = () => {
@@ -76,6 +74,7 @@ export function ImportPanel({
       <Preview
         fileName={file.name}
         rows={rows}
+        worked={pasted.trim() !== '' || moves !== undefined}
         onReplace={startOver}
         onMove={(row, startsAt) => check.mutate({ file, moves: { ...moves, [row]: lagosTime(startsAt) } })}
       />

@@ -3,6 +3,7 @@ import { plural } from '@faaji/contract/words';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { TwoLines } from '../../../../core/console/table';
+import { useUnsaved } from '../../../../core/console/unsaved';
 import { Badge } from '../../../../ui/badge';
 import { Button } from '../../../../ui/button';
 import { Icon } from '../../../../ui/icon';
@@ -19,11 +20,14 @@ const ORDER = ['problem', 'ready', 'duplicate'] as const;
 interface Props {
   fileName: string;
   rows: ImportRow[];
+  /** Rows were pasted or moved, which choosing the file again would not bring back. */
+  worked: boolean;
   onReplace: () => void;
   onMove: OnMove;
 }
 
-export function Preview({ fileName, rows, onReplace, onMove }: Props) {
+export function Preview({ fileName, rows, worked, onReplace, onMove }: Props) {
+  useUnsaved(worked);
   const [shown, setShown] = useState(ROWS_AT_FIRST);
   const groups = ORDER.map((status) => ({
     ...VERDICTS[status],
@@ -38,7 +42,7 @@ export function Preview({ fileName, rows, onReplace, onMove }: Props) {
       >
         <Icon glyph={FileText} colour="link" />
         <Column grow>
-          <TwoLines title={fileName} detail={`${plural(rows.length, 'row')}, not imported yet`} />
+          <TwoLines title={fileName} detail={`${plural(rows.length, 'showtime')}, not imported yet`} />
         </Column>
         <Button compact variant="link" label="Replace" onPress={onReplace} />
       </Row>
@@ -54,8 +58,8 @@ export function Preview({ fileName, rows, onReplace, onMove }: Props) {
         {groups
           .flatMap(({ members }) => members)
           .slice(0, shown)
-          .map((row) => (
-            <PreviewRow key={row.row} {...row} onMove={onMove} />
+          .map((row, index) => (
+            <PreviewRow key={index} {...row} onMove={onMove} />
           ))}
       </Column>
       {shown < rows.length && (

@@ -5,6 +5,7 @@ import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useDownload } from '../../../../api/download';
 import { useWorkplace } from '../../../../core/console/pages';
+import { useUnsaved } from '../../../../core/console/unsaved';
 import { type PickedFile, pickFile } from '../../../../device/pick-file';
 import { Button } from '../../../../ui/button';
 import { Failure } from '../../../../ui/callout';
@@ -12,7 +13,7 @@ import { Field } from '../../../../ui/field';
 import { Text } from '../../../../ui/text';
 import { type } from '../../../../ui/tokens';
 
-const EXAMPLE = 'Film, Screen, Date, Time, Price\nHarbour Lights, 1, 16 Jan, 7:30pm, 4500';
+const EXAMPLE = 'Movie, Screen, Date, Time, Price\nHarbour Lights, 1, 16 Jan, 7:30pm, 4500';
 
 interface Props {
   pasted: string;
@@ -21,6 +22,7 @@ interface Props {
 }
 
 export function Sources({ pasted, onPaste, onFile }: Props) {
+  useUnsaved(pasted.trim() !== '');
   const params = { storeId: useWorkplace().id };
   const template = useDownload('GET /stores/:storeId/schedule-template');
   async function choose() {
@@ -30,8 +32,8 @@ export function Sources({ pasted, onPaste, onFile }: Props) {
   return (
     <>
       <Text variant="small" colour="muted">
-        One showtime a row, up to {formatCount(LIMITS.sheetRows)}, with dates day first. Only a workbook’s
-        first sheet is read. You check every row before any goes on sale.
+        Up to {formatCount(LIMITS.sheetRows)} showtimes, with dates day first. A row can list several times.
+        You check every row before any goes on sale.
       </Text>
       <Button icon={FileUp} label="Choose a CSV or Excel file" onPress={choose} />
       <Field

@@ -8,11 +8,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState } from 'react';
 import { useChange } from '../../../../api/client';
 import { ConsoleScreen } from '../../../../core/console/console-screen';
+import { OfferedBox } from '../../../../core/console/offered-box';
 import { useWorkplace } from '../../../../core/console/pages';
+import { afterSaving } from '../../../../core/console/save-button';
 import { useLeave, useUnsaved, useUnsavedForm } from '../../../../core/console/unsaved';
 import { Button } from '../../../../ui/button';
 import { Failure } from '../../../../ui/callout';
-import { Checkbox } from '../../../../ui/choice';
 import { Field } from '../../../../ui/field';
 import { bind, required } from '../../../../ui/form';
 import { Column, Row } from '../../../../ui/layout';
@@ -44,7 +45,7 @@ export function ScreenForm({ screen, number, onClose }: Props) {
   const params = { storeId: useWorkplace().id, screenId: id };
   const drawing = useDrawing(seatMap);
   const leave = useLeave();
-  const save = useChange('PUT /stores/:storeId/screens/:screenId', onClose);
+  const save = useChange('PUT /stores/:storeId/screens/:screenId', afterSaving('Screen saved', onClose));
   const form = useForm({
     defaultValues: { name, withdrawn },
     onSubmit: ({ value }) => save.mutate({ params, body: { ...value, seatMap: drawing.map } }),
@@ -77,15 +78,7 @@ export function ScreenForm({ screen, number, onClose }: Props) {
             {(field) => <Field label="Name" maxLength={LIMITS.nameLength} {...bind(field)} />}
           </form.Field>
         </Column>
-        <form.Field name="withdrawn">
-          {(field) => (
-            <Checkbox
-              label="In use"
-              value={!field.state.value}
-              onChange={(inUse) => field.handleChange(!inUse)}
-            />
-          )}
-        </form.Field>
+        <form.Field name="withdrawn">{(field) => <OfferedBox label="In use" field={field} />}</form.Field>
       </Row>
       <MapEditor {...drawing} />
     </ConsoleScreen>

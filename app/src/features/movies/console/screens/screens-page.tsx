@@ -1,5 +1,5 @@
 import type { OwnScreen } from '@faaji/contract/api/cinema-shapes';
-import { formatCount } from '@faaji/contract/money';
+import { plural } from '@faaji/contract/words';
 import Armchair from 'lucide-react-native/icons/armchair';
 import { usePages } from '../../../../api/client';
 import { ConsoleScreen } from '../../../../core/console/console-screen';
@@ -16,26 +16,31 @@ const COLUMNS: TableColumn<OwnScreen>[] = [
     share: 2,
     cell: ({ name, seatMap }) => <TwoLines title={name} detail={describeMap(seatMap)} />,
   },
+  { title: 'Schedule', cell: ({ comingShows }) => plural(comingShows, 'coming show') },
   {
     title: 'Status',
+    right: true,
     cell: ({ withdrawn }) =>
       withdrawn ? <Badge label="Withdrawn" tone="muted" /> : <Badge label="In use" tone="good" />,
   },
-  { title: 'Coming shows', right: true, cell: ({ comingShows }) => formatCount(comingShows) },
 ];
 
 function Screens() {
   const screens = usePages('GET /stores/:storeId/screens', { params: { storeId: useWorkplace().id } });
-  const { row, isNew, onOpen, close } = useOpenRow(screens.data);
+  const { row, isNew, close } = useOpenRow(screens.data);
   if (screens.data && (row || isNew))
     return <ScreenForm screen={row} number={screens.data.length + 1} onClose={close} />;
 
   return (
-    <ConsoleScreen title="Screens" actions={<AddButton label="New screen" />}>
+    <ConsoleScreen
+      title="Screens"
+      subtitle="Each room, and the seat map that customers pick from"
+      actions={<AddButton label="Add screen" />}
+    >
       <Table
         query={screens}
         columns={COLUMNS}
-        onOpen={onOpen}
+        opens
         empty={
           <Empty
             icon={Armchair}

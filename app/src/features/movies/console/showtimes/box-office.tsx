@@ -19,7 +19,7 @@ import { floorPlan } from '../../seats/floor-plan';
 import { Legend } from '../../seats/seat';
 import { useFollowSeats } from '../../seats/use-seating';
 import { MapFrame } from '../map-frame';
-import { Fullness } from './marks';
+import { SeatGauge } from './marks';
 
 export function BoxOffice({ showtimeId, onClose }: { showtimeId: string; onClose: () => void }) {
   const params = { storeId: useWorkplace().id, showtimeId };
@@ -90,7 +90,7 @@ function Seats({ house }: { house: House }) {
         <Auditorium plan={plan} selected={selected} taken={taken} blocked={blocked} onToggle={toggle} />
       </MapFrame>
       <Legend boxOffice />
-      <Fullness show={house} />
+      <SeatGauge show={house} />
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { SaveButton } from '../../../../core/console/save-button';
 import { AmountField } from '../../../../ui/fields';
 import { bind, checkedBy, required } from '../../../../ui/form';
 import { showToast } from '../../../../ui/toast';
-import { FilmPicker, ScreenPicker } from './pickers';
+import { MoviePicker, ScreenPicker } from './pickers';
 import { ONCE, RepeatFields, startsOf } from './repeat-fields';
 import { type Slot, SlotFields } from './slot-fields';
 
@@ -47,13 +47,13 @@ export function NewShowtime({ date, onSaved, onClose }: Props) {
       form={form}
       saving={save}
       disabledBecause={count === 0 && 'Choose at least one day.'}
-      whenInvalid="It needs a film, a screen and a price."
+      whenInvalid="It needs a movie, a screen and a price."
     />
   );
   return (
     <Panel title="New showtime" onClose={onClose} footer={footer}>
-      <form.Field name="movieId" validators={required('Choose a film.')}>
-        {({ state, handleChange }) => <FilmPicker error={state.meta.errors[0]} onChange={handleChange} />}
+      <form.Field name="movieId" validators={required('Choose a movie.')}>
+        {({ state, handleChange }) => <MoviePicker error={state.meta.errors[0]} onChange={handleChange} />}
       </form.Field>
       <form.Field name="screenId" validators={required('Choose a screen.')}>
         {({ state, handleChange }) => (

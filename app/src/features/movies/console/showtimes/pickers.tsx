@@ -1,63 +1,54 @@
-import type { Film } from '@faaji/contract/api/cinema-shapes';
-import { LIMITS } from '@faaji/contract/limits';
+import type { ListedMovie } from '@faaji/contract/api/cinema-shapes';
 import { useState } from 'react';
 import { usePages } from '../../../../api/client';
 import { useWorkplace } from '../../../../core/console/pages';
 import { Button } from '../../../../ui/button';
 import { Callout } from '../../../../ui/callout';
 import { Choice } from '../../../../ui/choice';
-import { SearchField } from '../../../../ui/fields';
 import { Column, Row } from '../../../../ui/layout';
 import { Loaded } from '../../../../ui/states';
 import { Touchable } from '../../../../ui/touchable';
-import { FilmLine } from '../films/film-line';
-import { useFilms } from '../films/use-films';
+import { MovieLine } from '../movies/movie-line';
+import { useMovies } from '../movies/use-movies';
 
-const FILMS_OFFERED = 3;
+const MOVIES_OFFERED = 3;
 
 interface Props {
   error?: string;
   onChange: (id: string) => void;
 }
 
-export function FilmPicker({ error, onChange }: Props) {
-  const [typed, setTyped] = useState('');
-  const [chosen, setChosen] = useState<Film>();
-  const films = useFilms(typed);
-  function choose(film?: Film) {
-    setChosen(film);
-    onChange(film?.id ?? '');
+export function MoviePicker({ error, onChange }: Props) {
+  const [chosen, setChosen] = useState<ListedMovie>();
+  const { movies, box } = useMovies({ label: 'Search for the movie', error });
+  function choose(movie?: ListedMovie) {
+    setChosen(movie);
+    onChange(movie?.id ?? '');
   }
 
   if (chosen) {
     return (
       <Row>
         <Column grow>
-          <FilmLine film={chosen} />
+          <MovieLine movie={chosen} />
         </Column>
-        <Button compact variant="link" label="Change film" onPress={() => choose()} />
+        <Button compact variant="link" label="Change movie" onPress={() => choose()} />
       </Row>
     );
   }
-  function offer(matches: Film[]) {
-    const offered = matches.filter(({ withdrawn }) => !withdrawn).slice(0, FILMS_OFFERED);
-    if (offered.length === 0) return <Callout>No such film is listed. Add it under Films.</Callout>;
-    return offered.map((film) => (
-      <Touchable key={film.id} onPress={() => choose(film)}>
-        <FilmLine film={film} />
+  function offer(matches: ListedMovie[]) {
+    const offered = matches.filter(({ withdrawn }) => !withdrawn).slice(0, MOVIES_OFFERED);
+    if (offered.length === 0) return <Callout>No such movie is listed. Add it under Movies.</Callout>;
+    return offered.map((movie) => (
+      <Touchable key={movie.id} onPress={() => choose(movie)}>
+        <MovieLine movie={movie} />
       </Touchable>
     ));
   }
   return (
     <Column gap={8}>
-      <SearchField
-        label="Search for the film"
-        maxLength={LIMITS.filmTitleLength}
-        value={typed}
-        error={error}
-        onChangeText={setTyped}
-      />
-      <Loaded query={films} skeleton={[48]}>
+      {box}
+      <Loaded query={movies} skeleton={[48]}>
         {offer}
       </Loaded>
     </Column>

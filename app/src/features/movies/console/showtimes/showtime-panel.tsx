@@ -15,7 +15,7 @@ import { Fact } from '../../../../ui/rows';
 import { ConfirmSheet } from '../../../../ui/sheet';
 import { Loaded } from '../../../../ui/states';
 import { EditShowtime } from './edit-showtime';
-import { Fullness, SaleStanding } from './marks';
+import { SaleStanding, SeatGauge } from './marks';
 
 interface Props {
   showtimeId: string;
@@ -45,7 +45,7 @@ export function ShowtimePanel({ showtimeId, onSeats, onSaved, onClose }: Props) 
               <Fact label="Showing in" value={`${show.screen} · ${show.format}`} />
               <Fact label="Price" value={formatNaira(show.priceKobo)} />
             </Column>
-            <Fullness show={show} />
+            <SeatGauge show={show} />
             <Actions show={show} onSeats={onSeats} onEdit={() => setEditing(true)} />
           </>
         )}

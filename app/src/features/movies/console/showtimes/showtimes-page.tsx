@@ -8,34 +8,37 @@ import { useState } from 'react';
 import { usePages } from '../../../../api/client';
 import { useNow } from '../../../../api/clock';
 import { ConsoleScreen } from '../../../../core/console/console-screen';
-import { useLiveStore } from '../../../../core/console/live-store';
 import { AddButton, OpenButton, useOpenRow } from '../../../../core/console/open-row';
 import { type ConsolePage, useWorkplace } from '../../../../core/console/pages';
-import { Table, type TableColumn, TwoLines } from '../../../../core/console/table';
+import { Pictured, Table, type TableColumn } from '../../../../core/console/table';
 import { Column, Row } from '../../../../ui/layout';
 import { Empty } from '../../../../ui/states';
+import { Text } from '../../../../ui/text';
 import { WhenInput } from '../../../../ui/when-input';
 import { Days } from '../../schedule';
 import { ImportPanel } from '../import/import-panel';
 import { BoxOffice } from './box-office';
-import { Fullness, SaleStanding } from './marks';
+import { SaleStanding, SeatGauge } from './marks';
 import { NewShowtime } from './new-showtime';
 import { ShowtimePanel } from './showtime-panel';
 
 const COLUMNS: TableColumn<OwnShowtime>[] = [
-  { title: 'Time', share: 0.8, cell: (show) => formatTime(show.startsAt) },
   {
-    title: 'Film',
-    share: 2.1,
+    title: 'Show',
+    share: 2.9,
     cell: (show) => (
-      <TwoLines
+      <Pictured
         title={show.title}
         detail={[show.screen, show.format, formatNaira(show.priceKobo)].join(' · ')}
-      />
+      >
+        <Text variant="small" strong style={{ minWidth: 64 }}>
+          {formatTime(show.startsAt)}
+        </Text>
+      </Pictured>
     ),
   },
-  { title: 'Seats', share: 1.8, cell: (show) => <Fullness show={show} /> },
-  { title: 'Status', cell: (show) => <SaleStanding show={show} /> },
+  { title: 'Seats', share: 2, cell: (show) => <SeatGauge show={show} /> },
+  { title: 'Status', right: true, cell: (show) => <SaleStanding show={show} /> },
 ];
 
 const IMPORT = 'import';
@@ -44,14 +47,13 @@ const IMPORT = 'import';
 const setView = (view?: 'seats') => router.setParams({ view });
 
 function Showtimes() {
-  const { openId, isNew, onOpen, close } = useOpenRow();
+  const { openId, isNew, close } = useOpenRow();
   const { view } = useLocalSearchParams<{ view?: string }>();
   const { id: storeId, role } = useWorkplace();
   const now = useNow();
   const [chosen, choose] = useState<string>();
   const date = chosen ?? lagosDate(now);
   const showtimes = usePages('GET /stores/:storeId/showtimes', { params: { storeId }, query: { date } });
-  useLiveStore();
   if (openId && view) return <BoxOffice showtimeId={openId} onClose={() => setView()} />;
 
   function panel() {
@@ -91,8 +93,7 @@ function Showtimes() {
       <Table
         query={showtimes}
         columns={COLUMNS}
-        openId={openId}
-        onOpen={onOpen}
+        opens
         empty={
           <Empty
             icon={CalendarDays}

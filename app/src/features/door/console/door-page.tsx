@@ -1,56 +1,34 @@
 import type { DoorShow, Headcount } from '@faaji/contract/api/door';
 import { VENUES } from '@faaji/contract/stores';
-import { formatWhen } from '@faaji/contract/time';
-import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { usePages } from '../../../api/client';
 import { serverNow } from '../../../api/clock';
 import { ConsoleScreen } from '../../../core/console/console-screen';
-import { useLiveStore } from '../../../core/console/live-store';
+import { OpenScanner } from '../../../core/console/open-scanner';
 import { type ConsolePage, useWorkplace } from '../../../core/console/pages';
-import { Gauge, Standing } from '../../../core/console/show-marks';
+import { Gauge, Standing, whenAndWhere } from '../../../core/console/show-marks';
 import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
-import { Button } from '../../../ui/button';
 import { Empty } from '../../../ui/states';
 
 const COLUMNS: TableColumn<DoorShow & Headcount>[] = [
   {
     title: 'Show',
     share: 2,
-    cell: ({ title, startsAt, room }) => (
-      <TwoLines
-        title={title}
-        detail={[formatWhen(startsAt, serverNow()), room].filter(Boolean).join(' · ')}
-      />
-    ),
+    cell: (show) => <TwoLines title={show.title} detail={whenAndWhere(show, serverNow())} />,
   },
   {
-    title: 'Admitted',
+    title: 'Guests',
     share: 2,
-    cell: (show) => <Gauge label="Admitted" count={show.admitted} of={show.sold} />,
+    cell: (show) => <Gauge counted="admitted" count={show.admitted} of={show.sold} />,
   },
   { title: 'Status', right: true, cell: (show) => <Standing show={show} /> },
 ];
-
-export function OpenScanner() {
-  const { id } = useWorkplace();
-  return (
-    <Button
-      compact
-      variant="main"
-      icon={ScanLine}
-      label="Open scanner"
-      onPress={() => router.push(`/merchant/${id}/door`)}
-    />
-  );
-}
 
 function Door() {
   const shows = usePages('GET /stores/:storeId/shows', {
     params: { storeId: useWorkplace().id },
     query: { limit: 10 },
   });
-  useLiveStore();
   return (
     <ConsoleScreen title="Door scanner" subtitle="Who is in, and what is next" actions={<OpenScanner />}>
       <Table

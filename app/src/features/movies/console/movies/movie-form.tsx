@@ -1,4 +1,4 @@
-import type { Film } from '@faaji/contract/api/cinema-shapes';
+import type { ListedMovie } from '@faaji/contract/api/cinema-shapes';
 import { CERTIFICATES, parseImdbId, parseRating, parseRuntime } from '@faaji/contract/cinema';
 import { LIMITS } from '@faaji/contract/limits';
 import { valueOf } from '@faaji/contract/parsed';
@@ -6,17 +6,18 @@ import { useForm } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { use, useState } from 'react';
 import { useChange } from '../../../../api/client';
+import { OfferedBox } from '../../../../core/console/offered-box';
 import { OpenConsole } from '../../../../core/console/pages';
 import { Panel } from '../../../../core/console/panel';
 import { ReasonField, reasonGiven } from '../../../../core/console/reason-field';
-import { SaveButton } from '../../../../core/console/save-button';
+import { afterSaving, SaveButton } from '../../../../core/console/save-button';
 import { UploadField } from '../../../../core/console/upload-field';
 import { Checkbox, Choice } from '../../../../ui/choice';
 import { Field } from '../../../../ui/field';
 import { bind, checkedBy, required } from '../../../../ui/form';
 
 const NEEDED_TEXTS = [
-  ['title', required('Enter a title.'), { label: 'Title', maxLength: LIMITS.filmTitleLength }],
+  ['title', required('Enter a title.'), { label: 'Title', maxLength: LIMITS.movieTitleLength }],
   ['genre', required('Enter a genre.'), { label: 'Genre', maxLength: LIMITS.nameLength }],
   ['runtime', checkedBy(parseRuntime), { label: 'Running time', placeholder: '112 min' }],
 ] as const;
@@ -37,7 +38,7 @@ const OPTIONAL_TEXTS = [
   ['imdb', checkedBy(parseImdbId), { label: 'IMDb address (optional)', autoCapitalize: 'none' }],
 ] as const;
 
-const NEW_FILM = {
+const NEW_MOVIE = {
   title: '',
   genre: '',
   plot: '',
@@ -48,24 +49,24 @@ const NEW_FILM = {
   withdrawn: false,
 };
 
-function valuesOf(film?: Film) {
-  const { title, genre, plot, certificate, posterUrl, trailerUrl, isImax, withdrawn } = film ?? NEW_FILM;
+function valuesOf(movie?: ListedMovie) {
+  const { title, genre, plot, certificate, posterUrl, trailerUrl, isImax, withdrawn } = movie ?? NEW_MOVIE;
   const typed = {
-    runtime: String(film?.runtimeMinutes ?? ''),
-    rating: String(film?.rating ?? ''),
-    imdb: film?.imdbId ?? '',
+    runtime: String(movie?.runtimeMinutes ?? ''),
+    rating: String(movie?.rating ?? ''),
+    imdb: movie?.imdbId ?? '',
     reason: '',
   };
   return { ...typed, title, genre, plot, certificate, posterUrl, trailerUrl, isImax, withdrawn };
 }
 
-function useFilmForm(film: Film | undefined, onSaved: () => void) {
+function useMovieForm(movie: ListedMovie | undefined, onSaved: () => void) {
   const { store } = use(OpenConsole);
-  const [movieId] = useState(() => film?.id ?? randomUUID());
+  const [movieId] = useState(() => movie?.id ?? randomUUID());
   const asCinema = useChange('PUT /stores/:storeId/movies/:movieId', onSaved);
   const asAdmin = useChange('PUT /admin/movies/:movieId', onSaved);
   const form = useForm({
-    defaultValues: valuesOf(film),
+    defaultValues: valuesOf(movie),
     onSubmit({ value: { runtime, rating, imdb, reason, ...rest } }) {
       const body = {
         ...rest,
@@ -80,8 +81,8 @@ function useFilmForm(film: Film | undefined, onSaved: () => void) {
   return { form, saving: store ? asCinema : asAdmin, isAdmin: !store };
 }
 
-export function FilmForm({ film, onClose }: { film?: Film; onClose: () => void }) {
-  const { form, saving, isAdmin } = useFilmForm(film, onClose);
+export function MovieForm({ movie, onClose }: { movie?: ListedMovie; onClose: () => void }) {
+  const { form, saving, isAdmin } = useMovieForm(movie, afterSaving('Movie saved', onClose));
   const [sendingPoster, setSendingPoster] = useState(false);
   const [sendingTrailer, setSendingTrailer] = useState(false);
   const uploads = [
@@ -96,7 +97,7 @@ export function FilmForm({ film, onClose }: { film?: Film; onClose: () => void }
   );
   const footer = (
     <SaveButton
-      label="Save film"
+      label="Save movie"
       form={form}
       saving={saving}
       uploading={sendingPoster || sendingTrailer}
@@ -104,7 +105,7 @@ export function FilmForm({ film, onClose }: { film?: Film; onClose: () => void }
     />
   );
   return (
-    <Panel title={film ? 'Edit film' : 'New film'} onClose={onClose} footer={footer}>
+    <Panel title={movie ? 'Edit movie' : 'New movie'} onClose={onClose} footer={footer}>
       {NEEDED_TEXTS.map(textField)}
       <form.Field name="certificate" validators={required('Choose the censors’ age class.')}>
         {({ state, handleChange }) => (
@@ -128,15 +129,9 @@ export function FilmForm({ film, onClose }: { film?: Film; onClose: () => void }
           <Checkbox label="Made for IMAX" value={field.state.value} onChange={field.handleChange} />
         )}
       </form.Field>
-      {film && (
+      {movie && (
         <form.Field name="withdrawn">
-          {(field) => (
-            <Checkbox
-              label="Withdrawn. Sales stop, and sold tickets still admit."
-              value={field.state.value}
-              onChange={field.handleChange}
-            />
-          )}
+          {(field) => <OfferedBox label="On sale. Sold tickets admit either way." field={field} />}
         </form.Field>
       )}
       {isAdmin && (
