@@ -1,5 +1,5 @@
-/** Every stored image exists at each of these widths, in pixels. */
-export const IMAGE_WIDTHS = [160, 360, 800] as const;
+/** Every stored image exists at each of these widths, in pixels: a thumbnail, half a phone, a phone, and more. */
+export const IMAGE_WIDTHS = [160, 300, 600, 800] as const;
 
 /** The address of the smallest copy of an image that fills `widthPx`. */
 export function imageAtWidth(url: string, widthPx: number): string {

@@ -10,7 +10,7 @@ import { useColours } from './theme';
 import { radius } from './tokens';
 
 /** Beyond this, more pixels cost data that the eye does not notice. */
-const MAX_DENSITY = 2;
+const MAX_DENSITY = 1.5;
 const PLACEHOLDER_COLUMNS = 4;
 
 interface Props {
