@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { Column } from './layout';
 import { useColours } from './theme';
@@ -20,7 +21,15 @@ const MOTIFS = [
 ];
 
 /** Squares of adire cloth, to lay over the brand colour. */
-export function Adire({ columns, rows = 1, cell = CELL }: { columns: number; rows?: number; cell?: number }) {
+export const Adire = memo(function Adire({
+  columns,
+  rows = 1,
+  cell = CELL,
+}: {
+  columns: number;
+  rows?: number;
+  cell?: number;
+}) {
   const { onBrandMuted } = useColours();
   return (
     <Column aria-hidden style={{ opacity: 0.45 }}>
@@ -42,4 +51,4 @@ export function Adire({ columns, rows = 1, cell = CELL }: { columns: number; row
       </Svg>
     </Column>
   );
-}
+});

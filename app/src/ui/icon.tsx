@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { Column } from './layout';
 import { useColours } from './theme';
 import { type Colour, radius, type Tone } from './tokens';
@@ -6,7 +7,7 @@ import { type Colour, radius, type Tone } from './tokens';
 /** One icon, imported by its own path so that the rest stay out of the bundle. */
 export type Glyph = LucideIcon;
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Drawing,
   size = 20,
   colour = 'ink',
@@ -20,7 +21,7 @@ export function Icon({
       <Drawing size={size} color={useColours()[colour]} />
     </Column>
   );
-}
+});
 
 export function IconDisc({
   glyph,

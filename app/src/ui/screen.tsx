@@ -6,6 +6,7 @@ import { Dimensions, KeyboardAvoidingView, ScrollView, useWindowDimensions } fro
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../device/back-button';
 import { IconButton } from './button';
+import { Deferred } from './deferred';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './offline-banner';
 import { FixedText, Heading, Text } from './text';
@@ -72,24 +73,27 @@ export function Screen({
           </FixedText>
         ) : null}
         {offlineNote !== false && <OfflineBanner note={offlineNote} />}
-        {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ flexGrow: 1, gap: 16, padding: 16, paddingTop: 4 }}
-          >
-            {children}
-            {!fixKeypad && keypad}
-          </ScrollView>
-        ) : (
-          <Column grow>{children}</Column>
-        )}
-        {footer ? (
-          <Column gap={8} padding={16} style={{ paddingTop: 8, borderTopWidth: 1, borderColor: line }}>
-            {fixKeypad && keypad}
-            {footer}
-          </Column>
-        ) : null}
+        {/* With no header, the first frame would be blank. */}
+        <Deferred unless={!header.title}>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ flexGrow: 1, gap: 16, padding: 16, paddingTop: 4 }}
+            >
+              {children}
+              {!fixKeypad && keypad}
+            </ScrollView>
+          ) : (
+            <Column grow>{children}</Column>
+          )}
+          {footer ? (
+            <Column gap={8} padding={16} style={{ paddingTop: 8, borderTopWidth: 1, borderColor: line }}>
+              {fixKeypad && keypad}
+              {footer}
+            </Column>
+          ) : null}
+        </Deferred>
       </Column>
     </KeyboardAvoidingView>
   );

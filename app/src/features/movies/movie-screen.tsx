@@ -13,9 +13,11 @@ import { publicUrl } from '../../api/address';
 import { useApi } from '../../api/client';
 import { share } from '../../core/share';
 import { Button, IconButton } from '../../ui/button';
+import { Deferred } from '../../ui/deferred';
 import { Column } from '../../ui/layout';
+import { LoadingScreen } from '../../ui/loading-screen';
 import { OfflineBanner } from '../../ui/offline-banner';
-import { CENTRED_COLUMN, goBack, Screen } from '../../ui/screen';
+import { CENTRED_COLUMN, goBack } from '../../ui/screen';
 import { Empty, Loaded } from '../../ui/states';
 import { Theme, useColours } from '../../ui/theme';
 import { dark } from '../../ui/tokens';
@@ -35,15 +37,7 @@ export function MovieScreen() {
     { placeholderData: keepPreviousData },
   );
 
-  if (!movie.data) {
-    return (
-      <Screen title="Film">
-        <Loaded query={movie} skeleton={[320, 56, 96]}>
-          {() => null}
-        </Loaded>
-      </Screen>
-    );
-  }
+  if (!movie.data) return <LoadingScreen title="Movie" query={movie} skeleton={[320, 56, 96]} />;
 
   // The days stay in place while another one loads; its times do not.
   const day = schedule.isPlaceholderData ? undefined : schedule.data;
@@ -104,14 +98,16 @@ function HeroScreen({ hero, footer, onShare, children }: PropsWithChildren<HeroS
             <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
           </Column>
           <Column style={[OVER_PICTURE, { right: 16 }]}>
-            <IconButton icon={Share} label="Share this film" onPress={onShare} />
+            <IconButton icon={Share} label="Share this movie" onPress={onShare} />
           </Column>
         </Theme>
         <ScrollView>
-          {hero}
-          <Column gap={16} padding={16}>
-            {children}
-          </Column>
+          <Deferred>
+            {hero}
+            <Column gap={16} padding={16}>
+              {children}
+            </Column>
+          </Deferred>
         </ScrollView>
         <OfflineBanner />
         <Column padding={16} style={{ paddingTop: 0 }}>
