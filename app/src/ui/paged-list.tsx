@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Column, Divider } from './layout';
-import { type Loadable, Loaded, Skeleton } from './states';
+import { type Loadable, Loaded } from './states';
 import { useColours } from './theme';
 import { radius } from './tokens';
 
@@ -10,6 +10,7 @@ interface Props<Item> {
   query: Loadable<Item[]> & {
     hasNextPage: boolean;
     isFetchingNextPage: boolean;
+    isFetchNextPageError: boolean;
     fetchNextPage: (options: { cancelRefetch: boolean }) => unknown;
   };
   renderItem: (item: Item) => ReactElement;
@@ -30,6 +31,15 @@ export function PagedList<Item extends { id: string }>({
   columns = 1,
 }: Props<Item>) {
   const lastIndex = (query.data?.length ?? 0) - 1;
+  const loadMore = () => void query.fetchNextPage({ cancelRefetch: false });
+  const nextPage = {
+    data: undefined,
+    error: query.isFetchingNextPage ? null : query.error,
+    isPaused: query.isPaused,
+    refetch: loadMore,
+  };
+  const awaitsPage =
+    query.hasNextPage && (query.isFetchingNextPage || query.isFetchNextPageError || query.isPaused);
   return (
     <FlatList
       data={query.data}
@@ -54,8 +64,14 @@ export function PagedList<Item extends { id: string }>({
         ) : null
       }
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-      ListFooterComponent={query.isFetchingNextPage ? <Skeleton heights={[56]} /> : null}
-      onEndReached={query.hasNextPage ? () => void query.fetchNextPage({ cancelRefetch: false }) : null}
+      ListFooterComponent={
+        awaitsPage ? (
+          <Loaded query={nextPage} skeleton={[56]}>
+            {() => null}
+          </Loaded>
+        ) : null
+      }
+      onEndReached={query.hasNextPage ? loadMore : null}
       onRefresh={() => void query.refetch()}
       refreshing={false}
     />
