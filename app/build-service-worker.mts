@@ -10,7 +10,7 @@ const isOnDemand = (path: string) => /\/(consoles|players)-/.test(path) || isQrD
 
 const { manifestEntries } = await getManifest({ globDirectory: 'dist', globPatterns: ['**/*.{js,wasm}'] });
 const onDemand = manifestEntries.filter(({ url }) => isOnDemand(url)).map(({ url }) => `/${url}`);
-writeFileSync('dist/on-demand.txt', onDemand.join('\n'));
+writeFileSync('dist/on-demand.json', JSON.stringify(onDemand));
 
 /** Only the app's own pages open from the cache. The server has others, such as the card form's return. */
 const sections = ['src/app', 'src/app/(tabs)']
@@ -22,18 +22,21 @@ const { warnings } = await generateSW({
   inlineWorkboxRuntime: true,
   sourcemap: false,
   globDirectory: 'dist',
-  globPatterns: ['index.html', 'fonts/*.woff2', '_expo/**/*.{js,css}'],
+  globPatterns: ['index.html', 'head-start.js', 'fonts/*.woff2', '_expo/**/*.{js,css}'],
   manifestTransforms: [(files) => ({ manifest: files.filter(({ url }) => !isOnDemand(url)) })],
-  dontCacheBustURLsMatching: /^_expo\//,
+  // These come from the browser's cache, not a second time from the network. A changed font needs a new name.
+  dontCacheBustURLsMatching: /^(_expo|fonts)\//,
   navigateFallback: '/index.html',
   navigateFallbackAllowlist: [new RegExp(`^/(${sections.join('|')})?([/?]|$)`)],
-  // The first worker takes over at once. A later one waits until src/device/releases.web.ts lets it in.
+  importScripts: ['/worker-install.js'],
+  // A worker takes over as soon as it can. An open page carries on with the code that it has loaded.
+  skipWaiting: true,
   clientsClaim: true,
   runtimeCaching: [
     {
       urlPattern: ({ sameOrigin, url }) => sameOrigin && /^\/(_expo|assets)\//.test(url.pathname),
       handler: 'CacheFirst',
-      options: { cacheName: 'on-demand', expiration: { maxEntries: 30 }, matchOptions: { ignoreVary: true } },
+      options: { cacheName: 'on-demand', matchOptions: { ignoreVary: true } },
     },
     {
       urlPattern: ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith('/media/images/'),

@@ -2,9 +2,6 @@ import { naira } from '@faaji/contract/money';
 import { countBytes, GOAL_BYTES } from '../bench/web/bytes.ts';
 import { expect, test } from './support/test.ts';
 
-/** The benchmark's goal is lower, and not yet met. This keeps the download from growing. */
-const HOME_SCRIPTS_BYTES = 390_000;
-
 /** Endpoints that only the consoles call. */
 const CONSOLE_CODE = /(GET|POST) \/admin\/|\/stores\/:storeId\/(showtimes|headcount)/;
 
@@ -15,12 +12,12 @@ test('from a first visit to a ticket, a customer spends little data and none on 
   const customer = await server.user({ balanceKobo: naira(60_000) });
   const { homeScripts, ticketTraffic, scripts } = await countBytes({ browser, server }, customer);
   expect(homeScripts).toBeGreaterThan(0);
-  expect(homeScripts).toBeLessThanOrEqual(HOME_SCRIPTS_BYTES);
+  expect(homeScripts).toBeLessThanOrEqual(GOAL_BYTES.homeScripts);
   expect(ticketTraffic).toBeGreaterThan(0);
   expect(ticketTraffic).toBeLessThanOrEqual(GOAL_BYTES.ticketTraffic);
 
   const read = async (path) => (await fetch(server.url + path)).text();
   const holdsConsoleCode = async (paths) => CONSOLE_CODE.test((await Promise.all(paths.map(read))).join());
   expect(await holdsConsoleCode(scripts)).toBe(false);
-  expect(await holdsConsoleCode((await read('/on-demand.txt')).split('\n'))).toBe(true);
+  expect(await holdsConsoleCode(JSON.parse(await read('/on-demand.json')))).toBe(true);
 });

@@ -2,18 +2,8 @@ import { naira } from '@faaji/contract/money';
 import { DAY_MS, HOUR_MS } from '@faaji/contract/time';
 import { buySeats, makeCinema } from '../server/test/support/cinema.ts';
 import { addShow, giveTickets } from '../server/test/support/tickets.ts';
-import {
-  answerAs,
-  coldStart,
-  held,
-  keptFiles,
-  lost,
-  outOfData,
-  saved,
-  test,
-  setOffline,
-} from './support/network.ts';
-import { balanceCard, checkoutPath, outcome, pay } from './support/pay.ts';
+import { answerAs, coldStart, held, outOfData, saved, test, setOffline } from './support/network.ts';
+import { balanceCard, checkoutPath, outcome } from './support/pay.ts';
 import { button, enterPin, openTab, signIn, tap, text } from './support/screen.ts';
 import { expect } from './support/test.ts';
 
@@ -61,6 +51,14 @@ test('acceptance 11: in airplane mode, tickets show after a reload and Send is d
     await expect(balanceCard(page)).toContainText(/₦3,000.00.*Last updated/);
   });
 
+  await test.step('a screen that has nothing to show gives no age', async () => {
+    await tap(page, 'Music');
+    await expect(text(page, 'No connection')).toBeVisible();
+    await expect(banner(page)).toBeVisible();
+    await expect(text(page, 'Last updated')).toBeHidden();
+    await tap(page, 'Back');
+  });
+
   await test.step('Send waits for the network, and recovers by itself', async () => {
     await tap(page, 'Send money');
     await page.getByLabel('Amount').fill('500');
@@ -101,7 +99,7 @@ test('tickets outlive a failed refetch and two offline restarts, on a phone whos
   }
 });
 
-test('a returning customer sees Home before any request answers, and nothing is asked twice', async ({
+test('a returning customer sees Home and Movies before any request answers, and nothing is asked twice', async ({
   server,
   network,
   install,
@@ -110,12 +108,16 @@ test('a returning customer sees Home before any request answers, and nothing is 
   const payment = await buySeats(user, await makeCinema(server), ['F5']);
   const page = await install(user);
   await saved(page, `{"params":{"id":"${payment.id}"}}`);
+  await tap(page, 'Movies');
+  await saved(page, 'Harbour Lights');
 
   network.divert(/^\/(v1|health)/, held);
   await coldStart(page, '/');
   await expect(balanceCard(page)).toContainText(/₦3,000.00.*Last updated/);
   await expect(text(page, 'Next ticket')).toBeVisible();
   await expect(button(page, /Third Mainland.*₦2,000.00/)).toBeVisible();
+  await tap(page, 'Movies');
+  await expect(button(page, /Harbour Lights/)).toBeVisible();
 
   await page.goto('about:blank');
   network.restore();
@@ -172,6 +174,24 @@ test('one lost request does not take the app offline while others answer', async
   await expect(banner(page)).toBeHidden();
 });
 
+test('money that arrives while the balance is on its way is not missed', async ({ server, open }) => {
+  const [user, friend] = [await server.user(), await server.user({ balanceKobo: naira(500) })];
+  const page = await open(user, 'about:blank');
+  const listening = page.waitForResponse('**/v1/stream');
+  await page.route(
+    '**/v1/wallet',
+    async (route) => {
+      const [response] = await Promise.all([route.fetch(), listening, text(page, 'No activity').waitFor()]);
+      await friend.pay({ kind: 'send', phone: user.phone, amountKobo: naira(500) });
+      await text(page, 'No activity').waitFor({ state: 'hidden' });
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+  await page.goto('/');
+  await expect(balanceCard(page)).toContainText('₦500.00');
+});
+
 test('signing out offline wipes every tab, and ends the sign-in once the network is back', async ({
   server,
   network,
@@ -204,87 +224,4 @@ test('signing out offline wipes every tab, and ends the sign-in once the network
   await expect(balanceCard(page)).toContainText('₦0.00');
   await expect(balanceCard(otherTab)).toContainText('₦0.00');
   expect(JSON.stringify(await device.storageState())).not.toMatch(new RegExp(`${first.id}|Last Ferry`));
-});
-
-test('the door is kept only once it is used, and no answer of the API ever is', async ({
-  server,
-  network,
-  install,
-}) => {
-  const { storeId } = await addShow(server);
-  const customer = await install(await server.user(), '/movies');
-  await expect.poll(() => keptFiles(customer)).toContain('/media/images/');
-  expect(await keptFiles(customer)).not.toMatch(/\/v1\/|consoles-|players-|\.wasm/);
-  const browser = await customer.context().newCDPSession(customer);
-  const { installabilityErrors } = await browser.send('Page.getInstallabilityErrors');
-  expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
-
-  const door = await install(await server.user({ staffOf: storeId }), `/merchant/${storeId}/door`);
-  await expect.poll(() => keptFiles(door)).toContain('/consoles-');
-  network.cut();
-  await coldStart(door, door.url());
-  await expect(button(door, 'Type the code')).toBeVisible();
-});
-
-test('a new release waits for a payment to finish, and is offered on Home', async ({
-  server,
-  network,
-  install,
-}) => {
-  const user = await server.user({ balanceKobo: naira(5000) });
-  const page = await install(user, sendTo(await server.user()));
-
-  const release = async (path, type, edit) => {
-    const body = edit(await (await fetch(server.url + path)).text());
-    network.divert(new RegExp(path), (response) =>
-      response.writeHead(200, { 'content-type': type }).end(body),
-    );
-  };
-  await release('/index.html', 'text/html', (html) => html.replace('<body', '<body id="next"'));
-  await release('/service-worker.js', 'text/javascript', (code) =>
-    code.replace(/index\.html",revision:"/, '$&next'),
-  );
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect
-    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-    .toBe('installed');
-
-  await pay(page, user.pin, '₦500.00');
-  await expect(outcome(page, 'Successful')).toBeVisible();
-  await expect(page.locator('#next')).toHaveCount(0);
-  await tap(page, 'Done');
-  // A browser keeps the old worker for as long as requests keep waking it, so Home's must end first.
-  let seen = -1;
-  await expect.poll(() => seen === (seen = network.requests.length), { intervals: [700] }).toBe(true);
-  await text(page, 'A new version is ready').click();
-  await expect(page.locator('#next')).toContainText('₦4,500.00', { timeout: 60_000 });
-});
-
-test('a screen that crashes, or does not download, offers a way back', async ({ server, network, open }) => {
-  const page = await open(await server.user(), '/', network.device);
-  network.divert(/transfers\/summary/, answerAs(server, 200, { recent: null }));
-  await tap(page, 'Send money');
-  await expect(text(page, 'Something went wrong')).toBeVisible();
-  await tap(page, 'Go to Home');
-  await tap(page, 'Send money');
-  await expect(text(page, 'Something went wrong')).toBeVisible();
-  network.restore();
-  await tap(page, 'Try again');
-  await expect(page.getByLabel('Amount')).toBeVisible();
-  await tap(page, 'Back');
-
-  network.divert(/\/customer-/, held);
-  await coldStart(page, '/');
-  await tap(page, 'Fund');
-  await expect(text(page, 'Opening…')).toBeVisible();
-
-  await page.goto('about:blank');
-  network.restore();
-  network.divert(/\/customer-/, lost);
-  await coldStart(page, '/');
-  await tap(page, 'Fund');
-  await expect(text(page, 'This screen didn’t download')).toBeVisible();
-  network.restore();
-  await tap(page, 'Try again');
-  await expect(page.getByLabel('Amount')).toBeVisible();
 });

@@ -12,6 +12,7 @@
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/192.png" />
     <title>%WEB_TITLE%</title>
+    <script src="/head-start.js" defer></script>
     <style>
       @font-face {
         font-family: Inter-Regular;

@@ -1,6 +1,7 @@
+import { DAY_MS } from '@faaji/contract/time';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
-import { worthKeeping } from '../src/core/offline/kept';
+import { stillWorthShowing, worthKeeping } from '../src/core/offline/kept';
 
 /** What is saved of these answers, which arrived in this order. */
 function savedOf(answers) {
@@ -22,4 +23,13 @@ test('a list that was scrolled far saves its first page', () => {
 test('answers about other people are never saved', () => {
   const routes = ['GET /recipients', 'GET /stores/:storeId/sales', 'GET /wallet'];
   expect(savedOf(routes.map((route) => [[route], route]))).toEqual(['GET /wallet']);
+});
+
+test('after a month away, tickets are restored and the list of movies is not', () => {
+  const client = new QueryClient();
+  for (const route of ['GET /tickets', 'GET /movies']) client.setQueryData([route], route, { updatedAt: 1 });
+  const restoredAfter = (ms) =>
+    stillWorthShowing(dehydrate(client).queries, ms).map(({ state }) => state.data);
+  expect(restoredAfter(DAY_MS)).toEqual(['GET /tickets', 'GET /movies']);
+  expect(restoredAfter(30 * DAY_MS)).toEqual(['GET /tickets']);
 });

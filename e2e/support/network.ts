@@ -89,3 +89,22 @@ export async function setOffline(page, offline) {
   await page.context().setOffline(offline);
   await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
 }
+
+/** Puts out a release that differs by these edits to its files, and waits until the page's worker has it. */
+export async function release({ server, network, page }, edits) {
+  const worker = (code) => code.replace(/index\.html",revision:"/, '$&next');
+  for (const [path, edit] of Object.entries({ ...edits, '/service-worker.js': worker })) {
+    const file = await fetch(server.url + path);
+    const [type, body] = [file.headers.get('content-type'), edit(await file.text())];
+    network.divert(new RegExp(path), (response) =>
+      response.writeHead(200, { 'content-type': type }).end(body),
+    );
+  }
+  await page.evaluate(
+    () =>
+      new Promise((takenOver) => {
+        navigator.serviceWorker.addEventListener('controllerchange', () => takenOver(true));
+        document.dispatchEvent(new Event('visibilitychange'));
+      }),
+  );
+}

@@ -9,6 +9,7 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { createContext, use, useMemo } from 'react';
 import { isUncertain } from './errors';
 import { withToken } from './tokens';
 import { type Answer, type Input, send } from './transport';
@@ -26,7 +27,18 @@ export const api = <R extends Route>(route: R, input: Input<R>): Promise<Answer<
   withToken((token) => send(route, input, token));
 
 /** Marks everything as out of date. The screen in front reloads now, and the others when they return. */
-export const refreshAll = (): Promise<void> => queryClient.invalidateQueries();
+export function refreshAll(): Promise<void> {
+  for (const query of queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' })) {
+    // The library restarts only a reload that is being watched. Any other read may be older than the change.
+    if (query.isActive() && query.state.data !== undefined) continue;
+    query.promise?.then(
+      () =>
+        queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }, { cancelRefetch: false }),
+      () => undefined,
+    );
+  }
+  return queryClient.invalidateQueries();
+}
 
 const GATHER_MS = 250;
 let gathering: ReturnType<typeof setTimeout> | undefined;
@@ -44,6 +56,15 @@ type Options<Data> = Pick<
   'enabled' | 'refetchInterval' | 'staleTime' | 'placeholderData'
 >;
 
+/** False for what reads in the background, behind every screen. */
+export const OnScreen = createContext(false);
+
+/** A screen follows its answers only while it is in front. */
+function useWatching() {
+  const onScreen = use(OnScreen);
+  return { subscribed: useIsFocused(), meta: useMemo(() => ({ onScreen }), [onScreen]) };
+}
+
 export const apiQuery = <R extends Route>(route: R, input: Input<R>) =>
   queryOptions<Answer<R>>({
     queryKey: [route, input],
@@ -51,7 +72,7 @@ export const apiQuery = <R extends Route>(route: R, input: Input<R>) =>
   });
 
 export function useApi<R extends Route>(route: R, input: Input<R>, options?: Options<Answer<R>>) {
-  return useQuery({ ...apiQuery(route, input), ...options, subscribed: useIsFocused() });
+  return useQuery({ ...apiQuery(route, input), ...options, ...useWatching() });
 }
 
 interface Page<Item> {
@@ -80,7 +101,7 @@ export function usePages<R extends ListRoute>(
   input: Input<R>,
   options?: { enabled?: boolean; refetchInterval?: number },
 ) {
-  return useInfiniteQuery({ ...pagesQuery(route, input), ...options, subscribed: useIsFocused() });
+  return useInfiniteQuery({ ...pagesQuery(route, input), ...options, ...useWatching() });
 }
 
 /** A change, after which every screen shows its effect. */

@@ -46,7 +46,8 @@ export async function dropTokens(): Promise<void> {
 async function refresh(): Promise<string> {
   try {
     return await keepTokens(
-      await send('POST /auth/refresh', { body: { refreshToken: await refreshTokenStore.read() } }),
+      (await refreshTokenStore.renewedEarly()) ??
+        (await send('POST /auth/refresh', { body: { refreshToken: await refreshTokenStore.read() } })),
     );
   } catch (error) {
     // Only the server's word signs someone out; a dead network does not.

@@ -1,16 +1,17 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { queryClient } from '../api/client';
+import { useEffect } from 'react';
+import { OnScreen, queryClient } from '../api/client';
 import { watchConnection } from '../api/connection';
+import { useScreenHasLoaded } from '../api/freshness';
+import { customerPart, customerScreen, fetchCustomerScreens } from '../bundles';
 import { CrashedApp, CrashedScreen } from '../core/crash-screen';
 import { OfflineCache } from '../core/offline/cache';
 import { useSession, useSessionRestored, watchSession } from '../core/session';
 import { SignedIn } from '../core/signed-in';
 import { keepAppInstalled } from '../device/releases';
-import { LeftoverScans } from '../features/door/leftover-scans';
 import { MusicHost } from '../features/music/music-host';
-import { FirstPinScreen } from '../features/sign-in/first-pin-screen';
 import { SignInScreen } from '../features/sign-in/sign-in-screen';
 import { ShowReminders } from '../features/tickets/reminders';
 import { TicketKeeper } from '../features/tickets/upcoming';
@@ -18,7 +19,9 @@ import { Theme } from '../ui/theme';
 
 watchConnection();
 watchSession();
-keepAppInstalled();
+
+const FirstPinScreen = customerScreen('FirstPinScreen');
+const LeftoverScans = customerPart('LeftoverScans');
 
 export const ErrorBoundary = CrashedApp;
 export const unstable_settings = { screenErrorBoundary: CrashedScreen };
@@ -28,7 +31,12 @@ export default function RootLayout() {
     <QueryClientProvider client={queryClient}>
       <Theme>
         <StatusBar style="auto" />
-        {useSessionRestored() && <Gate />}
+        {useSessionRestored() && (
+          <>
+            <Gate />
+            <RestOfApp />
+          </>
+        )}
       </Theme>
     </QueryClientProvider>
   );
@@ -46,9 +54,24 @@ function Gate() {
         <ShowReminders />
         <LeftoverScans />
         <MusicHost>
-          <Stack screenOptions={{ headerShown: false }} />
+          <OnScreen value>
+            <Stack screenOptions={{ headerShown: false }} />
+          </OnScreen>
         </MusicHost>
       </SignedIn>
     </OfflineCache>
   );
+}
+
+/** The first screen has the network to itself. The rest of the app follows, before a tap asks for it. */
+function RestOfApp(): null {
+  const { me } = useSession();
+  const networkIsFree = useScreenHasLoaded() || !me;
+  useEffect(() => {
+    if (!networkIsFree) return undefined;
+    fetchCustomerScreens();
+    keepAppInstalled();
+    return onlineManager.subscribe((online) => online && fetchCustomerScreens());
+  }, [networkIsFree]);
+  return null;
 }

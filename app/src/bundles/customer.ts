@@ -1,10 +1,12 @@
-// Every customer screen beyond the tabs and the ticket.
+// Whatever a customer uses beyond sign-in, Home, the wallet and tickets.
 export { CheckoutScreen } from '../core/checkout/checkout-screen';
 export { ReceiptScreen } from '../core/checkout/receipt/receipt-screen';
 export { NoticesScreen } from '../core/notices/notices-screen';
+export { Restrictions } from '../core/restrictions/restrictions';
 export { CloseScreen } from '../features/account/close-screen';
 export { DevicesScreen } from '../features/account/devices-screen';
 export { NameScreen } from '../features/account/name-screen';
+export { ActivityScreen } from '../features/activity/activity-screen';
 export { SpendingScreen } from '../features/activity/spending-screen';
 export { EditRuleScreen } from '../features/airtime/rules/edit-rule-screen';
 export { NewRuleScreen } from '../features/airtime/rules/new-rule-screen';
@@ -14,6 +16,7 @@ export { BillerScreen } from '../features/bills/biller-screen';
 export { BillsRoute } from '../features/bills/bills-route';
 export { CharitiesScreen } from '../features/donate/charities-screen';
 export { CharityScreen } from '../features/donate/charity-screen';
+export { LeftoverScans } from '../features/door/leftover-scans';
 export { EventScreen } from '../features/events/event-screen';
 export { EventsScreen } from '../features/events/events-screen';
 export { CartScreen } from '../features/food/cart/cart-screen';
@@ -32,6 +35,7 @@ export { PlayerScreen } from '../features/music/player-screen';
 export { SongsScreen } from '../features/music/songs-screen';
 export { RewardsScreen } from '../features/rewards/rewards-screen';
 export { SendScreen } from '../features/send/send-screen';
+export { FirstPinScreen } from '../features/sign-in/first-pin-screen';
 export { TransferScreen } from '../features/tickets/transfer-screen';
 export { FundScreen } from '../features/wallet/fund-screen';
 export { AccountRoute } from './account';

@@ -57,5 +57,11 @@ export function onDemand<Name extends string>(load: () => Promise<Record<Name, C
       return failed ? <NotDownloaded /> : <Downloading />;
     };
 
-  return { download, screen };
+  const part = (name: Name): ComponentType =>
+    function OnceDownloaded() {
+      const Wanted: ComponentType | undefined = useCode().screens?.[name];
+      return Wanted && <Wanted />;
+    };
+
+  return { download, screen, part };
 }

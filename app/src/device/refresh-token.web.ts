@@ -1,5 +1,10 @@
 import type { refreshTokenStore as onPhones } from './refresh-token';
 
+declare global {
+  /** Set by public/head-start.js. */
+  var takeEarlyTokens: typeof onPhones.renewedEarly | undefined;
+}
+
 const nothing = () => Promise.resolve(undefined);
 
 /** The browser holds the token in an HttpOnly cookie, which only the server can read or change. */
@@ -8,4 +13,5 @@ export const refreshTokenStore: typeof onPhones = {
   read: nothing,
   save: nothing,
   remove: nothing,
+  renewedEarly: () => globalThis.takeEarlyTokens?.(),
 };

@@ -1,1 +1,3 @@
-export { ActivityScreen as default } from '../../features/activity/activity-screen';
+import { customerScreen } from '../../bundles';
+
+export default customerScreen('ActivityScreen');

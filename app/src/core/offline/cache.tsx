@@ -1,11 +1,15 @@
 import { DAY_MS } from '@faaji/contract/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { type DehydrateOptions, useIsRestoring } from '@tanstack/react-query';
-import { PersistQueryClientProvider, removeOldestQuery } from '@tanstack/react-query-persist-client';
+import {
+  type PersistedClient,
+  PersistQueryClientProvider,
+  removeOldestQuery,
+} from '@tanstack/react-query-persist-client';
 import type { PropsWithChildren } from 'react';
 import { queryClient } from '../../api/client';
 import { personalStorage } from '../../device/storage';
-import { CACHE_VERSION, KEPT, worthKeeping } from './kept';
+import { CACHE_VERSION, KEPT, stillWorthShowing, worthKeeping } from './kept';
 
 /** A ticket may be bought months before its show, and the app not opened again until the door. */
 const MAX_AGE_MS = 365 * DAY_MS;
@@ -13,12 +17,21 @@ const SAVE_EVERY_MS = 250;
 
 for (const { route } of KEPT) queryClient.setQueryDefaults([route], { gcTime: Infinity });
 
+const readSaved: (json: string) => PersistedClient = JSON.parse;
+
 const persister = createAsyncStoragePersister({
   storage: personalStorage,
   key: 'cache',
   throttleTime: SAVE_EVERY_MS,
   serialize: ({ clientState: { queries }, ...stamp }) =>
     JSON.stringify({ ...stamp, clientState: { queries: worthKeeping(queries), mutations: [] } }),
+  deserialize(json) {
+    const { clientState, ...stamp } = readSaved(json);
+    return {
+      ...stamp,
+      clientState: { queries: stillWorthShowing(clientState.queries, Date.now()), mutations: [] },
+    };
+  },
   retry: removeOldestQuery,
 });
 

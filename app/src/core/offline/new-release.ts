@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { usePathname } from 'expo-router';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect } from 'react';
@@ -6,15 +7,15 @@ import { showToast } from '../../ui/toast';
 
 /** Offers a new release on Home, where a restart interrupts nothing. Ignored, it starts with the app next time. */
 export function useReleaseOffer(): void {
-  const restart = useNewRelease();
+  const isReady = useNewRelease();
   const atHome = usePathname() === '/';
   useEffect(() => {
-    if (restart && atHome)
+    if (isReady && atHome)
       showToast({
         icon: RotateCw,
         title: 'A new version is ready',
         detail: 'Tap to update.',
-        onPress: restart,
+        onPress: () => void reloadAppAsync(),
       });
-  }, [restart, atHome]);
+  }, [isReady, atHome]);
 }

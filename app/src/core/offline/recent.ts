@@ -2,9 +2,8 @@ import type { ActivityEntry } from '@faaji/contract/api/activity';
 import { useEffect } from 'react';
 import { apiQuery, pagesQuery, queryClient, useApi } from '../../api/client';
 import type { Answer } from '../../api/transport';
-import { TOKEN_LIST } from '../checkout/receipt/tokens';
 import { isHeld } from '../checkout/receipt/words';
-import { RECENT_ACTIVITY } from './kept';
+import { RECENT_ACTIVITY, TOKEN_LIST } from './kept';
 
 /** Fetches a receipt once, and again only if what became of the money has changed. */
 async function keepReceipt({ id, status, held }: ActivityEntry): Promise<void> {

@@ -1,15 +1,12 @@
-import { valueOf } from '@faaji/contract/parsed';
 import { formatPhone, parsePhone } from '@faaji/contract/phone';
 import { APP_NAME } from '@faaji/contract/words';
-import { useForm } from '@tanstack/react-form';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useFarewell } from '../../core/farewell';
 import { Adire } from '../../ui/adire';
 import { Button } from '../../ui/button';
 import { Callout, Failure } from '../../ui/callout';
 import { PhoneField } from '../../ui/fields';
-import { bind, checkedBy } from '../../ui/form';
 import { IconDisc } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -31,21 +28,19 @@ function Farewell() {
 
 export function PhoneStep({ phone = '', sending, onSubmit }: Props) {
   const { brand } = useColours();
-  const form = useForm({
-    defaultValues: { phone: formatPhone(phone) },
-    onSubmitMeta: { hasCode: false },
-    onSubmit: ({ value, meta }) => onSubmit(valueOf(parsePhone(value.phone)), meta.hasCode),
-  });
+  // One field does not earn the form library a place in the first download.
+  const [field, setField] = useState<{ value: string; error?: string }>({ value: formatPhone(phone) });
+
+  function submit({ hasCode = false } = {}) {
+    const { value, error } = parsePhone(field.value);
+    if (error === undefined) onSubmit(value, hasCode);
+    else setField({ ...field, error });
+  }
 
   return (
     <Screen
       footer={
-        <Button
-          variant="main"
-          label="Send me a code"
-          busy={sending.isPending}
-          onPress={() => form.handleSubmit()}
-        />
+        <Button variant="main" label="Send me a code" busy={sending.isPending} onPress={() => submit()} />
       }
     >
       <Farewell />
@@ -61,18 +56,20 @@ export function PhoneStep({ phone = '', sending, onSubmit }: Props) {
         </Column>
       </Column>
       <Heading variant="heading">Sign in or open an account</Heading>
-      <form.Field name="phone" validators={checkedBy(parsePhone)}>
-        {(field) => (
-          <PhoneField {...bind(field)} autoComplete="tel" hint="Any Nigerian mobile number (+234)." />
-        )}
-      </form.Field>
+      <PhoneField
+        {...field}
+        onChangeText={(value) => setField({ value })}
+        onSubmitEditing={() => submit()}
+        autoComplete="tel"
+        hint="Any Nigerian mobile number (+234)."
+      />
       <Failure error={sending.error} />
       {/* A phone that is short of memory restarts the app while its owner reads the SMS. */}
       <Button
         compact
         variant="link"
         label="I already have a code"
-        onPress={() => form.handleSubmit({ hasCode: true })}
+        onPress={() => submit({ hasCode: true })}
       />
       <Row gap={12}>
         <IconDisc glyph={ShieldCheck} tone="good" />
