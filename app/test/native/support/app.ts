@@ -34,8 +34,17 @@ export async function open(user?, initialUrl: string | null = '/') {
 
 export const see = async (text) => (await screen.findAllByText(text))[0];
 
-export const tap = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+/** Strings outside any `Text`. A browser shows them, and on a phone they are an error. */
+function bareStrings(node) {
+  if (typeof node === 'string') return [node];
+  return node?.type === 'Text' ? [] : (node?.children ?? []).flatMap(bareStrings);
+}
+
+export async function tap(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  expect(bareStrings(screen.UNSAFE_root)).toEqual([]);
+  return fireEvent.press(button);
+}
 
 export const fill = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 
