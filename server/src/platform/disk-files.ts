@@ -31,6 +31,6 @@ export async function diskFiles(directory: string): Promise<Files> {
         await rm(draft, { force: true });
       }
     },
-    remove: (key) => rm(join(directory, key), { force: true }),
+    remove: (key) => rm(join(directory, key), { force: true, recursive: true }),
   };
 }

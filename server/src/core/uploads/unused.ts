@@ -1,4 +1,3 @@
-import { IMAGE_WIDTHS, imageAtWidth } from '@faaji/contract/images';
 import { MINUTE_MS } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import { eachDue, type Sweep } from '../../platform/sweeps.ts';
@@ -20,16 +19,14 @@ async function isInUse({ db }: Context, id: string): Promise<boolean> {
   return rows.length > 0;
 }
 
-/** A picture has a file for each width. */
-function keysOf(id: string): Set<string> {
-  const key = id.startsWith('/') ? publicKey(id) : privateKey(id);
-  return new Set(IMAGE_WIDTHS.map((width) => imageAtWidth(key, width)));
-}
+/** The file or the folder that is named for an upload's content. A picture's folder holds all its widths. */
+const placeOf = (id: string) =>
+  (id.startsWith('/') ? publicKey(id) : privateKey(id)).replace(/(?<=\/[\da-f]{20})\/.*/, '');
 
 async function check(tx: Transaction, upload: UploadRow): Promise<void> {
   const inUse = await isInUse(tx, upload.id);
   if (inUse || upload.inUse) return keepUpload(tx, upload.id, inUse);
-  for (const key of keysOf(upload.id)) await tx.files.remove(key);
+  await tx.files.remove(placeOf(upload.id));
   await tx.db.deleteFrom('uploads').where('id', '=', upload.id).execute();
 }
 
