@@ -32,8 +32,6 @@ export const LIMITS = {
   itemsPerMenu: 500,
   itemsPerOrder: 50,
   quantityPerItem: 99,
-  filmTitleLength: 100,
-  filmMinutes: 600,
   movieTitleLength: 100,
   movieMinutes: 600,
   screensPerCinema: 50,
