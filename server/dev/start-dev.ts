@@ -1,3 +1,5 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { HOUR_MS } from '@faaji/contract/time';
 import pLimit from 'p-limit';
@@ -16,10 +18,11 @@ import { loggedSms } from './sms.ts';
 export interface DevOptions extends Partial<Settings> {
   databaseUrl: string;
   demo?: boolean;
-  mediaDirectory?: string;
   printSms?: (line: string) => void;
   extend?: Extension;
 }
+
+const DEMO_MEDIA = join(import.meta.dirname, '../../.data/media');
 
 const DEFAULTS = {
   host: '127.0.0.1',
@@ -34,7 +37,7 @@ const DEFAULTS = {
 } as const;
 
 /** Starts the server with stand-ins for the gateway, SMS and the clock, and the routes that control them. */
-export async function startDev({ demo, mediaDirectory, printSms, extend, ...chosen }: DevOptions) {
+export async function startDev({ demo, printSms, extend, ...chosen }: DevOptions) {
   const settings = { ...DEFAULTS, ...chosen };
   // This checks the database's mark, before the stand-ins write anything to it.
   await migrate(settings.databaseUrl, settings.databaseMark);
@@ -42,7 +45,8 @@ export async function startDev({ demo, mediaDirectory, printSms, extend, ...chos
   const records = await openRecords(settings.databaseUrl);
   const clock = await movableClock(records);
   const standIns = { clock, gateway: fakeGateway(records, clock), sms: loggedSms(printSms) };
-  const files = await diskFiles(mediaDirectory ?? join(import.meta.dirname, '../../.data/media'));
+  // A server deletes the uploads that its own database does not use, so only the demo's folder is shared.
+  const files = await diskFiles(demo ? DEMO_MEDIA : await mkdtemp(join(tmpdir(), 'faaji-media-')));
   let hourly: NodeJS.Timeout | undefined;
 
   const server = await start(settings, { ...standIns, files }, async (http, ctx, sweeper) => {
@@ -60,6 +64,7 @@ export async function startDev({ demo, mediaDirectory, printSms, extend, ...chos
     clearInterval(hourly);
     await server.stop();
     await records.destroy();
+    if (!demo) await rm(files.directory, { recursive: true, force: true });
   }
   return { ...server, ...standIns, records, stop };
 }

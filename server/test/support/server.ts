@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { afterAll, afterEach } from 'vitest';
 import { throwawayDatabase } from '../../dev/database.ts';
 import { defaultSwitches } from '../../dev/gateway/fake.ts';
@@ -10,14 +7,11 @@ import { devControls } from './client.ts';
 /** A server on a database of its own, for the tests of one file. Await it at the top of the file. */
 export async function testServer(options = {}) {
   const database = await throwawayDatabase();
-  // A server deletes the uploads that its own database does not use, so only the demo's folder is shared.
-  const mediaDirectory = options.demo ? undefined : await mkdtemp(join(tmpdir(), 'faaji-media-'));
-  const server = await startDev({ databaseUrl: database.url, mediaDirectory, ...options });
+  const server = await startDev({ databaseUrl: database.url, ...options });
   afterEach(() => void Object.assign(server.gateway.switches, defaultSwitches()));
   afterAll(async () => {
     await server.stop();
     await database.drop();
-    if (mediaDirectory) await rm(mediaDirectory, { recursive: true });
   });
   return { ...server, ...devControls(server.url), db: server.ctx.db, databaseUrl: database.url };
 }
