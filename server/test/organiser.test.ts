@@ -113,6 +113,15 @@ describe('an event', () => {
     expect(await payable()).toBe(naira(5940));
   });
 
+  test('that has just moved still lets a waiting ticket be taken back', async () => {
+    const [event, user] = [await makeEvent(server), await buyer()];
+    await buyTickets(user, event);
+    const { id } = await firstTicket(user);
+    await user.post(`/tickets/${id}/transfer`, { phone: '0909 555 0188', pin: user.pin });
+    await postpone(event);
+    expect(await user.post(`/tickets/${id}/take-back`)).toMatchObject({ status: 'active' });
+  });
+
   test('is not postponed once a guest is in, or while a card is paying for the old start', async () => {
     const [begun, selling, user] = [await makeEvent(server), await makeEvent(server), await buyer()];
     await buyTickets(user, begun);

@@ -34,6 +34,7 @@ export async function postpone(
 export async function tellHolders(tx: Transaction, eventId: string): Promise<void> {
   const oneEach = ticketsFor(tx, eventId, 'active')
     .select('id')
+    .where('ownerId', 'is not', null)
     .distinctOn('ownerId')
     .orderBy('ownerId')
     .orderBy('id');
