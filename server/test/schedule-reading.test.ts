@@ -124,11 +124,11 @@ describe('text', () => {
   const starts = (rows) =>
     rows.map((row) => (row.startsAt ? inLagos(row.startsAt).toFormat('d LLL HH:mm') : row));
 
-  test('a sheet that only ever puts the month first is read that way throughout', async () => {
-    const rows = await read(
-      `${HEADER}${MOVIE},2/3/2027,19:30,4500\n${MOVIE},2/13/2027,19:30,4500\n${MOVIE},4 Feb,19:30,4500`,
-    );
-    expect(starts(rows)).toEqual(['3 Feb 19:30', '13 Feb 19:30', '4 Feb 19:30']);
+  test('a sheet that only ever puts the month first is read that way throughout, and says so', async () => {
+    const file = `${HEADER}${MOVIE},2/3/2027,19:30,4500\n${MOVIE},2/13/2027,19:30,4500\n${MOVIE},4 Feb,19:30,4500`;
+    const [first] = understand(await readSchedule(Buffer.from(file)), CATALOGUE, NOW);
+    expect(first?.cause).toBe('Read month first, like row 3.');
+    expect(starts(await read(file))).toEqual(['3 Feb 19:30', '13 Feb 19:30', '4 Feb 19:30']);
   });
 
   test.for(['13:10, 16:00', '1.10pm, 4pm', '13:10 / 16:00', '1:10 pm and 4 pm', '13.10 4pm'])(

@@ -33,13 +33,16 @@ export function spellOut(rows: TypedRow[], isMovie: (title: string) => boolean, 
   const showtimes: TypedShowtime[] = [];
   let above: TypedRow | undefined;
   for (const row of rows.map((each) => separateMoment(each, now))) {
-    const isAlone = COLUMNS.filter((column) => row[column]).length <= 1;
-    const isRemark = !row.time && !row.overflows && (isAlone || !(row.date || isMovie(row.movie)));
+    if (!(row.time || row.date || isMovie(row.movie))) {
+      // A note, such as a day's name, may change what the rows under it mean.
+      above = undefined;
+      continue;
+    }
+    const isHeading = !row.time && COLUMNS.filter((column) => row[column]).length <= 1;
     const carried = carriedInto(row, above);
     for (const column of carried) row[column] = above?.[column] ?? '';
-    // A heading that is not understood, such as a day's name, may change what the rows under it mean.
-    above = isRemark && row.movie && !isMovie(row.movie) ? undefined : row;
-    if (isRemark) continue;
+    above = row;
+    if (isHeading) continue;
 
     const starts = startsIn(row.time);
     showtimes.push(...starts.map((time) => ({ ...row, time, carried, sharesRow: starts.length > 1 })));

@@ -23,14 +23,17 @@ function habitsOf(rows: TypedRow[], now: Date) {
     rows.find(({ date }) => orderOf(date) === order),
   );
   const sheetIs24Hour = rows.some(({ time }) => is24Hour(time));
+  const sheetIsMonthFirst = !dayFirst && monthFirst !== undefined;
   return {
+    noteOnDate: (typed: string) =>
+      sheetIsMonthFirst && orderOf(typed) === 'either' && `Read month first, like row ${monthFirst.row}.`,
     readTime: (typed: string) => parseTime(typed, sheetIs24Hour),
     readDate: (typed: string): Parsed<string> =>
       dayFirst && monthFirst && orderOf(typed) === 'either'
         ? {
             error: `Row ${monthFirst.row} has its month first, so this could be either day. Put every day first.`,
           }
-        : parseDate(typed, now, !dayFirst && monthFirst !== undefined),
+        : parseDate(typed, now, sheetIsMonthFirst),
   };
 }
 
@@ -47,7 +50,7 @@ export function understand(
 ): Understood[] {
   const [findMovie, findScreen] = [movieFinder(catalogue), screenFinder(catalogue)];
   const rows = spellOut(typedRows, (title) => !findMovie(title).error, now);
-  const { readDate, readTime } = habitsOf(rows, now);
+  const { readDate, readTime, noteOnDate } = habitsOf(rows, now);
 
   return rows.map(({ row, overflows, carried, sharesRow, ...cells }) => {
     const movie = findMovie(cells.movie);
@@ -76,10 +79,14 @@ export function understand(
       startsAt,
       endsAt: addMs(startsAt, runtimeMinutes * MINUTE_MS),
     };
+    const notes = [
+      carried.length > 0 && `With the ${LIST.format(carried)} from above.`,
+      noteOnDate(cells.date),
+    ];
     return {
       row,
       sharesRow,
-      cause: carried.length > 0 ? `With the ${LIST.format(carried)} from above.` : undefined,
+      cause: notes.filter(Boolean).join(' ') || undefined,
       showtime: { ...slot, movieId, title, format: valueOf(read.format), priceKobo: valueOf(read.price) },
     };
   });
