@@ -67,7 +67,12 @@ export function useLeaveGuard() {
 export function PageGuard({ children }: PropsWithChildren) {
   const navigation = useNavigation();
   const { unsaved, leave, guarded } = useLeaveGuard();
-  usePreventRemove(unsaved, ({ data: { action } }) => leave(() => navigation.dispatch(action)));
+  usePreventRemove(unsaved, ({ data: { action } }) => {
+    const go = () => navigation.dispatch(action);
+    // A reset follows the browser's Back, which has been asked about already.
+    if (action.type === 'RESET') go();
+    else leave(go);
+  });
   useEffect(() => (unsaved ? guardBrowserExits(leave) : undefined), [unsaved, leave]);
   return guarded(children);
 }

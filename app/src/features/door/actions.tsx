@@ -1,8 +1,7 @@
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { PhotoButton } from '../../core/scanner/photo-button';
 import { Button } from '../../ui/button';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import type { Scans } from './use-scans';
 import { isUnlisted } from './words';
 
@@ -34,9 +33,7 @@ export function Actions({ scans, onNext, onType }: Props) {
         )
       )}
       <Row>
-        <Column style={{ flex: 1.1 }}>
-          <Button compact icon={Keyboard} label="Type the code" onPress={onType} />
-        </Column>
+        <Button compact grow label="Type the code" onPress={onType} />
         <PhotoButton onCode={scans.check} />
       </Row>
     </>
