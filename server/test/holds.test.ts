@@ -2,9 +2,11 @@ import { naira } from '@faaji/contract/money';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@faaji/contract/time';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { reverse } from '../src/core/checkout/refund.ts';
+import { lockWallet } from '../src/core/ledger/wallets.ts';
 import { transact } from '../src/platform/scope.ts';
 import { buySeats, holdSeats, makeCinema, quoteSeats } from './support/cinema.ts';
-import { race } from './support/client.ts';
+import { outcome, race } from './support/client.ts';
+import { behind, overlapping } from './support/locks.ts';
 import { testServer } from './support/server.ts';
 import { listen } from './support/stream.ts';
 
@@ -145,6 +147,32 @@ describe('paying', () => {
     const quotes = [await quoteSeats(user, show, ['A1']), await quoteSeats(user, show, ['A1'])];
     expect(await race(2, (index) => user.confirm(quotes[index]))).toEqual({ ok: 1, conflict: 1 });
     expect(await user.balance()).toBe(naira(3000));
+  });
+
+  test('a payment made in time keeps its seats, however long the debit waits', async () => {
+    const [show, user, rival] = [await makeCinema(server), await buyer(), await buyer()];
+    const quote = await quoteSeats(user, show, ['A1', 'A2']);
+    const results = await overlapping(
+      server,
+      (tx) => lockWallet(tx, user.id),
+      () => outcome(user.confirm(quote)),
+      () => outcome(server.advance(10 * MINUTE_MS)),
+      () => outcome(holdSeats(rival, show, ['A1'])),
+    );
+    expect(results).toEqual(['ok', 'ok', 'seat_taken']);
+    expect(await ticketsOf(user)).toHaveLength(2);
+  });
+
+  test('a seat that is freed just after it was priced is not paid for', async () => {
+    const [show, user] = [await makeCinema(server), await buyer()];
+    const quote = await quoteSeats(user, show, ['A1', 'A2']);
+    const free = ({ db }) =>
+      db
+        .deleteFrom('takenSeats')
+        .where((eb) => eb.and({ showtimeId: show.showtimeId, seat: 'A1' }))
+        .execute();
+    expect(await behind(server, free, () => outcome(user.confirm(quote)))).toBe('hold_expired');
+    expect([await user.balance(), await ticketsOf(user)]).toEqual([naira(5000), []]);
   });
 
   test('a quote is refused once its seats have changed or its show has started', async () => {

@@ -3,6 +3,8 @@ import { formatSeats, HOLD_MS } from '@faaji/contract/seats';
 import { addMs, earliest, formatDateTime } from '@faaji/contract/time';
 import { plural } from '@faaji/contract/words';
 import { type Kind, RESERVATION_MS } from '../../core/checkout/kind.ts';
+import type { PaymentRow } from '../../core/checkout/tables.ts';
+import type { Transaction } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
 import { issueTickets, refundTickets } from '../../core/tickets/issue.ts';
 import { Refusal } from '../../platform/errors.ts';
@@ -19,6 +21,18 @@ interface Terms {
 }
 
 const holdExpired = () => new Refusal('hold_expired', 'Your hold has expired. Choose your seats again.');
+
+async function keepSeats(tx: Transaction, { id, createdAt, terms }: PaymentRow<Terms>): Promise<void> {
+  const until = earliest(addMs(createdAt, RESERVATION_MS), new Date(terms.startsAt));
+  // In the hold's last instant, someone else may have taken a seat since it was priced.
+  if ((await moveExpiry(tx, terms.holdId, until, id)) < terms.seats.length) throw holdExpired();
+}
+
+async function sellSeats(tx: Transaction, { id, terms }: PaymentRow<Terms>): Promise<void> {
+  const sold = await sellHeldSeats(tx, { holdId: terms.holdId, paymentId: id });
+  if (sold.length < terms.seats.length)
+    throw new Refusal('hold_expired', 'The seats could not be kept any longer.');
+}
 
 export const movieKind: Kind<'movie', Terms> = {
   sources: ['wallet', 'card'],
@@ -54,11 +68,8 @@ export const movieKind: Kind<'movie', Terms> = {
     };
   },
 
-  async reserve(tx, { id, status, createdAt, terms }) {
-    if (status !== 'pending') return;
-    const until = earliest(addMs(createdAt, RESERVATION_MS), new Date(terms.startsAt));
-    // In the hold's last instant, someone else may have taken a seat since it was priced.
-    if ((await moveExpiry(tx, terms.holdId, until, id)) < terms.seats.length) throw holdExpired();
+  async reserve(tx, payment) {
+    await (payment.status === 'pending' ? keepSeats : sellSeats)(tx, payment);
   },
 
   /** The hold gets back what is left of its own time, so a declined card does not cost the seats. */
@@ -74,10 +85,8 @@ export const movieKind: Kind<'movie', Terms> = {
   },
 
   async fulfil(tx, payment) {
-    const { holdId, showtimeId, format, seats } = payment.terms;
-    const sold = await sellHeldSeats(tx, { holdId, paymentId: payment.id });
-    if (sold.length < seats.length)
-      throw new Refusal('hold_expired', 'The seats could not be kept any longer.');
+    const { showtimeId, format, seats } = payment.terms;
+    if (payment.status === 'pending') await sellSeats(tx, payment);
     await issueTickets(
       tx,
       payment,
