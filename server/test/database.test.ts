@@ -4,10 +4,10 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { activity } from '../src/features/activity/index.ts';
 import { batched, shared } from '../src/platform/batches.ts';
+import { builtOnce } from '../src/platform/built-once.ts';
 import { STATEMENTS_PER_CONNECTION } from '../src/platform/prepared.ts';
 import { countCall } from '../src/platform/rates.ts';
 import { transact } from '../src/platform/scope.ts';
-import { statement } from '../src/platform/statements.ts';
 import { outcome } from './support/client.ts';
 import { testServer } from './support/server.ts';
 
@@ -51,7 +51,7 @@ test('callers in one turn share a query, and each gets only their own rows', asy
 
 test('a statement is built once for each set of values, and takes fresh ones and the time at each run', async () => {
   let builds = 0;
-  const echo = statement(({ clock }, { word, other }) => {
+  const echo = builtOnce(({ clock }, { word, other }) => {
     builds++;
     return sql`select ${word}::text as word, ${other ?? 'left out'}::text as other, ${clock.now()}::timestamptz as at`;
   });

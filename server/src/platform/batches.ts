@@ -2,9 +2,9 @@
 // after everyone who gets its answer has asked, so each sees all that was committed before they did.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type Expression, sql } from 'kysely';
+import { type Blanks, builtOnce, type Draft, type Drafting } from './built-once.ts';
 import type { Database } from './database.ts';
 import type { Scope } from './scope.ts';
-import { type Blanks, type Draft, type Drafting, statement } from './statements.ts';
 
 const BATCH_KEYS = 100;
 
@@ -48,7 +48,7 @@ export function batched<Row>(
   build: (ctx: Drafting, keys: Expression<string[]>) => Draft<Row>,
   belongs: (row: Row, key: string) => boolean,
 ): (scope: Scope, key: string) => Promise<Row[]> {
-  const find = statement((ctx, { keys }: Blanks<{ keys: string[] }>) => build(ctx, keys));
+  const find = builtOnce((ctx, { keys }: Blanks<{ keys: string[] }>) => build(ctx, keys));
   return gathered(async (scope: Scope, keys: string[]) => {
     const rows = await find(scope, { keys: [...new Set(keys)] });
     return (key) => rows.filter((row) => belongs(row, key));

@@ -1,8 +1,8 @@
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 import { gathered } from './batches.ts';
+import { type Blanks, builtOnce, type Drafting } from './built-once.ts';
 import type { Tables } from './database.ts';
 import type { Scope } from './scope.ts';
-import { type Blanks, type Drafting, statement } from './statements.ts';
 
 const BATCH_ROWS = 500;
 
@@ -70,7 +70,7 @@ export function batchedPages<
   direction: Direction,
 ): (scope: Scope, userId: string, query: Filter & PageQuery) => Promise<Page<Row>> {
   type Asked = Blanks<Filter> & Blanks<PageQuery & { userIds: string[] }>;
-  const find = statement<Filter & PageQuery & { userIds: string[] }, Row & { place: number }>(
+  const find = builtOnce<Filter & PageQuery & { userIds: string[] }, Row & { place: number }>(
     (ctx, blanks) => {
       // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- TypeScript cannot map over a generic intersection
       const asked = blanks as Asked;

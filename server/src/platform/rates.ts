@@ -3,10 +3,10 @@ import { addMs, MINUTE_MS, SECOND_MS } from '@faaji/contract/time';
 import { plural } from '@faaji/contract/words';
 import { sql } from 'kysely';
 import { gathered } from './batches.ts';
+import { type Blanks, builtOnce, first } from './built-once.ts';
 import type { Tables } from './database.ts';
 import { Refusal } from './errors.ts';
 import { type Scope, transact } from './scope.ts';
-import { type Blanks, first, statement } from './statements.ts';
 import { clearing } from './sweeps.ts';
 
 export const describeWait = (waitMs: number): string =>
@@ -18,7 +18,7 @@ export const tooSoon = (waitMs: number): Refusal =>
   new Refusal('rate_limited', `Too many tries. Try again in ${describeWait(waitMs)}.`, waitMs);
 
 // In sorted order, so that two servers counting the same callers cannot deadlock.
-const addCalls = statement(
+const addCalls = builtOnce(
   ({ clock }, { keys, expiresAt }: Blanks<{ keys: string[]; expiresAt: Date }>) => sql<Tables['rateCounts']>`
     insert into rate_counts as counted (key, count, expires_at)
     select key, count(*), ${expiresAt} from unnest((select ${keys}::text[])) key group by key order by key

@@ -2,10 +2,10 @@ import { type Expression, type RawBuilder, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from '../ports.ts';
+import { type Blanks, builtOnce } from './built-once.ts';
 import type { Database } from './database.ts';
 import { Refusal } from './errors.ts';
 import { isStaleStatement } from './prepared.ts';
-import { type Blanks, statement } from './statements.ts';
 
 export interface Scope {
   db: Database;
@@ -68,7 +68,7 @@ export async function lockName(tx: Within<Scope>, ...names: string[]): Promise<v
 export const sharing = (name: Expression<string>): RawBuilder<unknown> =>
   sql`select pg_advisory_xact_lock_shared(hashtextextended(${name}, 0))`;
 
-const share = statement((_ctx, { name }: Blanks<{ name: string }>) => sharing(name));
+const share = builtOnce((_ctx, { name }: Blanks<{ name: string }>) => sharing(name));
 
 /** Waits only for `lockName`, and holds it off until the transaction ends. Sharers never wait for each other. */
 export const shareName = (tx: Within<Scope>, name: string): Promise<unknown> => share(tx, { name });

@@ -1,7 +1,7 @@
 import { sql, type SqlBool, type Updateable } from 'kysely';
+import { type Blanks, builtOnce, first } from '../../platform/built-once.ts';
 import type { Tables } from '../../platform/database.ts';
 import { notFound } from '../../platform/errors.ts';
-import { type Blanks, first, statement } from '../../platform/statements.ts';
 import type { Context, Transaction } from '../context.ts';
 import { walletAccount } from '../ledger/accounts.ts';
 import type { PaymentRow, Step } from './tables.ts';
@@ -18,14 +18,14 @@ export const referenceOf = (paymentId: string): string =>
 
 export const present = (payment: PaymentRow) => ({ ...payment, reference: referenceOf(payment.id) });
 
-const find = statement(({ db }, { id, userId }: Blanks<{ id: string; userId: string }>) =>
+const find = builtOnce(({ db }, { id, userId }: Blanks<{ id: string; userId: string }>) =>
   db.selectFrom('payments').selectAll().where('id', '=', id).where('userId', '=', userId),
 );
 
 export const findPayment = async (ctx: Context, userId: string, id: string): Promise<PaymentRow> =>
   first(await find(ctx, { id, userId }), notFound('payment'));
 
-const lock = statement(({ db }, { id }: Blanks<{ id: string }>) =>
+const lock = builtOnce(({ db }, { id }: Blanks<{ id: string }>) =>
   db.selectFrom('payments').selectAll().where('id', '=', id).forNoKeyUpdate(),
 );
 
@@ -34,7 +34,7 @@ export const lockPayment = async (tx: Transaction, id: string): Promise<PaymentR
 
 type Changes = Omit<Updateable<Tables['payments']>, 'id' | 'timeline'>;
 
-const update = statement(
+const update = builtOnce(
   ({ db }, { id, steps, ...changes }: Blanks<Changes & { id: string; steps: string }>) =>
     db
       .updateTable('payments')

@@ -4,9 +4,9 @@ import { formatNaira, pointsFor } from '@faaji/contract/money';
 import { addMs, DAY_MS, earliest, MINUTE_MS } from '@faaji/contract/time';
 import { type Insertable, sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
+import { type Blanks, builtOnce, first } from '../../platform/built-once.ts';
 import type { Tables } from '../../platform/database.ts';
 import { Refusal } from '../../platform/errors.ts';
-import { type Blanks, first, statement } from '../../platform/statements.ts';
 import { clearing } from '../../platform/sweeps.ts';
 import type { Context, Transaction } from '../context.ts';
 import { walletAccount } from '../ledger/accounts.ts';
@@ -15,11 +15,11 @@ import type { PaymentRow } from './tables.ts';
 
 const QUOTE_MS = 10 * MINUTE_MS;
 
-const findService = statement(({ db }, { kind }: Blanks<{ kind: PaymentKind }>) =>
+const findService = builtOnce(({ db }, { kind }: Blanks<{ kind: PaymentKind }>) =>
   db.selectFrom('services').select(['feeKobo', 'switchedOff']).where('kind', '=', kind),
 );
 
-const insert = statement(({ db }, row: Blanks<Insertable<Tables['payments']>>) =>
+const insert = builtOnce(({ db }, row: Blanks<Insertable<Tables['payments']>>) =>
   db.insertInto('payments').values(row).returningAll(),
 );
 

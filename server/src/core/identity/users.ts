@@ -2,9 +2,9 @@ import { publicName } from '@faaji/contract/phone';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { anyOf, batched } from '../../platform/batches.ts';
+import { type Blanks, builtOnce, first } from '../../platform/built-once.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { lockName } from '../../platform/scope.ts';
-import { type Blanks, first, statement } from '../../platform/statements.ts';
 import type { Context, Transaction } from '../context.ts';
 import { spendingCap, STANDING, type Standing } from './restrictions.ts';
 
@@ -28,7 +28,7 @@ export async function lockRecipient(tx: Transaction, phone: string): Promise<Rec
   return findRecipient(tx, phone);
 }
 
-const lockOpenAccount = statement(({ db }, { id }: Blanks<{ id: string }>) =>
+const lockOpenAccount = builtOnce(({ db }, { id }: Blanks<{ id: string }>) =>
   db
     .selectFrom('users')
     .select(STANDING)

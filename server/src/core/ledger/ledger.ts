@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
+import { type Blanks, builtOnce, first } from '../../platform/built-once.ts';
 import { onViolation } from '../../platform/database.ts';
 import { Refusal } from '../../platform/errors.ts';
-import { type Blanks, first, statement } from '../../platform/statements.ts';
 import type { Transaction } from '../context.ts';
 import type { Account } from './accounts.ts';
 
@@ -18,7 +18,7 @@ const overdrawn = () => new Refusal('insufficient_funds', 'There is not enough i
 
 /** One of the SQL functions beside this file, each of which takes the time last. */
 function sqlFunction(name: string): (tx: Transaction, ...values: (string | number)[]) => Promise<number> {
-  const call = statement(
+  const call = builtOnce(
     ({ clock }, values: Blanks<Record<number, string | number>>) =>
       sql<{
         result: number;

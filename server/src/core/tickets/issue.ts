@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
+import { type Blanks, builtOnce, first } from '../../platform/built-once.ts';
 import { onViolation } from '../../platform/database.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { shareName } from '../../platform/scope.ts';
-import { type Blanks, first, statement } from '../../platform/statements.ts';
 import type { PaymentRow } from '../checkout/tables.ts';
 import type { Transaction } from '../context.ts';
 import { notify } from '../notices/notices.ts';
@@ -14,7 +14,7 @@ export const showLock = (showId: string): string => `show:${showId}`;
 type Purchase = Record<'showId' | 'paymentId' | 'ownerId' | 'tickets', string>;
 
 /** Returns the show. If that is no longer on sale, the refusal undoes the tickets. */
-const insertTickets = statement(
+const insertTickets = builtOnce(
   ({ clock }, { showId, paymentId, ownerId, tickets }: Blanks<Purchase>) =>
     sql<{ cancelled: boolean; startsAt: Date }>`
       with issued as (

@@ -1,9 +1,9 @@
 import type { Ticket } from '@faaji/contract/api/tickets';
 import { publicName } from '@faaji/contract/phone';
 import { type Expression, type InferResult, sql } from 'kysely';
+import type { Blanks, Drafting } from '../../platform/built-once.ts';
 import { notFound } from '../../platform/errors.ts';
 import { batchedPages, type PageQuery } from '../../platform/pages.ts';
-import type { Blanks, Drafting } from '../../platform/statements.ts';
 import type { Context } from '../context.ts';
 
 interface Successor {

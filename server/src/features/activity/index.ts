@@ -4,9 +4,9 @@ import { statementFileName } from '@faaji/contract/statement';
 import { sql } from 'kysely';
 import { isConfirmed } from '../../core/checkout/payments.ts';
 import type { Handlers, Module } from '../../core/context.ts';
+import type { Blanks } from '../../platform/built-once.ts';
 import { csvFile } from '../../platform/csv.ts';
 import { batchedPages } from '../../platform/pages.ts';
-import type { Blanks } from '../../platform/statements.ts';
 import { spending } from './spending.ts';
 import { statement, STATEMENT_COLUMNS } from './statement.ts';
 
@@ -29,7 +29,7 @@ const handlers: Handlers<typeof activityEndpoints> = {
   'GET /spending': (ctx, { caller, query }) => spending(ctx, caller.id, query.month),
 
   'GET /statement': (ctx, { caller, query, reply }) =>
-    csvFile(reply, statementFileName(query), STATEMENT_COLUMNS, statement(ctx, caller.id, query)),
+    csvFile(reply, statementFileName(query), STATEMENT_COLUMNS, builtOnce(ctx, caller.id, query)),
 };
 
 export const activity: Module = { handlers };

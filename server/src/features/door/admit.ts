@@ -1,13 +1,14 @@
 import { type Expression, sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import { gathered } from '../../platform/batches.ts';
-import { type Blanks, statement } from '../../platform/statements.ts';
+import { type Blanks, builtOnce } from '../../platform/built-once.ts';
 import type { ScanRow } from './tables.ts';
 
 type Admission = Omit<ScanRow, 'scannedAt'>;
 
+// With `status = 'active'`, the planner may read the whole index of live tickets.
 const usingTickets = (locked: Expression<unknown>) =>
-  statement(
+  builtOnce(
     ({ clock }, { scans }: Blanks<{ scans: string }>) =>
       sql<{ ticketId: string; scanId: string; ownerId: string | null }>`
         with presented as (
@@ -15,7 +16,8 @@ const usingTickets = (locked: Expression<unknown>) =>
           from json_to_recordset(${scans}) scan ("ticketId" uuid, "scanId" text, "scannedBy" uuid)
         ), used as (
           update tickets set status = 'used' where id = any(array(
-            select id from tickets where id = any(array(select ticket_id from presented)) and status = 'active'
+            select id from tickets where id = any(array(select ticket_id from presented))
+              and status is not distinct from 'active'
             for no key update ${locked}))
           returning id as ticket_id, owner_id
         ), recorded as (

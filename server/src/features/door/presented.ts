@@ -2,7 +2,7 @@ import { storedCode } from '@faaji/contract/door';
 import type { Expression, InferResult } from 'kysely';
 import type { Context } from '../../core/context.ts';
 import { anyOf, batched } from '../../platform/batches.ts';
-import type { Drafting } from '../../platform/statements.ts';
+import type { Drafting } from '../../platform/built-once.ts';
 
 /** A camera can read anything, including bytes that PostgreSQL refuses. Our secrets are printable ASCII. */
 const COULD_BE_SECRET = /^[!-~]+$/;

@@ -6,9 +6,9 @@ import { type Kind, RESERVATION_MS } from '../../core/checkout/kind.ts';
 import type { Context, Transaction } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
 import { issueTickets, refundTickets, showLock } from '../../core/tickets/issue.ts';
+import { type Blanks, builtOnce, first } from '../../platform/built-once.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { shareName } from '../../platform/scope.ts';
-import { type Blanks, first, statement } from '../../platform/statements.ts';
 import { allEvents } from './listings.ts';
 import { freePlaces, remaining, sellPlaces, takePlaces } from './places.ts';
 
@@ -20,7 +20,7 @@ interface Terms {
   quantity: number;
 }
 
-const offerOf = statement((ctx, { tierId }: Blanks<{ tierId: string }>) =>
+const offerOf = builtOnce((ctx, { tierId }: Blanks<{ tierId: string }>) =>
   allEvents(ctx)
     .innerJoin('tiers', 'tiers.eventId', 'events.id')
     .select(['tiers.name as tier', 'tiers.withdrawn as tierWithdrawn', 'priceKobo', 'suspended'])
@@ -40,7 +40,7 @@ async function findOffer(ctx: Context, tierId: string, quantity: number) {
   return offer;
 }
 
-const startingAt = statement(({ db }, show: Blanks<{ id: string; startsAt: Date }>) =>
+const startingAt = builtOnce(({ db }, show: Blanks<{ id: string; startsAt: Date }>) =>
   db
     .selectFrom('shows')
     .select('id')

@@ -2,9 +2,9 @@ import type { EventFilter } from '@faaji/contract/api/events';
 import { LIMITS } from '@faaji/contract/limits';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context.ts';
+import type { Drafting } from '../../platform/built-once.ts';
 import { notFound } from '../../platform/errors.ts';
 import { mentions } from '../../platform/search.ts';
-import type { Drafting } from '../../platform/statements.ts';
 import { remaining } from './places.ts';
 
 export const allEvents = (ctx: Drafting) =>

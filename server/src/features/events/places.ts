@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@faaji/contract/time';
 import { type Expression, sql } from 'kysely';
 import type { Context, Transaction } from '../../core/context.ts';
+import { type Blanks, builtOnce } from '../../platform/built-once.ts';
 import { Refusal } from '../../platform/errors.ts';
 import { refusalOf } from '../../platform/scope.ts';
-import { type Blanks, statement } from '../../platform/statements.ts';
 import type { Sweep } from '../../platform/sweeps.ts';
 
 /**
@@ -28,7 +28,7 @@ interface Order {
 
 // The limit is a subquery so that PostgreSQL keeps one plan for every quantity.
 const takingLowest = (locked: Expression<unknown>) =>
-  statement(
+  builtOnce(
     (
       _ctx,
       { tierId, quantity, paymentId, until }: Blanks<Order & { paymentId: string; until: Date | null }>,

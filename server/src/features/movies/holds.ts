@@ -5,10 +5,10 @@ import { type Expression, type Insertable, sql } from 'kysely';
 import type { Context, Transaction } from '../../core/context.ts';
 import { lockCustomer } from '../../core/identity/users.ts';
 import { gathered } from '../../platform/batches.ts';
+import { type Blanks, builtOnce, type Drafting, first } from '../../platform/built-once.ts';
 import type { Tables } from '../../platform/database.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
 import { transact } from '../../platform/scope.ts';
-import { type Blanks, type Drafting, first, statement } from '../../platform/statements.ts';
 import { clearing } from '../../platform/sweeps.ts';
 import { shareSales } from './locks.ts';
 import { findSeatHolders, requireNoneLost, requireOnMap, seatsTopic, takeSeats } from './seats.ts';
@@ -22,11 +22,11 @@ const seatsInOrder = sql<string[]>`array(
 const holdsOf = (ctx: Drafting, userId: Expression<string>) =>
   ctx.db.selectFrom('holds').selectAll().select(seatsInOrder.as('seats')).where('userId', '=', userId);
 
-export const findRunningHolds = statement((ctx, { userId }: Blanks<{ userId: string }>) =>
+export const findRunningHolds = builtOnce((ctx, { userId }: Blanks<{ userId: string }>) =>
   holdsOf(ctx, userId).where('expiresAt', '>', ctx.clock.now()),
 );
 
-const holdById = statement((ctx, { userId, id }: Blanks<{ userId: string; id: string }>) =>
+const holdById = builtOnce((ctx, { userId, id }: Blanks<{ userId: string; id: string }>) =>
   holdsOf(ctx, userId).where('id', '=', id),
 );
 
@@ -79,7 +79,7 @@ export async function moveHold(tx: Transaction, userId: string, showtimeId: stri
   return { ...hold, seats: inOrder };
 }
 
-const insertHold = statement(({ db }, hold: Blanks<Insertable<Tables['holds']>>) =>
+const insertHold = builtOnce(({ db }, hold: Blanks<Insertable<Tables['holds']>>) =>
   db.insertInto('holds').values(hold).returningAll(),
 );
 
@@ -102,7 +102,7 @@ export async function giveUpHold(tx: Transaction, userId: string, id: string): P
 }
 
 /** Ends a hold, and sells whatever seats it still has. */
-export const sellHeldSeats = statement(
+export const sellHeldSeats = builtOnce(
   (_ctx, { holdId, paymentId }: Blanks<{ holdId: string; paymentId: string }>) => sql`
     with ended as (${ending(holdId, paymentId)})
     update taken_seats set hold_id = null, expires_at = null, payment_id = ${paymentId}

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Context, Transaction } from '../../core/context.ts';
+import { type Blanks, builtOnce } from '../../platform/built-once.ts';
 import { lockName, sharing } from '../../platform/scope.ts';
-import { type Blanks, statement } from '../../platform/statements.ts';
 
 const screenLock = (screenId: string) => `screen:${screenId}`;
 
@@ -15,7 +15,7 @@ export const comingShowtimes = (ctx: Context) =>
     .where('showtimes.endsAt', '>', ctx.clock.now())
     .where('showtimes.cancelled', '=', false);
 
-const shareScreen = statement((_ctx, { showtimeId }: Blanks<{ showtimeId: string }>) =>
+const shareScreen = builtOnce((_ctx, { showtimeId }: Blanks<{ showtimeId: string }>) =>
   sharing(sql`(select ${screenLock('')} || screen_id from showtimes where id = ${showtimeId})`),
 );
 

@@ -3,8 +3,8 @@ import { SECOND_MS } from '@faaji/contract/time';
 import { type Expression, sql } from 'kysely';
 import type { Context, Transaction } from '../../core/context.ts';
 import { anyOf } from '../../platform/batches.ts';
+import { type Blanks, builtOnce, type Drafting } from '../../platform/built-once.ts';
 import { Refusal } from '../../platform/errors.ts';
-import { type Blanks, type Drafting, statement } from '../../platform/statements.ts';
 import type { Sweep } from '../../platform/sweeps.ts';
 
 export const seatsTopic = (showtimeId: string): string => `seats:${showtimeId}`;
@@ -17,7 +17,7 @@ export const takenSeats = (ctx: Drafting, showtimeId: string | Expression<string
     .where(sql`coalesce(taken_seats.expires_at, 'infinity')`, '>', ctx.clock.now());
 
 /** Each taken seat, or each of `seats` that is, with the customer who holds it if it is neither sold nor blocked. */
-export const findSeatHolders = statement(
+export const findSeatHolders = builtOnce(
   (ctx, { showtimeId, seats }: Blanks<{ showtimeId: string; seats?: string[] }>) => {
     const holder = sql<string | null>`(select user_id from holds where id = hold_id)`;
     const all = takenSeats(ctx, showtimeId).select(['seat', holder.as('userId')]);
@@ -50,7 +50,7 @@ interface Taker {
   expiresAt: Date | null;
 }
 
-const insertSeats = statement(
+const insertSeats = builtOnce(
   ({ clock }, { id, showtimeId, expiresAt, seats }: Blanks<Taker & { seats: string[] }>) =>
     sql<{ seat: string }>`
       insert into taken_seats (showtime_id, seat, hold_id, expires_at)

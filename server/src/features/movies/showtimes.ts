@@ -4,8 +4,8 @@ import { addMs, MINUTE_MS } from '@faaji/contract/time';
 import { sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { Context, Transaction } from '../../core/context.ts';
+import { type Blanks, builtOnce, type Drafting } from '../../platform/built-once.ts';
 import { notFound, Refusal } from '../../platform/errors.ts';
-import { type Blanks, type Drafting, statement } from '../../platform/statements.ts';
 import { lockSchedule } from './locks.ts';
 import { onOverlap, requireRoom } from './timetable.ts';
 
@@ -32,7 +32,7 @@ export const SHOWTIME_COLUMNS = [
   'showtimes.priceKobo',
 ] as const;
 
-const showtimeOnSale = statement((ctx, { id }: Blanks<{ id: string }>) =>
+const showtimeOnSale = builtOnce((ctx, { id }: Blanks<{ id: string }>) =>
   onSale(ctx)
     .innerJoin('shows', 'shows.id', 'showtimes.id')
     .select(SHOWTIME_COLUMNS)

@@ -1,9 +1,9 @@
 import type { walletEndpoints } from '@faaji/contract/api/wallet';
 import type { Handlers, Module } from '../../core/context.ts';
 import { anyOf, batched } from '../../platform/batches.ts';
+import { first } from '../../platform/built-once.ts';
 import { notFound } from '../../platform/errors.ts';
 import { page } from '../../platform/pages.ts';
-import { first } from '../../platform/statements.ts';
 import { clearCardSetups, finishCardSetup, startCardSetup } from './cards.ts';
 import { personal } from './personal.ts';
 

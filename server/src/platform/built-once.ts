@@ -3,21 +3,23 @@ import { type Compilable, type CompiledQuery, type Expression, type RawBuilder, 
 import type { Clock } from '../ports.ts';
 import type { Database } from './database.ts';
 
-/** What a query is built from. A `Scope` is one; in a `statement`, the time is a blank. */
+/** What a query is built from. A `Scope` is one; in one that is built once, the time is a blank. */
 export interface Drafting {
   db: Database;
   clock: { now(): Date | Expression<Date> };
 }
 
-/** A blank for each value, filled in whenever the statement runs. */
+/** A blank for each value, filled in whenever the query runs. */
 export type Blanks<Values> = { [Name in keyof Values]: Expression<Exclude<Values[Name], undefined>> };
 
 export type Draft<Row> = Compilable<Row> | RawBuilder<Row>;
 
+const NOW = 'the time';
+
 const blank = <Value>(name: string) => sql<Value>`${Symbol(name)}`;
 
 /** Builds a query once for each set of values that it is given. An undefined value has no blank. */
-export function statement<Values extends object, Row>(
+export function builtOnce<Values extends object, Row>(
   build: (ctx: Drafting, blanks: Blanks<Values>) => Draft<Row>,
 ): (scope: { db: Database; clock: Clock }, values: Values) => Promise<Row[]> {
   const built = new Map<string, CompiledQuery<Row>>();
@@ -25,7 +27,7 @@ export function statement<Values extends object, Row>(
   function compile(db: Database, names: string[]): CompiledQuery<Row> {
     // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- the names are those of the values
     const blanks = Object.fromEntries(names.map((name) => [name, blank(name)])) as unknown as Blanks<Values>;
-    const query = build({ db, clock: { now: () => blank('now') } }, blanks).compile(db);
+    const query = build({ db, clock: { now: () => blank(NOW) } }, blanks).compile(db);
     built.set(names.join(), query);
     return query;
   }
@@ -34,7 +36,7 @@ export function statement<Values extends object, Row>(
     const given = new Map<unknown, unknown>(Object.entries(values));
     const names = Object.keys(values).filter((name) => given.get(name) !== undefined);
     const query = built.get(names.join()) ?? compile(db, names);
-    given.set('now', clock.now());
+    given.set(NOW, clock.now());
     const parameters = query.parameters.map((value) =>
       typeof value === 'symbol' ? given.get(value.description) : value,
     );
