@@ -1,4 +1,4 @@
-import { createVideoPlayer, type VideoPlayer } from 'expo-video';
+import type { VideoPlayer } from 'expo-video';
 import bell from '../../assets/sounds/bell.wav';
 import { vibrate } from './haptics';
 
@@ -6,7 +6,8 @@ let player: VideoPlayer | undefined;
 
 /** Says whether the device let it ring. */
 export async function ringBell(): Promise<boolean> {
-  player ??= createVideoPlayer(bell);
+  // Like the other players, it is kept out of the app's start.
+  player ??= (await import('expo-video')).createVideoPlayer(bell);
   player.replay();
   player.play();
   vibrate('wait');
