@@ -29,7 +29,7 @@ const handlers: Handlers<typeof activityEndpoints> = {
   'GET /spending': (ctx, { caller, query }) => spending(ctx, caller.id, query.month),
 
   'GET /statement': (ctx, { caller, query, reply }) =>
-    csvFile(reply, statementFileName(query), STATEMENT_COLUMNS, builtOnce(ctx, caller.id, query)),
+    csvFile(reply, statementFileName(query), STATEMENT_COLUMNS, statement(ctx, caller.id, query)),
 };
 
 export const activity: Module = { handlers };
