@@ -7,7 +7,7 @@ import type { ScanRow } from './tables.ts';
 type Admission = Omit<ScanRow, 'scannedAt'>;
 
 // With `status = 'active'`, the planner may read the whole index of live tickets.
-const usingTickets = (locked: Expression<unknown>) =>
+const admitting = (locked: Expression<unknown>) =>
   builtOnce(
     ({ clock }, { scans }: Blanks<{ scans: string }>) =>
       sql<{ ticketId: string; scanId: string; ownerId: string | null }>`
@@ -26,10 +26,10 @@ const usingTickets = (locked: Expression<unknown>) =>
         )
         select ticket_id, scan_id, owner_id from used join presented using (ticket_id)`,
   );
-const [useUnlocked, useInTurn] = [usingTickets(sql`skip locked`), usingTickets(sql``)];
+const [admitUnlocked, admitInTurn] = [admitting(sql`skip locked`), admitting(sql``)];
 
 const admitTogether = gathered(async (ctx: Context, scans: Admission[]) => {
-  const used = await useUnlocked(ctx, { scans: JSON.stringify(scans) });
+  const used = await admitUnlocked(ctx, { scans: JSON.stringify(scans) });
   return (scan) => used.find(({ ticketId, scanId }) => ticketId === scan.ticketId && scanId === scan.scanId);
 });
 
@@ -38,4 +38,4 @@ const admitTogether = gathered(async (ctx: Context, scans: Admission[]) => {
  * One that is being changed waits by itself, so that it holds up no other guest.
  */
 export const admit = async (ctx: Context, scan: Admission) =>
-  (await admitTogether(ctx, scan)) ?? (await useInTurn(ctx, { scans: JSON.stringify([scan]) }))[0];
+  (await admitTogether(ctx, scan)) ?? (await admitInTurn(ctx, { scans: JSON.stringify([scan]) }))[0];
