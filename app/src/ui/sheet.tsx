@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -20,13 +21,14 @@ interface Props {
   scroll?: boolean;
 }
 
-/** Rises over the screen for as long as it is rendered. */
+/** Rises over the screen for as long as it is rendered, and that screen is in front. */
 export function Sheet({ title, onClose, scroll = true, children }: PropsWithChildren<Props>) {
   const { canvas, scrim, line } = useColours();
   const { top, bottom } = useSafeAreaInsets();
   const onDesktop = useWindowDimensions().width >= 2 * size.column;
   return (
     <Modal
+      visible={useIsFocused()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
