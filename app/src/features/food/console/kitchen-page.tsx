@@ -1,21 +1,17 @@
 import type { KitchenOrder } from '@faaji/contract/api/food';
-import { ACCEPT_WITHIN_MINUTES, nameLine, type OrderStatus } from '@faaji/contract/food';
-import { formatNaira } from '@faaji/contract/money';
-import { formatDateTime } from '@faaji/contract/time';
+import { ACCEPT_WITHIN_MINUTES, type OrderStatus } from '@faaji/contract/food';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { useState } from 'react';
 import { ConsoleScreen } from '../../../core/console/console-screen';
 import { useFilter } from '../../../core/console/filters';
 import { type ConsolePage, useIsWide } from '../../../core/console/pages';
-import { Table, type TableColumn, TwoLines } from '../../../core/console/table';
-import { Badge } from '../../../ui/badge';
 import { Button } from '../../../ui/button';
 import { Column } from '../../../ui/layout';
-import { Empty, Loaded } from '../../../ui/states';
+import { Loaded } from '../../../ui/states';
 import { Heading, Text } from '../../../ui/text';
 import { useColours } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
-import { ORDER_STATUSES, orderNumber } from '../orders/statuses';
+import { Finished } from './finished';
 import { OrderCard } from './order-card';
 import { OrderBell, useOrders, WaitingCount } from './orders';
 import { RefuseSheet } from './refuse-sheet';
@@ -93,36 +89,6 @@ function Board() {
     </>
   );
 }
-
-const COLUMNS: TableColumn<KitchenOrder>[] = [
-  {
-    title: 'Order',
-    cell: (order) => <TwoLines title={orderNumber(order)} detail={formatDateTime(order.placedAt)} />,
-  },
-  { title: 'Items', share: 2, cell: ({ items }) => items.map(nameLine).join(', ') },
-  { title: 'Status', cell: ({ status }) => <Badge {...ORDER_STATUSES[status]} /> },
-  {
-    title: 'Details',
-    share: 2,
-    titled: true,
-    cell: ({ cancellation, address }) => cancellation?.detail ?? address,
-  },
-  { title: 'Total', right: true, cell: ({ totalKobo }) => formatNaira(totalKobo) },
-];
-
-const Finished = () => (
-  <Table
-    query={useOrders(false)}
-    columns={COLUMNS}
-    empty={
-      <Empty
-        icon={ChefHat}
-        title="No finished orders"
-        detail="Delivered and cancelled orders are kept here."
-      />
-    }
-  />
-);
 
 export const kitchenPage: ConsolePage = {
   slug: 'kitchen',
