@@ -58,7 +58,6 @@ function Actions({ show, onSeats, onEdit }: { show: House; onSeats: () => void; 
   const now = useNow();
   const isOwner = useWorkplace().role === 'owner';
   if (show.cancelled) return null;
-  const unsold = show.taken.every(({ state }) => state === 'blocked');
   const editable = isOwner && Date.parse(show.startsAt) > now;
   return (
     <Column gap={8}>
@@ -66,7 +65,7 @@ function Actions({ show, onSeats, onEdit }: { show: House; onSeats: () => void; 
         <Button variant="main" icon={Armchair} label="Block or release seats" onPress={onSeats} />
       )}
       {editable && <Button icon={Pencil} label="Edit showtime" onPress={onEdit} />}
-      {isOwner && (editable && unsold ? <Withdraw show={show} /> : <CancelShow show={show} />)}
+      {isOwner && (editable && show.sold === 0 ? <Withdraw show={show} /> : <CancelShow show={show} />)}
     </Column>
   );
 }
