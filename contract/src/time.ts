@@ -1,4 +1,4 @@
-import { DateTime, FixedOffsetZone } from 'luxon';
+import { DateTime, FixedOffsetZone, Settings } from 'luxon';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -8,8 +8,11 @@ export const DAY_MS = 24 * HOUR_MS;
 /** A `Date`, an ISO 8601 instant, or milliseconds since the epoch. */
 export type Moment = Date | string | number;
 
+// Left to find the device's locale, Luxon starts up Intl, which holds up a slow phone.
+Settings.defaultLocale = 'en-US';
+
 // Lagos is UTC+1 all year, and some phones' engines reject named zones.
-const LAGOS = { zone: FixedOffsetZone.instance(60), locale: 'en-US' };
+const LAGOS = { zone: FixedOffsetZone.instance(60) };
 
 export const inLagos = (moment: Moment): DateTime => DateTime.fromMillis(new Date(moment).getTime(), LAGOS);
 
