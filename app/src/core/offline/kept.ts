@@ -16,6 +16,7 @@ export const KEPT: { route: Route; answers: number; pages?: number; maxAgeMs?: n
   { route: 'GET /activity', answers: 16 },
   { route: 'GET /payments/:id', answers: 30 },
   { route: 'GET /meter-tokens', answers: 1 },
+  { route: 'GET /bill-accounts', answers: 1 },
   { route: 'GET /notices', answers: 2 },
   { route: 'GET /stores/:storeId/shows', answers: 3, pages: 3 },
   { route: 'GET /movies', answers: 2, ...ON_SALE },
