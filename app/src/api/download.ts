@@ -2,38 +2,21 @@ import type { Route } from '@faaji/contract/api';
 import type { Problem } from '@faaji/contract/problems';
 import { MINUTE_MS } from '@faaji/contract/time';
 import { useMutation } from '@tanstack/react-query';
-import { ofetch } from 'ofetch';
 import { saveFile } from '../device/save-file';
-import { noteAnswer } from './connection';
 import { ApiError } from './errors';
 import { withToken } from './tokens';
-import { type Input, urlOf } from './transport';
+import { ask, type Input } from './transport';
 
-const TIMEOUT_MS = 2 * MINUTE_MS;
+/** Keeps the bytes as they came: decoding them would drop the mark that tells Excel they are UTF-8. */
+const AS_FILE = { responseType: 'arrayBuffer', timeout: 2 * MINUTE_MS, retry: false } as const;
 
 const readProblem: (json: string) => Problem = JSON.parse;
 
-/** Keeps the bytes as they came: decoding them would drop the mark that tells Excel they are UTF-8. */
-async function fetchFile<R extends Route>(route: R, { params, query }: Input<R>, accessToken: string) {
-  const response = await ofetch
-    .raw(urlOf(route, params), {
-      query,
-      headers: { authorization: `Bearer ${accessToken}` },
-      responseType: 'arrayBuffer',
-      timeout: TIMEOUT_MS,
-      retry: false,
-      ignoreResponseError: true,
-    })
-    .catch(() => undefined);
-
-  if (!noteAnswer(response?.headers) || !response?._data) {
-    throw new ApiError('no_answer', 'The download didn’t finish. Check your connection and try again.');
-  }
-  if (!response.ok) {
-    const { code, detail } = readProblem(new TextDecoder().decode(response._data));
-    throw new ApiError(code, detail);
-  }
-  return { bytes: response._data, mimeType: response.headers.get('content-type')?.split(';')[0] ?? '' };
+async function fetchFile<R extends Route>(route: R, input: Input<R>, accessToken: string) {
+  const { ok, headers, _data: bytes = new ArrayBuffer(0) } = await ask(route, input, accessToken, AS_FILE);
+  if (ok) return { bytes, mimeType: headers.get('content-type')?.split(';')[0] ?? '' };
+  const { code, detail } = readProblem(new TextDecoder().decode(bytes));
+  throw new ApiError(code, detail);
 }
 
 /** Fetches what a GET endpoint answers, and saves it on the device as `fileName`. */

@@ -1,7 +1,7 @@
 import type { Api, ParamName, Route } from '@faaji/contract/api';
 import type { Endpoint, Wire } from '@faaji/contract/api/endpoint';
 import type { Problem } from '@faaji/contract/problems';
-import { ofetch } from 'ofetch';
+import { type FetchOptions, ofetch, type ResponseType } from 'ofetch';
 import { serverUrl } from './address';
 import { noteAnswer } from './connection';
 import { ApiError } from './errors';
@@ -30,16 +30,17 @@ export const urlOf = (route: Route, params: Parts['params'] = {}): string =>
       .replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? '')),
   );
 
-/** Makes one request, and throws an `ApiError` unless it succeeds. */
-export async function send<R extends Route>(
+/** Our server's response to one request, be it a refusal. It throws if there is none. */
+export async function ask<R extends Route, Json, Type extends ResponseType = 'json'>(
   route: R,
   { params, query, body }: Input<R>,
   accessToken?: string,
-): Promise<Answer<R>> {
+  options?: FetchOptions<Type>,
+) {
   const method = route.slice(0, route.indexOf(' '));
   const askedAt = performance.now();
   const response = await ofetch
-    .raw<Answer<R> & Problem>(urlOf(route, params), {
+    .raw<Json, Type>(urlOf(route, params), {
       method,
       query,
       body,
@@ -49,12 +50,21 @@ export async function send<R extends Route>(
       retry: method === 'GET' ? 1 : 0,
       retryDelay: 300,
       ignoreResponseError: true,
+      ...options,
     })
     .catch(() => undefined);
 
-  if (!noteAnswer(response?.headers, askedAt) || !response) {
-    throw new ApiError('no_answer', 'We can’t reach the network. Check your connection and try again.');
-  }
+  if (noteAnswer(response?.headers, askedAt) && response) return response;
+  throw new ApiError('no_answer', 'We can’t reach the network. Check your connection and try again.');
+}
+
+/** Makes one request, and throws an `ApiError` unless it succeeds. */
+export async function send<R extends Route>(
+  route: R,
+  input: Input<R>,
+  accessToken?: string,
+): Promise<Answer<R>> {
+  const response = await ask<R, Answer<R> & Problem>(route, input, accessToken);
   // oxlint-disable-next-line typescript/no-non-null-assertion -- missing only where the answer is `void`
   const answer = response._data!;
   if (!response.ok) throw new ApiError(answer.code, answer.detail);
