@@ -4,7 +4,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { apiQuery, queryClient, usePages } from '../../api/client';
-import { TOKEN_LIST } from '../../core/checkout/receipt/tokens';
+import { TOKEN_LIST } from '../../core/offline/kept';
 import { Button } from '../../ui/button';
 import { Segments } from '../../ui/choice';
 import { IconDisc } from '../../ui/icon';

@@ -19,7 +19,7 @@ interface Choices {
 
 const useChoices = remembered<Choices>('movie-filters', { city: 'Lagos', cinema: null, imax: false });
 
-/** The filters that the list and a film's showtimes share, as a query. */
+/** The filters that the list and a movie's showtimes share, as a query. */
 export function useFilter() {
   const { city, cinema, imax } = useChoices();
   return { city, cinemaId: cinema?.id, imax };

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { act, configure, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState, DeviceEventEmitter } from 'react-native';
 import { devControls } from '../../../../server/test/support/client';
@@ -46,7 +46,7 @@ export async function tap(name) {
   return fireEvent.press(button);
 }
 
-export const fill = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
+export const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export async function enterPin(pin) {
   for (const digit of pin) await tap(digit);

@@ -13,12 +13,11 @@ import { useColumnWidth } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { useColours } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
+import { TOKEN_LIST } from '../../offline/kept';
 import { copy, share } from '../../share';
 
 /** From this width up, twenty digits fit one line at heading size. */
 const ROOMY_WIDTH = 380;
-
-export const TOKEN_LIST = ['GET /meter-tokens', { query: { limit: 10 } }] as const;
 
 export const spellToken = (token: string): string => inFours(token.replace(/[\s-]/g, ''));
 
