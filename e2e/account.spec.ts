@@ -21,12 +21,15 @@ test('a PIN forgotten at the checkout is reset there, and the lost phone is sign
   const user = await server.user({ balanceKobo: naira(1000) });
   const lost = await open(user);
   const page = await open(user, checkoutPath(AIRTIME));
+  await pay(page, '9071', '₦500.00');
+  await expect(text(page, 'Wrong PIN')).toBeVisible();
   await tap(page, 'Forgot PIN?');
   await enterPin(page, NEW_PIN + NEW_PIN);
   await enterCode(page, server, user);
   await tap(page, 'Reset PIN');
 
   await expect(text(page, 'you can spend ₦20,000.00 more until')).toBeVisible();
+  await expect(text(page, 'Wrong PIN')).toBeHidden();
   await pay(page, NEW_PIN, '₦500.00');
   await expect(outcome(page, 'Successful')).toBeVisible();
   await expect(button(lost, 'Send me a code')).toBeVisible();
@@ -50,6 +53,7 @@ test('an admin lifts an admin’s freeze, and a code and the PIN lift one’s ow
   await expect(desk.getByRole('button', { name: 'Ọlábísí Frost' })).toBeVisible();
   await tap(desk, 'Freeze account');
   await expect(text(page, 'Faaji has frozen your account')).toBeVisible();
+  await expect(button(page, /^Contact support/)).toBeVisible();
   await expect(button(page, 'Unfreeze')).toBeHidden();
   await button(desk, 'Unfreeze account').waitFor();
   await desk.getByLabel('Reason').fill('The owner called');
@@ -83,6 +87,10 @@ test('a customer changes their PIN, signs a device out, takes their data and clo
   await enterPin(page, NEW_PIN + NEW_PIN);
   await text(page, 'Now enter your current PIN').waitFor();
   await enterPin(page, user.pin);
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/me/pin', loseReply, { times: 1 });
+  await tap(page, 'Save new PIN');
+  await expect(text(page, 'We can’t reach the network')).toBeVisible();
   await tap(page, 'Save new PIN');
 
   await choose(page, 'Devices');

@@ -89,7 +89,8 @@ export function PayScreen({
 
   const { frozenBy, lockedUntil, whyNotPay } = useRestrictions();
   const obstacle = useOfflineReason() || whyNotPay(quote);
-  const warning = pinError ?? adding.error?.message ?? (problem !== retyped && warningOf(problem, funds));
+  const outdated = lockedUntil || problem === retyped;
+  const warning = pinError ?? adding.error?.message ?? (!outdated && warningOf(problem, funds));
   const pay = {
     label: `${paying ? 'Paying' : 'Pay'} ${formatNaira(quote.totalKobo)}`,
     onPress: () => form.handleSubmit(),

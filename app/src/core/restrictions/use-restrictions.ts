@@ -17,7 +17,7 @@ export function useRestrictions() {
 
   function whyNotPay({ direction, totalKobo }: Payment): string | false {
     if (frozenBy) return 'Nothing can be paid during a freeze.';
-    if (lockedUntil) return 'Wait for the lock to end.';
+    if (lockedUntil) return 'Nothing was charged. Wait for the lock to end.';
     if (!cap || direction === 'in' || totalKobo <= cap.leftKobo) return false;
     return `This is more than the ${formatNaira(cap.leftKobo)} that you can spend for now.`;
   }

@@ -5,6 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useState } from 'react';
 import { useChange } from '../../api/client';
+import { hasCode, isUncertain } from '../../api/errors';
 import { NewPin } from '../../core/new-pin';
 import { PinForm } from '../../core/pin/pin-form';
 import { ResetPinSheet } from '../../core/pin/reset-pin-sheet';
@@ -65,14 +66,22 @@ function ChangePinSheet({ onClose }: { onClose: () => void }) {
     showToast({ title: 'PIN changed' });
     onClose();
   });
+
+  async function save(currentPin: string) {
+    const mayBeSaved = isUncertain(changing.error);
+    try {
+      await changing.mutateAsync({ body: { pin, currentPin } });
+    } catch (error) {
+      if (!mayBeSaved || !hasCode(error, 'wrong_pin')) throw error;
+      // The try whose reply was lost may have made the new PIN the current one.
+      await changing.mutateAsync({ body: { pin, currentPin: pin } });
+    }
+  }
+
   return (
     <Sheet title="Change your PIN" onClose={onClose}>
       {pin ? (
-        <PinForm
-          label="Save new PIN"
-          prompt="Now enter your current PIN"
-          onSubmit={(currentPin) => changing.mutateAsync({ body: { pin, currentPin } })}
-        />
+        <PinForm label="Save new PIN" prompt="Now enter your current PIN" onSubmit={save} />
       ) : (
         <>
           <Text colour="muted">Choose the new PIN first. Your current one then approves it.</Text>
