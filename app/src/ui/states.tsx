@@ -1,11 +1,14 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { checkConnection } from '../api/connection';
+import { hasCode } from '../api/errors';
 import { Button } from './button';
 import { type Glyph, IconDisc } from './icon';
 import { Column } from './layout';
+import { goBack } from './screen';
 import { Heading, Text } from './text';
 import { useColours } from './theme';
 import { radius, type Tone } from './tokens';
@@ -73,6 +76,17 @@ export function Loaded<Data>({
         title="No connection"
         detail="This will load as soon as you are back online."
         action={{ ...retry, onPress: checkConnection }}
+      />
+    );
+  }
+  if (hasCode(query.error, 'not_found')) {
+    return (
+      <Empty
+        icon={SearchX}
+        tone="muted"
+        title="Nothing here"
+        detail={query.error?.message}
+        action={{ label: 'Go back', onPress: goBack }}
       />
     );
   }

@@ -24,7 +24,7 @@ export async function startWalk({ open, look }, user?) {
       await redrawn(page);
       expect(loading.size).toBe(0);
     }).toPass({ intervals: [10], timeout: 20_000 });
-    await expect.soft(text(page, /That didn’t load|You don’t work here/), name).toBeHidden();
+    await expect.soft(text(page, /That didn’t load|^Nothing here$|You don’t work here/), name).toBeHidden();
     await look(page, name);
     expect.soft(errors.splice(0), `console errors on ${name}`).toEqual([]);
   }

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import { usePages } from '../../api/client';
+import { useMe } from '../../core/session';
+import { SwitchedOffScreen } from '../../core/switched-off';
 import { BannerCard } from '../../ui/banner';
 import { Column } from '../../ui/layout';
 import { PagedList } from '../../ui/paged-list';
@@ -18,6 +20,7 @@ export function CharitiesScreen() {
       action={{ label: 'Check again', onPress: charities.refetch }}
     />
   );
+  if (useMe().switchedOff.includes('donate')) return <SwitchedOffScreen kind="donate" />;
   return (
     <Screen title="Donate" scroll={false}>
       <PagedList

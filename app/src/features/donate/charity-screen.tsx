@@ -7,6 +7,8 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useApi } from '../../api/client';
 import { checkOut } from '../../core/checkout/check-out';
 import { CheckoutButton } from '../../core/checkout/checkout-button';
+import { useMe } from '../../core/session';
+import { SwitchedOffScreen } from '../../core/switched-off';
 import { BannerCard } from '../../ui/banner';
 import { AmountField } from '../../ui/fields';
 import { bind, checkedBy } from '../../ui/form';
@@ -29,6 +31,7 @@ export function CharityScreen() {
       checkOut({ kind: 'donate', storeId, amountKobo: valueOf(parseGift(value.amount)) }),
   });
 
+  if (useMe().switchedOff.includes('donate')) return <SwitchedOffScreen kind="donate" />;
   return (
     <Screen title="Donate" footer={charity.data && <CheckoutButton onPress={() => form.handleSubmit()} />}>
       <Loaded query={charity} skeleton={[260, 120, 72]}>

@@ -3,6 +3,8 @@ import Clover from 'lucide-react-native/icons/clover';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useApi } from '../../api/client';
+import { useMe } from '../../core/session';
+import { SwitchedOffScreen } from '../../core/switched-off';
 import { Button, IconButton } from '../../ui/button';
 import { ItemCard, Section } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
@@ -32,6 +34,7 @@ export function LotteryScreen() {
   const { next: draw, entered = 0, ageConfirmed = false } = lottery.data ?? {};
   const [entries, setEntries] = useSlip(entered);
 
+  if (useMe().switchedOff.includes('lottery')) return <SwitchedOffScreen kind="lottery" />;
   return (
     <Screen
       title="Lottery"
