@@ -3,7 +3,7 @@ import { PinForm } from '../../../core/pin/pin-form';
 import { Column } from '../../../ui/layout';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
-import { describeRecharge, describeSchedule } from './words';
+import { describeNewSchedule, describeRecharge } from './words';
 
 interface Props {
   rule: RuleDraft;
@@ -21,7 +21,7 @@ export function MandateSheet({ rule, label, onApprove, onClose }: Props) {
           {describeRecharge(rule)} · {rule.network}
         </Text>
         <Text variant="small" colour="muted">
-          {describeSchedule(rule)}, from your wallet
+          {describeNewSchedule(rule)}, from your wallet
         </Text>
       </Column>
       <PinForm

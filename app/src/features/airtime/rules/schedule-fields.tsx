@@ -4,7 +4,7 @@ import { Callout } from '../../../ui/callout';
 import { Choice } from '../../../ui/choice';
 import { Row } from '../../../ui/layout';
 import { WhenField } from '../../../ui/when-field';
-import { describeSchedule, FREQUENCY_NAMES } from './words';
+import { describeNewSchedule, FREQUENCY_NAMES } from './words';
 
 interface Props {
   value: { frequency: Frequency; startsAt: string };
@@ -38,7 +38,7 @@ export function ScheduleFields({ value, onChange }: Props) {
         />
       </Row>
       <Callout>
-        {describeSchedule(value)}. If your wallet is short, nothing is charged and we tell you.
+        {describeNewSchedule(value)}. If your wallet is short, nothing is charged and we tell you.
       </Callout>
     </>
   );

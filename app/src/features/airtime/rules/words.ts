@@ -2,10 +2,11 @@ import type { AirtimeRule } from '@faaji/contract/api/airtime';
 import { formatNaira } from '@faaji/contract/money';
 import { formatPhone } from '@faaji/contract/phone';
 import type { Frequency, Schedule } from '@faaji/contract/schedules';
-import { formatTime, inLagos } from '@faaji/contract/time';
+import { formatDate, formatTime, inLagos } from '@faaji/contract/time';
 import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { serverNow } from '../../../api/clock';
 import type { Glyph } from '../../../ui/icon';
 import type { Tone } from '../../../ui/tokens';
 
@@ -36,3 +37,8 @@ export function describeSchedule({ frequency, startsAt }: Schedule): string {
   };
   return `${days[frequency]} at ${formatTime(startsAt)}`;
 }
+
+/** Names a start that is still ahead, since a browser's date field may put the month first. */
+export const describeNewSchedule = (schedule: Schedule): string =>
+  describeSchedule(schedule) +
+  (inLagos(schedule.startsAt).toMillis() > serverNow() ? `, starting ${formatDate(schedule.startsAt)}` : '');
