@@ -100,6 +100,10 @@ test('a customer changes their PIN, signs a device out, takes their data and clo
   await tap(page, 'Back');
 
   await choose(page, 'Export your data');
+  await button(page, 'Download').waitFor();
+  await page.goForward();
+  await expect(button(page, 'Download')).toBeHidden();
+  await page.goBack();
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Download')]);
   expect(JSON.parse(await readFile(await download.path(), 'utf8')).profile).toMatchObject([
     { phone: user.phone },

@@ -114,7 +114,7 @@ test('a short balance is topped up, with a new card, and the same checkout is pa
   await expect(page.getByLabel('Amount')).toHaveValue('3,000');
   await page.getByLabel('Amount').fill('2,960');
   await tap(page, 'Continue to checkout');
-  await addCard(page);
+  await Promise.all([page.waitForResponse('**/v1/stream'), addCard(page)]);
   await pay(page, user.pin, '₦2,960.00');
   await expect(wallet).toContainText('₦40.00 short');
   await expect(button(page, 'Pay ₦4,000.00')).toBeHidden();
