@@ -1,3 +1,3 @@
 import { customerScreen } from '../../bundles';
 
-export default customerScreen('BillsRoute');
+export default customerScreen('BillsScreen');

@@ -1,6 +1,6 @@
 import { formatNaira } from '@faaji/contract/money';
 import { formatWhen } from '@faaji/contract/time';
-import { Redirect, router } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { usePages } from '../../api/client';
 import { useNow } from '../../api/clock';
 import { Tokens } from '../../core/checkout/receipt/tokens';
@@ -11,7 +11,8 @@ import { Fact } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
 
 /** Drawn from what the list already holds, since the power and the network often go together. */
-export function TokenScreen({ id }: { id: string }) {
+export function TokenScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
   const now = useNow();
   const purchase = usePages(...TOKEN_LIST).data?.find((listed) => listed.id === id);
   const receipt = `/payments/${id}`;

@@ -31,7 +31,7 @@ export function RecentTokens({ purchases = [] }: { purchases?: TokenPurchase[] }
           variant="link"
           label="See all"
           aria-label="See all tokens"
-          onPress={() => router.push('/bills?token=all')}
+          onPress={() => router.push('/bills/tokens')}
         />
       }
     >
@@ -63,7 +63,7 @@ export const TokensScreen = () => (
 );
 
 const PurchaseRow = ({ id, tokens, amountKobo, accountNumber, createdAt }: TokenPurchase) => (
-  <Touchable onPress={() => router.push(`/bills?token=${id}`)}>
+  <Touchable onPress={() => router.push(`/bills/tokens/${id}`)}>
     <Row style={{ paddingVertical: 12 }}>
       <Column grow>
         <Text variant="subheading">{tokens.map(spellToken).join('\n')}</Text>

@@ -1,0 +1,3 @@
+import { customerScreen } from '../../../bundles';
+
+export default customerScreen('TokensScreen');
