@@ -28,6 +28,9 @@ test('a first-time player picks, confirms their age, pays, and sees the win besi
   await tap(page.getByRole('group', { name: 'How many entries' }), '2');
   await tap(page, 'Add 2 entries');
   await tap(page, 'Remove entry 3');
+  await tap(page, 'Back');
+  await expect(button(page, 'Quick pick')).toBeHidden();
+  await text(page, 'Lottery').click();
   await tap(page, 'Buy 2 entries for ₦200.00');
   await tap(page, 'Yes, I am 18 or older');
   await pay(page, user.pin, '₦200.00');

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import Clover from 'lucide-react-native/icons/clover';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useState } from 'react';
+import { useLayoutEffect } from 'react';
 import { useApi } from '../../api/client';
 import { useMe } from '../../core/session';
 import { SwitchedOffScreen } from '../../core/switched-off';
+import { remembered } from '../../device/storage';
 import { Button, IconButton } from '../../ui/button';
 import { ItemCard, Section } from '../../ui/rows';
 import { Screen } from '../../ui/screen';
@@ -18,14 +19,16 @@ import { countEntries } from './words';
 
 const openEntries = () => router.push('/lottery/entries');
 
+const useKeptSlip = remembered<{ entries: number[][]; enteredBefore: number }>('lottery-slip', { entries: [], enteredBefore: 0 });
+
 /** The entries being chosen. They clear once that many more are in the draw, so nobody buys them twice. */
 function useSlip(entered: number) {
-  const [entries, setEntries] = useState<number[][]>([]);
-  const [enteredBefore, setEnteredBefore] = useState(entered);
-  if (entered !== enteredBefore) {
-    setEnteredBefore(entered);
-    if (entered === enteredBefore + entries.length) setEntries([]);
-  }
+  const { entries, enteredBefore } = useKeptSlip();
+  const bought = entries.length > 0 && entered === enteredBefore + entries.length;
+  useLayoutEffect(() => {
+    if (bought) void useKeptSlip.setState({ entries: [] });
+  }, [bought]);
+  const setEntries = (chosen: number[][]) => void useKeptSlip.setState({ entries: chosen, enteredBefore: entered });
   return [entries, setEntries] as const;
 }
 
