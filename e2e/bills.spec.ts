@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@faaji/contract/time';
 import { accountHolder, UNKNOWN_ACCOUNT } from '../server/dev/gateway/billers.ts';
 import { setOffline } from './support/network.ts';
 import { balanceCard, outcome, pay } from './support/pay.ts';
-import { button, tap, text } from './support/screen.ts';
+import { button, DESKTOP, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
 const holderOf = (accountNumber) => accountHolder(accountNumber)?.customerName ?? 'nobody';
@@ -74,9 +74,7 @@ test('an admin adds an internet provider and a plan, a customer buys it, and it 
   open,
   server,
 }) => {
-  const desk = await open(await server.user({ admin: true }), '/console/admin/billers', {
-    viewport: { width: 1280, height: 800 },
-  });
+  const desk = await open(await server.user({ admin: true }), '/console/admin/billers', DESKTOP);
   await tap(desk, 'Add biller');
   await tap(desk, 'Internet');
   await fill(desk, { Name: 'Zuma Net', Code: 'kiakia', 'Area served': 'Abuja', Reason: 'New contract' });

@@ -1,14 +1,12 @@
 import { naira } from '@faaji/contract/money';
 import { balanceCard, outcome, pay } from './support/pay.ts';
-import { button, tap, text } from './support/screen.ts';
+import { button, DESKTOP, tap, text } from './support/screen.ts';
 import { expect, test } from './support/test.ts';
 
 const field = (page, name) => page.getByRole('textbox', { name });
 
 test('an admin adds a data plan, and a customer buys it on the Airtime screen', async ({ server, open }) => {
-  const desk = await open(await server.user({ admin: true }), '/console/admin/data-plans', {
-    viewport: { width: 1280, height: 800 },
-  });
+  const desk = await open(await server.user({ admin: true }), '/console/admin/data-plans', DESKTOP);
   await tap(desk, 'Glo');
   await tap(desk, 'Add plan');
   await field(desk, 'Name').fill('3 GB for a weekend');

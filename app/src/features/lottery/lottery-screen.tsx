@@ -19,7 +19,10 @@ import { countEntries } from './words';
 
 const openEntries = () => router.push('/lottery/entries');
 
-const useKeptSlip = remembered<{ entries: number[][]; enteredBefore: number }>('lottery-slip', { entries: [], enteredBefore: 0 });
+const useKeptSlip = remembered<{ entries: number[][]; enteredBefore: number }>('lottery-slip', {
+  entries: [],
+  enteredBefore: 0,
+});
 
 /** The entries being chosen. They clear once that many more are in the draw, so nobody buys them twice. */
 function useSlip(entered: number) {
@@ -28,7 +31,8 @@ function useSlip(entered: number) {
   useLayoutEffect(() => {
     if (bought) void useKeptSlip.setState({ entries: [] });
   }, [bought]);
-  const setEntries = (chosen: number[][]) => void useKeptSlip.setState({ entries: chosen, enteredBefore: entered });
+  const setEntries = (chosen: number[][]) =>
+    void useKeptSlip.setState({ entries: chosen, enteredBefore: entered });
   return [entries, setEntries] as const;
 }
 
