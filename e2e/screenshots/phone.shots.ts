@@ -15,7 +15,7 @@ test('from Home to a ticket', async ({ server, open }) => {
   await page.getByRole('button', { name: /^Tomorrow/ }).click();
   await page.getByRole('button', { name: /pm 2D/ }).first().click();
   await page.getByRole('button', { name: 'Back' }).scrollIntoViewIfNeeded();
-  const film = await shoot(page, 'dark');
+  const movie = await shoot(page, 'dark');
 
   await page.getByRole('button', { name: 'Choose seats' }).click();
   await tap(page, 'Best seats together');
@@ -36,7 +36,7 @@ test('from Home to a ticket', async ({ server, open }) => {
 
   await tap(page, 'Close');
   await openTab(page, 'Home');
-  await saveSheet('phone', [await shoot(page), film, seats, checkout, ticket]);
+  await saveSheet('phone', [await shoot(page), movie, seats, checkout, ticket]);
 });
 
 test('the other services', async ({ server, open }) => {

@@ -16,7 +16,7 @@ const items = async (path, query = {}) =>
 const titles = async (query) => (await items('/movies', query)).map(({ title }) => title);
 const update = (table, id, change) => server.db.updateTable(table).set(change).where('id', '=', id).execute();
 
-test('films are filtered by city, cinema and IMAX, and found as people type', async () => {
+test('movies are filtered by city, cinema and IMAX, and found as people type', async () => {
   const city = 'Ibadan';
   const plain = await makeCinema(server, {
     store: { city },
@@ -37,7 +37,7 @@ test('films are filtered by city, cinema and IMAX, and found as people type', as
 test.each([
   ['cancelled', (show) => update('shows', show.showtimeId, { cancelled: true })],
   ['at a suspended cinema', (show) => update('stores', show.storeId, { suspended: true })],
-  ['of a withdrawn film', (show) => update('movies', show.movieId, { withdrawn: true })],
+  ['of a withdrawn movie', (show) => update('movies', show.movieId, { withdrawn: true })],
   ['under way', () => server.advance(HOUR_MS)],
 ])('a show that is %s is neither listed nor sold', async (_, happen) => {
   const show = await makeCinema(server);

@@ -95,7 +95,7 @@ export const movieEndpoints = {
     answer: z.object({ cities: z.array(z.string()) }),
   },
   'GET /movies': {
-    summary: 'Films that have a showtime on sale, by title',
+    summary: 'Movies that have a showtime on sale, by title',
     access: 'customer',
     query: pageQuery.extend({
       ...showtimeFilter.shape,
@@ -103,15 +103,15 @@ export const movieEndpoints = {
     }),
     answer: pageOf(listedMovie),
   },
-  'GET /movies/:id': { summary: 'One film', access: 'customer', answer: movie },
+  'GET /movies/:id': { summary: 'One movie', access: 'customer', answer: movie },
   'GET /movies/:id/showtimes': {
-    summary: 'A film’s showtimes that are on sale, soonest first',
+    summary: 'A movie’s showtimes that are on sale, soonest first',
     access: 'customer',
     query: pageQuery.extend(showtimeFilter.shape),
     answer: pageOf(showtime),
   },
   'GET /movies/:id/schedule': {
-    summary: 'One day of a film’s showtimes, by cinema',
+    summary: 'One day of a movie’s showtimes, by cinema',
     access: 'customer',
     query: showtimeFilter.extend({ date: date.optional() }),
     answer: schedule,

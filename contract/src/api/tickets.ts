@@ -16,7 +16,7 @@ const ticket = z.object({
   startsAt: instant,
   endsAt: instant,
   seat: z.string().nullable(),
-  tier: z.string().describe('A film’s format, or an event’s tier.'),
+  tier: z.string().describe('A movie’s format, or an event’s tier.'),
   qrCode: secret,
   shortCode: secret,
   transferredTo: z

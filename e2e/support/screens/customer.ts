@@ -16,7 +16,7 @@ const firstOf = async (user, path) => (await user.get(path)).items[0];
 export async function seasonedCustomer(server) {
   const user = await server.user({ displayName: LONG_NAME, balanceKobo: naira(10_000_000) });
   const friend = await server.user({ displayName: FRIEND_NAME });
-  const [film, demoEvent, charity, shop] = await Promise.all(
+  const [movie, demoEvent, charity, shop] = await Promise.all(
     ['/movies?search=Harbour+Lights', '/events', '/stores?kind=charity', '/stores?kind=retail'].map((path) =>
       firstOf(user, path),
     ),
@@ -25,7 +25,7 @@ export async function seasonedCustomer(server) {
   const draw = await openDraw(server, user);
   const show = await makeCinema(server, {
     store: { name: `${PLACE} Picture Palace` },
-    movie: { title: 'Ẹlẹ́ṣin and the Long Road Home to Ọ̀yọ́', posterUrl: film.posterUrl },
+    movie: { title: 'Ẹlẹ́ṣin and the Long Road Home to Ọ̀yọ́', posterUrl: movie.posterUrl },
     seatMap: Array(6).fill('ooo|ooo'),
     priceKobo: naira(12_500),
     format: 'IMAX',
@@ -72,7 +72,7 @@ export async function seasonedCustomer(server) {
   const receipts = [seats, bill, sent, refunded];
   return {
     user,
-    film,
+    movie,
     event: demoEvent,
     charity,
     shop,

@@ -22,7 +22,7 @@ export const STAFF_ROUTES = ['/console/[place]/[slug]', '/merchant/[storeId]/doo
  * `taps` to make on arriving, and the buttons that open its `sheets`.
  */
 export const stopsFor = ({
-  film,
+  movie,
   event,
   charity,
   shop,
@@ -48,7 +48,7 @@ export const stopsFor = ({
   '/instore/[code]': { paths: [`/instore/${shop.code}`] },
   '/lottery': { sheets: ['Choose', 'Quick pick'] },
   '/movies': { sheets: ['All cinemas'] },
-  '/movies/[id]': { paths: [`/movies/${film.id}`, `/movies/${show.movieId}`] },
+  '/movies/[id]': { paths: [`/movies/${movie.id}`, `/movies/${show.movieId}`] },
   '/music/player': { paths: ['/'], taps: ['Music', /^Play Third Mainland/, /^Third Mainland/] },
   '/orders/[id]': { paths: [`/orders/${order.id}`], sheets: ['Cancel order'] },
   '/payments/[id]': { paths: receipts.map(({ id }) => `/payments/${id}`) },

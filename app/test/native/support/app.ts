@@ -10,7 +10,7 @@ import { resetPhone } from './phone';
 
 export const server = devControls(process.env.EXPO_PUBLIC_API_URL);
 
-/** A new cinema, film and showtime, at ₦2,000 a seat. */
+/** A new cinema, movie and showtime, at ₦2,000 a seat. */
 export const makeShow = (options = {}) => server.anyone.post('/dev/cinemas', options);
 
 /** A new customer who has bought these seats, and the tickets by seat. */

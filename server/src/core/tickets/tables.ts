@@ -25,7 +25,7 @@ declare module '../../platform/database.ts' {
       /** Null while it waits for `recipientPhone` to open an account. */
       ownerId: string | null;
       seat: string | null;
-      /** A film's format, or an event's tier. */
+      /** A movie's format, or an event's tier. */
       tier: string;
       status: Generated<'active' | 'transferred' | 'used' | 'refunded'>;
       qrCode: string;

@@ -9,7 +9,7 @@ import { storeExamples } from './stores.ts';
  * world and gives its `params`, `query`, and `body` or `file`, and as needed:
  * - `at`: the store that the path names, with its `owner` and `staff`.
  * - `as`: the caller, if not the world's usual one for the endpoint's `access`.
- * - `open`: fields whose id anyone may use, such as a film's. Any other id is private until it is listed here.
+ * - `open`: fields whose id anyone may use, such as a movie's. Any other id is private until it is listed here.
  * - `unseen`: fields where someone else's value gets an answer that tells nothing, instead of a refusal.
  * - `stoppedByFreeze`: a frozen account may not do this.
  */

@@ -36,7 +36,7 @@ async function listShow(world, dice, kind) {
   return show;
 }
 
-/** The newest film or event, which everyone wants. */
+/** The newest movie or event, which everyone wants. */
 export const showOnSale = (world, dice, kind) => world.recent[kind][0] ?? listShow(world, dice, kind);
 
 const cancelShow = (cancel) => async (world, dice) => {
@@ -50,7 +50,7 @@ const cancelShow = (cancel) => async (world, dice) => {
 };
 
 export const showActions = [
-  { name: 'schedule a film', weight: 2, run: (world, dice) => listShow(world, dice, 'movie') },
+  { name: 'schedule a movie', weight: 2, run: (world, dice) => listShow(world, dice, 'movie') },
   { name: 'list an event', weight: 2, run: (world, dice) => listShow(world, dice, 'event') },
   {
     name: 'resize a tier',
