@@ -29,7 +29,7 @@ export const resizeImage = (path: string): Promise<ImageCopy[]> =>
     content: await sharp(path)
       .autoOrient()
       .resize({ width, height: width * TALLEST_SHAPE, fit: 'inside', withoutEnlargement: true })
-      .webp({ quality: 70 })
+      .webp({ quality: 76 })
       .toBuffer(),
   }));
 
