@@ -21,7 +21,7 @@ import type { Scope } from './scope.ts';
 
 const STOP_GRACE_MS = 15 * SECOND_MS;
 
-/** This much takes about a millisecond. In the thread pool it would wait far longer, behind PIN hashes. */
+/** This much takes under a millisecond, which is less than a trip to the thread pool under load. */
 const COMPRESS_IN_PLACE_BYTES = 48 * 1024;
 
 /** Half the time of the plugin's default, for a few percent more bytes. */

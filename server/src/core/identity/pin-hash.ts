@@ -1,33 +1,43 @@
 import { availableParallelism } from 'node:os';
 import { LIMITS } from '@faaji/contract/limits';
 import { SECOND_MS } from '@faaji/contract/time';
-import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
 import { Refusal } from '../../platform/errors.ts';
 import { openLine } from '../../platform/line.ts';
 import { tooSoon } from '../../platform/rates.ts';
+import type * as thread from './pin-thread.js';
 
-// The library's default algorithm is Argon2id.
-const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+// One process cannot serve purchases fast enough to keep more threads busy.
+const THREADS = Math.min(availableParallelism(), 4);
 
-// Hashes share Node's thread pool with files and DNS. Waiting here keeps them from queueing ahead of those.
-const hashing = pLimit(Math.min(availableParallelism(), Number(process.env.UV_THREADPOOL_SIZE ?? 4)));
+const threads = new Piscina({
+  filename: new URL('pin-thread.js', import.meta.url).href,
+  execArgv: [],
+  minThreads: 0,
+  maxThreads: THREADS,
+  idleTimeout: Infinity,
+  // Hashes give way to requests, so browsing stays quick in a rush. Elsewhere this would slow the whole process.
+  niceIncrement: process.platform === 'linux' ? 10 : 0,
+});
+const hashing = pLimit(THREADS);
 const line = openLine(LIMITS.waitingPinChecks);
 
 const busy = () =>
   new Refusal('unavailable', 'We are very busy. Nothing was charged; try again in a moment.', SECOND_MS);
 
-const inTurn = <Result>(work: () => Promise<Result>) =>
-  new Promise<Result>((resolve, reject) => {
+type Tasks = typeof thread;
+
+const inTurn = <Name extends keyof Tasks>(name: Name, task: Parameters<Tasks[Name]>[0]) =>
+  new Promise<ReturnType<Tasks[Name]>>((resolve, reject) => {
     const waiter = {
-      start: () => Promise.resolve().then(work).then(resolve, reject),
+      start: () => threads.run(task, { name }).then(resolve, reject),
       refuse: () => reject(busy()),
     };
     if (line.join(waiter)) void hashing(line.startNext);
   });
 
-export const hashPin = (pin: string, pepper: string): Promise<string> =>
-  inTurn(() => hash(pin, { ...COST, secret: Buffer.from(pepper) }));
+export const hashPin = (pin: string, pepper: string): Promise<string> => inTurn('hash', { pin, pepper });
 
 /** A hash is salted, so it stands for one customer, who must not be able to fill the queue alone. */
 const checksByHash = new Map<string, number>();
@@ -42,7 +52,7 @@ function countChecks(pinHash: string, change: number): number {
 export async function pinMatches(pinHash: string, pin: string, pepper: string): Promise<boolean> {
   try {
     if (countChecks(pinHash, 1) > LIMITS.pinChecksPerCustomer) throw tooSoon(SECOND_MS);
-    return await inTurn(() => verify(pinHash, pin, { secret: Buffer.from(pepper) }));
+    return await inTurn('verify', { pinHash, pin, pepper });
   } finally {
     countChecks(pinHash, -1);
   }

@@ -6,8 +6,10 @@ import { findSeatHolders } from './seats.ts';
 import { findOnSale } from './showtimes.ts';
 
 const findSeating = shared(async (ctx: Context, showtimeId: string) => {
-  const showtime = await findOnSale(ctx, showtimeId);
-  const gone = await findSeatHolders(ctx, { showtimeId });
+  const [showtime, gone] = await Promise.all([
+    findOnSale(ctx, showtimeId),
+    findSeatHolders(ctx, { showtimeId }),
+  ]);
   return { showtime: { ...showtime, seatsLeft: seatsOf(showtime.seatMap).length - gone.length }, gone };
 });
 
