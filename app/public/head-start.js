@@ -17,5 +17,8 @@
       // Another tab may have signed someone else in meanwhile.
       return localStorage.getItem('session') === session ? tokens : undefined;
     };
+
+    // Left until Home is drawn, the fonts would stand in the way of its data.
+    document.fonts.forEach((font) => void font.load().catch(() => undefined));
   }
 }
