@@ -9,7 +9,7 @@ import { tooSoon } from '../../platform/rates.ts';
 import type * as thread from './pin-thread.js';
 
 // One process cannot serve purchases fast enough to keep more threads busy.
-const THREADS = Math.min(availableParallelism(), 4);
+const THREADS = Math.min(availableParallelism(), 3);
 
 const threads = new Piscina({
   filename: new URL('pin-thread.js', import.meta.url).href,
