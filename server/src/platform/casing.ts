@@ -3,8 +3,10 @@
 import {
   CamelCasePlugin,
   type PluginTransformQueryArgs,
+  type PluginTransformResultArgs,
   PostgresDialect,
   PostgresQueryCompiler,
+  type UnknownRow,
 } from 'kysely';
 
 class CamelCaseRows extends CamelCasePlugin {
@@ -12,12 +14,22 @@ class CamelCaseRows extends CamelCasePlugin {
     return node;
   }
 
+  override transformResult({ result }: PluginTransformResultArgs) {
+    const columns = Object.keys(result.rows[0] ?? {}).map((name) => ({ name, key: this.camelCase(name) }));
+    const rows = result.rows.map((row) => {
+      const renamed: UnknownRow = {};
+      for (const { name, key } of columns) renamed[key] = row[name];
+      return renamed;
+    });
+    return Promise.resolve({ ...result, rows });
+  }
+
   inDatabase(name: string): string {
     return this.snakeCase(name);
   }
 }
 
-export const camelCaseRows = new CamelCaseRows({ maintainNestedObjectKeys: true });
+export const camelCaseRows = new CamelCaseRows();
 
 class SnakeCaseCompiler extends PostgresQueryCompiler {
   protected override sanitizeIdentifier(name: string): string {

@@ -1,14 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { addMs, DAY_MS, MINUTE_MS, SECOND_MS } from '@faaji/contract/time';
-import { createSigner, createVerifier } from 'fast-jwt';
-import { z } from 'zod';
+import { addMs, DAY_MS } from '@faaji/contract/time';
 import { anyOf, batched } from '../../platform/batches.ts';
 import { Refusal } from '../../platform/errors.ts';
 import { clearing } from '../../platform/sweeps.ts';
 import type { Caller, Context } from '../context.ts';
+import { sessionIdOf, signAccessToken } from './access-tokens.ts';
 import { keyedHash } from './keyed-hash.ts';
 
-const ACCESS_LIFETIME_MS = 15 * MINUTE_MS;
 export const SESSION_IDLE_MS = 90 * DAY_MS;
 
 export interface Tokens {
@@ -20,35 +18,11 @@ export interface Tokens {
 export const accessTopic = (userId: string): string => `access:${userId}`;
 
 const signedOut = () => new Refusal('signed_out', 'Sign in to continue.');
-const claims = z.object({ sub: z.string(), sid: z.string(), exp: z.number() });
 
 // A refresh token is `family.link`. The family names the sign-in for good; the link changes at each refresh.
 const familyOf = (refreshToken: string) => refreshToken.split('.', 1).join('');
 const familyHash = (ctx: Context, refreshToken: string) => keyedHash(ctx, 'family', familyOf(refreshToken));
 const tokenHash = (ctx: Context, refreshToken: string) => keyedHash(ctx, 'refresh', refreshToken);
-
-export function signAccessToken(ctx: Context, session: { id: string; userId: string }): string {
-  const sign = createSigner({
-    key: ctx.settings.tokenSecret,
-    algorithm: 'HS256',
-    expiresIn: ACCESS_LIFETIME_MS,
-    clockTimestamp: ctx.clock.now().getTime(),
-  });
-  return sign({ sub: session.userId, sid: session.id });
-}
-
-const verifiers = new Map<string, (token: string) => unknown>();
-
-function readAccessToken(ctx: Context, token: string): z.output<typeof claims> {
-  const key = ctx.settings.tokenSecret;
-  const verify = verifiers.get(key) ?? createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
-  verifiers.set(key, verify);
-  try {
-    return claims.parse(verify(token));
-  } catch {
-    throw signedOut();
-  }
-}
 
 const findCallers = batched(
   (ctx, sessionIds) =>
@@ -62,9 +36,9 @@ const findCallers = batched(
 
 /** Reads the sign-in's row on every call, so that signing out or a change of role acts at once. */
 export async function authenticate(ctx: Context, authorization = ''): Promise<Caller> {
-  const { sid, exp } = readAccessToken(ctx, authorization.replace(/^Bearer /i, ''));
-  if (exp * SECOND_MS <= ctx.clock.now().getTime()) throw signedOut();
-  const [caller] = await findCallers(ctx, sid);
+  const sessionId = sessionIdOf(ctx, authorization.replace(/^Bearer /i, ''));
+  if (!sessionId) throw signedOut();
+  const [caller] = await findCallers(ctx, sessionId);
   if (!caller) throw signedOut();
   return caller;
 }
