@@ -86,6 +86,7 @@ describe('codes', () => {
 describe('staying signed in', () => {
   test('five requests refresh one expired token together, and all stay signed in', async () => {
     const user = await server.user();
+    expect(await statusWith(user)).toBe(200);
     await server.advance(15 * MINUTE_MS);
     expect(await statusWith(user)).toBe(401);
 

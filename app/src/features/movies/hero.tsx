@@ -28,7 +28,7 @@ const BUTTONS_HEIGHT = 64;
 const SHARE_OF_WINDOW = 0.44;
 const TRAILER_RATIO = 9 / 16;
 
-/** The top of a film's page. It is dark in both themes, like the room that the film is shown in. */
+/** The top of a movie's page. It is dark in both themes, like the room that the movie is shown in. */
 export function Hero({ movie }: { movie: Movie }) {
   const width = useColumnWidth();
   const posterHeight = Math.min(width * CROP.height, useWindowDimensions().height * SHARE_OF_WINDOW);
