@@ -91,5 +91,6 @@ test('the work that was under way finishes', async () => {
   expect(await listOf(customer, `/airtime-rules/${dueRule.id}/runs`)).toMatchObject([{ status: 'success' }]);
   const [unaccepted] = await listOf(customer, '/orders');
   expect(unaccepted.cancellation).toMatchObject({ title: 'Not accepted in time' });
+  expect((await listOf(customer, '/notices')).map(({ type }) => type)).toContain('event_moved');
   expect(await checkBooks(server.ctx)).toMatchObject({ exact: true, clearingKobo: 0 });
 });

@@ -447,6 +447,9 @@ CREATE SEQUENCE public.migrations_id_seq
     NO MAXVALUE
     CACHE 1;
 ALTER SEQUENCE public.migrations_id_seq OWNED BY public.migrations.id;
+CREATE TABLE public.moved_tickets (
+    id uuid NOT NULL
+);
 CREATE TABLE public.movies (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     title text NOT NULL,
@@ -523,10 +526,12 @@ CREATE TABLE public.payments (
 );
 CREATE TABLE public.payouts (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
-    store_id uuid NOT NULL,
+    store_id uuid,
     amount_kobo bigint NOT NULL,
     bank_reference text NOT NULL,
     created_at timestamp with time zone NOT NULL,
+    user_id uuid,
+    CONSTRAINT one_payee CHECK ((num_nonnulls(store_id, user_id) = 1)),
     CONSTRAINT payouts_amount_kobo_check CHECK ((amount_kobo > 0))
 );
 CREATE TABLE public.places (
@@ -705,6 +710,11 @@ CREATE TABLE public.transfers (
     CONSTRAINT transfers_check CHECK (((status = 'refunded'::text) OR ((status = 'held'::text) = (entry_id IS NULL)))),
     CONSTRAINT transfers_status_check CHECK ((status = ANY (ARRAY['held'::text, 'claimed'::text, 'refunded'::text])))
 );
+CREATE TABLE public.uploads (
+    id text NOT NULL,
+    in_use boolean NOT NULL,
+    check_at timestamp with time zone NOT NULL
+);
 CREATE TABLE public.users (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     phone text NOT NULL,
@@ -737,338 +747,375 @@ CREATE TABLE public.wallets (
 WITH (fillfactor='70');
 ALTER TABLE ONLY public.migrations ALTER COLUMN id SET DEFAULT nextval('public.migrations_id_seq'::regclass);
 INSERT INTO dev.acts VALUES
-	('01a2f262-71ea-75af-9440-60a4c22eac51-charge', 'charge', 'card-b0dc1d21-a9ac-4e10-af4c-40aae59f9b20', 30000000, 'success', '2027-01-07 23:01:07.804+00', '2027-01-07 23:01:07.804+00', 1),
-	('01a2f262-727d-72a1-9831-99872c92c368-vend', 'airtime', 'MTN:+2348031234567', 50000, 'success', '2027-01-07 23:01:07.905+00', '2027-01-07 23:01:07.905+00', 1),
-	('01a2f262-72dd-7609-b494-35f8e362ca3c-vend', 'data', 'MTN:+2348031110001:mtn-1gb-1d', 50000, 'success', '2027-01-07 23:01:08+00', '2027-01-07 23:01:08+00', 1),
-	('01a2f262-733b-770b-9b6f-ed5c68dfb2c2-vend', 'prepaid', 'power:0100200300', 15000000, 'success', '2027-01-07 23:01:08.065+00', '2027-01-07 23:01:08.065+00', 1),
-	('01a2f262-7381-71e9-9f11-d3c97645e6ed-vend', 'internet', 'fibre:0400500600:month', 900000, 'success', '2027-01-07 23:01:08.131+00', '2027-01-07 23:01:08.131+00', 1),
-	('01a2f262-744c-75b8-923a-4b098d1210f1-vend', 'lottery', '2027-01-08:39-43,1-2-3', 20000, 'success', '2027-01-07 23:01:08.342+00', '2027-01-07 23:01:08.342+00', 1),
-	('01a2f262-74b5-708d-8885-0d5fb304ec6f-charge', 'charge', 'card-b0dc1d21-a9ac-4e10-af4c-40aae59f9b20', 400000, 'success', '2027-01-07 23:01:08.44+00', '2027-01-07 23:01:08.44+00', 1),
-	('01a2f262-7690-7271-88c2-d91fca2ed612-vend', 'airtime', 'MTN:+2348031110001', 20000, 'success', '2027-01-09 23:01:08.887+00', '2027-01-09 23:01:08.887+00', 1),
-	('01a2f262-78d1-7308-8168-141d135da932-charge', 'charge', '', 400000, 'pending', '2027-01-09 23:01:09.46+00', '2027-01-09 23:01:09.46+00', 2),
-	('01a2f262-792d-751d-8d3b-a6099b69de03-vend', 'vend', '', 90000, 'pending', '2027-01-09 23:01:09.551+00', '2027-01-09 23:01:09.551+00', 2);
+	('01a2f31c-fcb1-774c-9358-e1853dcea4c5-charge', 'charge', 'card-c9b4107a-a0f6-48f1-826e-f6f1b0d7d919', 30000000, 'success', '2027-01-08 02:24:52.966+00', '2027-01-08 02:24:52.966+00', 1),
+	('01a2f31c-fcf8-74a9-99a9-63f527fbedf2-vend', 'airtime', 'MTN:+2348031234567', 50000, 'success', '2027-01-08 02:24:53.028+00', '2027-01-08 02:24:53.028+00', 1),
+	('01a2f31c-fd2f-715b-9bfd-b158fcda227a-vend', 'data', 'MTN:+2348031110001:mtn-1gb-1d', 50000, 'success', '2027-01-08 02:24:53.062+00', '2027-01-08 02:24:53.062+00', 1),
+	('01a2f31c-fd52-7733-b015-70e590ca064c-vend', 'prepaid', 'power:0100200300', 15000000, 'success', '2027-01-08 02:24:53.106+00', '2027-01-08 02:24:53.106+00', 1),
+	('01a2f31c-fd82-7580-ad18-8451b30949ea-vend', 'internet', 'fibre:0400500600:month', 900000, 'success', '2027-01-08 02:24:53.158+00', '2027-01-08 02:24:53.158+00', 1),
+	('01a2f31c-fe16-71c8-8057-48dc0b39f021-vend', 'lottery', '2027-01-08:39-43,1-2-3', 20000, 'success', '2027-01-08 02:24:53.294+00', '2027-01-08 02:24:53.294+00', 1),
+	('01a2f31c-fe5b-72b0-8f26-a0b243b4e6f5-charge', 'charge', 'card-c9b4107a-a0f6-48f1-826e-f6f1b0d7d919', 400000, 'success', '2027-01-08 02:24:53.365+00', '2027-01-08 02:24:53.365+00', 1),
+	('01a2f31c-ff12-761a-b436-b4c732142007-vend', 'airtime', 'MTN:+2348031234567', 5000, 'success', '2027-01-08 02:24:53.577+00', '2027-01-08 02:24:53.577+00', 1),
+	('01a2f31c-fff5-741e-9689-b2b57f25ecb4-vend', 'airtime', 'MTN:+2348031110001', 20000, 'success', '2027-01-10 02:24:53.754+00', '2027-01-10 02:24:53.754+00', 1),
+	('01a2f31d-006d-7720-87a5-8a469cc9a16c-charge', 'charge', 'card-c9b4107a-a0f6-48f1-826e-f6f1b0d7d919', 200000, 'success', '2027-01-10 02:24:53.913+00', '2027-01-10 02:24:53.913+00', 1),
+	('01a2f31d-020d-77b5-8eb0-dbbef7e007fc-charge', 'charge', '', 400000, 'pending', '2027-01-10 02:24:54.286+00', '2027-01-10 02:24:54.286+00', 2),
+	('01a2f31d-0240-71ef-88a8-794d46abab28-vend', 'vend', '', 90000, 'pending', '2027-01-10 02:24:54.337+00', '2027-01-10 02:24:54.337+00', 2);
 INSERT INTO dev.card_forms VALUES
-	('91e3821a-d5bb-4fc8-aae2-42c4ca29757c', 'http://127.0.0.1:36251/?cardSetupId=91e3821a-d5bb-4fc8-aae2-42c4ca29757c', false, NULL);
+	('e380db85-ca47-4ba0-af07-9d12df8c48c5', 'http://127.0.0.1:34833/?cardSetupId=e380db85-ca47-4ba0-af07-9d12df8c48c5', false, NULL);
 INSERT INTO dev.clock VALUES
 	(172800000);
 INSERT INTO public.addresses VALUES
-	('eca9e638-e6e5-4f12-8346-b4872dd60bd8', '5ff28927-d530-4184-8a3d-e9e60db46e89', '14 Bode Thomas Street, Surulere', '2027-01-09 23:01:09.436+00');
+	('612d9a42-2a48-41c2-8b04-d927495b030d', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '14 Bode Thomas Street, Surulere', '2027-01-10 02:24:54.277+00');
 INSERT INTO public.age_confirmations VALUES
-	('5ff28927-d530-4184-8a3d-e9e60db46e89', '2027-01-07 23:01:07.67+00');
+	('cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '2027-01-08 02:24:52.908+00');
 INSERT INTO public.airtime_numbers VALUES
-	('969e1def-7bc5-49e3-840f-3b83eeebaaf0', '5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348031234567', 'MTN', '2027-01-07 23:01:07.901+00'),
-	('d0c976b3-6a58-4739-8a69-142927e53524', '5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348031110001', 'MTN', '2027-01-07 23:01:07.997+00');
+	('a7829ebb-2a8e-4634-8659-53ab813da9e4', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '+2348031234567', 'MTN', '2027-01-08 02:24:53.022+00'),
+	('7fd67ce4-227c-4f35-a864-119c0962ce9c', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '+2348031110001', 'MTN', '2027-01-08 02:24:53.06+00');
 INSERT INTO public.airtime_rules VALUES
-	('8732cde5-3c74-46ef-bc51-3739a8eff28d', '5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348031110001', 20000, 'weekly', '2027-01-07 23:01:08.798+00', 'active', '2027-01-14 23:01:08.798+00', NULL, '2027-01-07 23:01:08.844+00'),
-	('90de1d4c-41b4-465b-a7be-8abed8172a20', '5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348031110001', 20000, 'monthly', '2027-01-09 23:01:09.502+00', 'active', '2027-01-09 23:01:09.534+00', NULL, '2027-01-09 23:01:09.534+00');
+	('e6da277a-3f1c-45ee-814b-2a6d512703b7', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '+2348031110001', 20000, 'weekly', '2027-01-08 02:24:53.692+00', 'active', '2027-01-15 02:24:53.692+00', NULL, '2027-01-08 02:24:53.716+00'),
+	('7f010765-074b-49a9-8d59-55256ce47eaa', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '+2348031110001', 20000, 'monthly', '2027-01-10 02:24:54.312+00', 'active', '2027-01-10 02:24:54.33+00', NULL, '2027-01-10 02:24:54.33+00');
 INSERT INTO public.airtime_runs VALUES
-	('0250d53e-da7d-4ce6-b45a-f1857c90cfd6', '8732cde5-3c74-46ef-bc51-3739a8eff28d', '2027-01-07 23:01:08.844+00', '2027-01-09 23:01:08.883+00', 20000, '01a2f262-7690-7271-88c2-d91fca2ed612', NULL);
+	('8ff34c68-14e1-4718-8a68-2066e9526d0b', 'e6da277a-3f1c-45ee-814b-2a6d512703b7', '2027-01-08 02:24:53.716+00', '2027-01-10 02:24:53.751+00', 20000, '01a2f31c-fff5-741e-9689-b2b57f25ecb4', NULL);
 INSERT INTO public.audit_log VALUES
-	('f33f30a2-fb90-459d-a58a-a43c3a20663f', '705667dc-81a5-4fe9-a469-668069c268ef', 'Added a biller', 'Eko power, prepaid', 'Setting up', '2027-01-07 23:01:07.443+00'),
-	('4697d62e-cbb6-4f44-9c11-0c5867cd6a1c', '705667dc-81a5-4fe9-a469-668069c268ef', 'Added a biller', 'Eko fibre', 'Setting up', '2027-01-07 23:01:07.454+00'),
-	('30651c8c-88a1-4147-b67b-be915832d3bc', '705667dc-81a5-4fe9-a469-668069c268ef', 'Added a plan', 'Eko fibre: One month at ₦9,000.00', 'Setting up', '2027-01-07 23:01:07.462+00'),
-	('8d5fdb75-c276-4d78-91f1-901782453d49', '705667dc-81a5-4fe9-a469-668069c268ef', 'Changed a service', 'On sale: movie, with a fee of ₦100.00', 'Setting up', '2027-01-07 23:01:07.469+00'),
-	('106cc1ba-9900-48d1-a6be-d427dc1ef5df', '705667dc-81a5-4fe9-a469-668069c268ef', 'Added a song', 'Up NEPA by DJ Changeover', 'Setting up', '2027-01-07 23:01:07.592+00'),
-	('26cf6cd2-38dd-444f-9141-2ee0d511ef2e', '705667dc-81a5-4fe9-a469-668069c268ef', 'Added a store', 'Oja Mart, Yaba, owned by 0814 *** 7453', 'Setting up', '2027-01-07 23:01:07.613+00'),
-	('8c8d0e50-8e85-4e8e-980d-3cc700b8723f', '705667dc-81a5-4fe9-a469-668069c268ef', 'Recorded a payout', '₦1,500.00 to Oja Mart, Yaba, NIP0001', 'Weekly payout', '2027-01-09 23:01:08.937+00');
+	('03477aff-3895-40f4-a289-b6aafa764bfd', 'd57d0c6c-f840-4990-8de5-6ce3eb329be6', 'Added a biller', 'Eko power, prepaid', 'Setting up', '2027-01-08 02:24:52.795+00'),
+	('de5ea1bf-6516-4ecb-9709-a06ac5d190d3', 'd57d0c6c-f840-4990-8de5-6ce3eb329be6', 'Added a biller', 'Eko fibre', 'Setting up', '2027-01-08 02:24:52.8+00'),
+	('ebcd1e77-30c8-478c-a1ab-fa8e0c43c613', 'd57d0c6c-f840-4990-8de5-6ce3eb329be6', 'Added a plan', 'Eko fibre: One month at ₦9,000.00', 'Setting up', '2027-01-08 02:24:52.807+00'),
+	('3edb83f8-3bbe-49bf-84e1-4f95abf10df3', 'd57d0c6c-f840-4990-8de5-6ce3eb329be6', 'Changed a service', 'On sale: movie, with a fee of ₦100.00', 'Setting up', '2027-01-08 02:24:52.813+00'),
+	('75038271-8a6f-4bd5-816a-883f974d144b', 'd57d0c6c-f840-4990-8de5-6ce3eb329be6', 'Added a song', 'Up NEPA by DJ Changeover', 'Setting up', '2027-01-08 02:24:52.877+00'),
+	('1efb9f28-418b-43e9-b8b0-5f6ccd47971a', 'd57d0c6c-f840-4990-8de5-6ce3eb329be6', 'Added a store', 'Oja Mart, Yaba, owned by 0817 *** 2269', 'Setting up', '2027-01-08 02:24:52.885+00'),
+	('7f0c3fb4-7737-4f68-90ea-4f4a1e70cd5d', 'd57d0c6c-f840-4990-8de5-6ce3eb329be6', 'Reversed a payment', 'B4C7-3214-2007, ₦50.00', 'The airtime never came', '2027-01-08 02:24:53.675+00'),
+	('10382af3-19ff-4ac6-b81b-0b5cc3f9f989', 'd57d0c6c-f840-4990-8de5-6ce3eb329be6', 'Recorded a payout', '₦50.00 to closed account 7feabd3b-8879-4588-8ba1-d03d99a1dc9a, NIP0002', 'The airtime never came', '2027-01-08 02:24:53.691+00'),
+	('2a2f9cdf-0ab4-4c67-9bfb-57661d7d7b07', 'd57d0c6c-f840-4990-8de5-6ce3eb329be6', 'Recorded a payout', '₦1,500.00 to Oja Mart, Yaba, NIP0001', 'Weekly payout', '2027-01-10 02:24:53.793+00');
 INSERT INTO public.bill_accounts VALUES
-	('92c37cd8-d6c7-4dcb-8eea-769ac8377b1c', '5ff28927-d530-4184-8a3d-e9e60db46e89', '60930223-d819-4fe6-bce1-03e872bc9272', '0100200300', 'Tamuno Ezeani', '2027-01-07 23:01:08.024+00', '2027-01-07 23:01:08.071+00', 15000000, NULL),
-	('0ece61a6-2ffc-416a-98e1-3bc6aceb8ad9', '5ff28927-d530-4184-8a3d-e9e60db46e89', '63f699d1-0ed1-498c-9b3e-0e2812f494ef', '0400500600', 'Danjuma Ezeani', '2027-01-07 23:01:08.093+00', '2027-01-07 23:01:08.135+00', 900000, 'month');
+	('4991415e-07b8-4d47-9997-d068f3ac0a7f', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '8f70c49e-77e7-43d0-83ff-033f20b17e3d', '0100200300', 'Tamuno Ezeani', '2027-01-08 02:24:53.071+00', '2027-01-08 02:24:53.109+00', 15000000, NULL),
+	('a1b045ac-9b00-42b1-9b5b-bed0bf993738', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '15430070-b1d4-476f-bf0c-55d91982fb1a', '0400500600', 'Danjuma Ezeani', '2027-01-08 02:24:53.115+00', '2027-01-08 02:24:53.159+00', 900000, 'month');
 INSERT INTO public.biller_plans VALUES
-	('41e598ff-5ed4-4bab-8a9b-e61e59eccdee', '63f699d1-0ed1-498c-9b3e-0e2812f494ef', 'month', 'One month', 900000, true);
+	('548167cd-6662-4d6a-8d4d-2ba9f4777ab9', '15430070-b1d4-476f-bf0c-55d91982fb1a', 'month', 'One month', 900000, true);
 INSERT INTO public.billers VALUES
-	('60930223-d819-4fe6-bce1-03e872bc9272', 'power', 'Eko power', 'Lagos', 'prepaid', DEFAULT, 10000, 20000000, true),
-	('63f699d1-0ed1-498c-9b3e-0e2812f494ef', 'fibre', 'Eko fibre', 'Lagos', 'internet', DEFAULT, 10000, 20000000, true);
+	('8f70c49e-77e7-43d0-83ff-033f20b17e3d', 'power', 'Eko power', 'Lagos', 'prepaid', DEFAULT, 10000, 20000000, true),
+	('15430070-b1d4-476f-bf0c-55d91982fb1a', 'fibre', 'Eko fibre', 'Lagos', 'internet', DEFAULT, 10000, 20000000, true);
 INSERT INTO public.card_setups VALUES
-	('91e3821a-d5bb-4fc8-aae2-42c4ca29757c', '5ff28927-d530-4184-8a3d-e9e60db46e89', '2027-01-09 23:01:09.372+00');
+	('e380db85-ca47-4ba0-af07-9d12df8c48c5', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '2027-01-10 02:24:54.232+00');
 INSERT INTO public.cards VALUES
-	('d58b8fce-58c0-466b-9970-7a799bb9f9a8', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'card-b0dc1d21-a9ac-4e10-af4c-40aae59f9b20', 'baf31ea4-538b-486d-8353-73085d340d1e', 'Verve', '4417', '12/35', '2027-01-07 23:01:07.223+00'),
-	('9978ce48-b27c-4333-9ddc-7044f5227d20', '2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'card-5ff64c72-13c9-4832-b853-cc9a76b3b75d', '6f8f647f-bf0b-4731-b985-4221100f2303', 'Verve', '4417', '12/35', '2027-01-07 23:01:07.267+00'),
-	('af592586-305c-484b-afe4-774c8a970ba0', '705667dc-81a5-4fe9-a469-668069c268ef', 'card-3d81e5a9-3860-4391-bdc9-b3329269b399', '028c5984-a9d2-4b05-97c3-3f8415298ca2', 'Verve', '4417', '12/35', '2027-01-07 23:01:07.292+00'),
-	('c3714aad-164e-421b-8a65-591d56465935', '20ec2774-be97-414c-a29d-7b72628b6c12', 'card-f261c016-d5c2-4c43-9ad7-10546f05a8dc', '700b5df4-4be7-43cf-941e-4b8a4bcb8d59', 'Verve', '4417', '12/35', '2027-01-07 23:01:07.329+00'),
-	('8633575c-213b-4edf-b9a2-e59bc286ddba', '871fe16f-dc9a-4e5a-a2b2-3fb417b3f6af', 'card-a2a0fcc0-b9e0-4750-b73b-f9864d5bfb3a', 'b05d11b6-c98c-458b-8b70-7e20f4dad452', 'Verve', '4417', '12/35', '2027-01-07 23:01:07.364+00'),
-	('9a41b764-b113-4228-a663-961f039c183d', '4b5c3366-c8b8-4d38-926f-b32e49087a79', 'card-0c952f9e-cbd2-48bf-b1b6-75e2cd61e0a7', '142ebd92-0f2c-44a9-bca3-4636ad3a87e3', 'Verve', '4417', '12/35', '2027-01-07 23:01:07.637+00'),
-	('282ff6c3-1033-4ac8-bb63-46e39d049e47', 'd3f612c2-38d6-4d9d-9e47-50bee375d972', 'card-d594d583-d7aa-445b-b35e-770022e32c10', 'ecc766a0-493f-4783-aac3-e471fe87f549', 'Verve', '4417', '12/35', '2027-01-07 23:01:08.37+00'),
-	('1a5efb11-be1d-43a5-b4a6-bc11244b4c51', '3d7052e7-5938-489a-8d4c-bac8e879ab90', 'card-fbc58c9b-7b53-41f4-a2ab-991d2e7ddd69', 'af756d84-45ba-44a0-b893-ae48f23e847d', 'Verve', '4417', '12/35', '2027-01-09 23:01:09.01+00');
+	('d4e52606-a1d2-4519-950c-4cb49d5ceeab', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'card-c9b4107a-a0f6-48f1-826e-f6f1b0d7d919', '32dcabc5-5a78-411d-b399-bd3171f3f200', 'Verve', '4417', '12/35', '2027-01-08 02:24:52.636+00'),
+	('ddcbdcbc-16a5-4210-8ded-093117de1ed2', '3ad45069-bd63-4d0a-8ea3-4be47603a549', 'card-1a103e80-bec4-420e-874e-375d093cde4f', '7ff4cde6-c879-4f67-827f-462af2b0868d', 'Verve', '4417', '12/35', '2027-01-08 02:24:52.673+00'),
+	('f2e9d09b-4532-4e05-9b55-9d0e32b5bc37', 'd57d0c6c-f840-4990-8de5-6ce3eb329be6', 'card-52897c0d-e580-427c-adab-797446b034a6', 'b2991eca-3128-4805-8cf9-a8744090891e', 'Verve', '4417', '12/35', '2027-01-08 02:24:52.701+00'),
+	('e2b1181e-8056-4bc3-bdbb-f4099f2fb8ab', '9ec2ee86-ac52-46af-9d6c-cd00393c468d', 'card-ae137aa8-fd4b-4bb0-855b-9b3b691e941e', '14a42dec-a777-488e-8371-97260f28fb90', 'Verve', '4417', '12/35', '2027-01-08 02:24:52.733+00'),
+	('b7b67313-3e8a-44b5-90b4-6a59f8519259', '1add6afc-5cef-441a-ab5d-9e921375b1ea', 'card-35883f77-3548-40f1-b08b-00f1147e14fe', 'aa09c154-5b43-48d3-8869-a369789734ff', 'Verve', '4417', '12/35', '2027-01-08 02:24:52.76+00'),
+	('cf5a9026-1dbd-46d6-a06a-d3bc6674b324', 'df71d33d-f950-4b6e-8b2f-7797ff60f597', 'card-674198ef-d7d9-43b6-a704-c3031c011b47', 'ddd7acd3-da1d-4e88-af3c-90f004508a66', 'Verve', '4417', '12/35', '2027-01-08 02:24:52.897+00'),
+	('60481c3a-9d65-4f1f-b5c2-4df95466d955', 'b38d20cb-35ce-4c98-82b7-6205c403d1ce', 'card-3a14a353-bbb7-44fe-ab7d-34088005d004', '475e045e-04fd-4287-9837-708ff48d9262', 'Verve', '4417', '12/35', '2027-01-08 02:24:53.315+00'),
+	('948ba38c-d893-4449-b2d9-7cc3dccc3ddb', 'd67a6a79-51d2-4645-ab6f-47be3f8f52c7', 'card-47649eae-340d-4021-80f4-e9de02052ccb', 'd3bf7104-e983-435a-b8e0-0a287cbf2fe5', 'Verve', '4417', '12/35', '2027-01-10 02:24:53.839+00'),
+	('210568a9-7888-4ab9-a54c-10fc7632b05e', '7d3fa4de-c150-4d71-8aca-e8ea3f83274f', 'card-4466e12e-adb6-4d1c-a2d6-b7023ef08aee', 'e95850c0-f569-4843-b400-92cbd46d7a26', 'Verve', '4417', '12/35', '2027-01-10 02:24:53.941+00');
 INSERT INTO public.codes OVERRIDING SYSTEM VALUE VALUES
-	(1, '+2348148707453', 'ZZmhaVqQ1fqorB965ojmnt3Y24wrjYMe1tcaetB-dTU', 1, true, '2027-01-09 23:01:08.943+00');
+	(1, '+2348177052269', 'op41QmLlITlj7VKsS05urT_ZCMiL2gXVDEeRpomku6E', 1, true, '2027-01-10 02:24:53.798+00');
 INSERT INTO public.data_plans VALUES
-	('90cb29fa-7678-4573-9d10-a5d68460ac0c', 'MTN', 'mtn-100mb-1d', '100 MB for 1 day', 10000, true),
-	('6ab87d62-6f4c-4650-a2f6-d9fc2caf1788', 'MTN', 'mtn-1gb-1d', '1 GB for 1 day', 50000, true),
-	('908ae595-5b09-41a7-aac4-b13ba338bcf9', 'MTN', 'mtn-1_5gb-7d', '1.5 GB for 7 days', 100000, true),
-	('a9b6c2cb-b20f-4cb1-ad95-35056149e321', 'MTN', 'mtn-2gb-30d', '2 GB for 30 days', 150000, true),
-	('534f0556-c3c4-4144-baaf-25e0982341ee', 'MTN', 'mtn-7gb-30d', '7 GB for 30 days', 350000, true),
-	('5dbfc6d0-e1b3-4a8d-86c5-2cbe0c1e9486', 'MTN', 'mtn-20gb-30d', '20 GB for 30 days', 750000, true),
-	('104a58fe-7b59-4d52-b608-42b43d90ee7f', 'Airtel', 'airtel-100mb-1d', '100 MB for 1 day', 10000, true),
-	('aea95b5d-55e9-48af-80c2-2742b8e76215', 'Airtel', 'airtel-1gb-1d', '1 GB for 1 day', 50000, true),
-	('727a6d51-d8b7-4851-95d9-5774861a3148', 'Airtel', 'airtel-1_5gb-7d', '1.5 GB for 7 days', 100000, true),
-	('f5e7def6-246a-48b3-ad24-5ca88b2428ad', 'Airtel', 'airtel-3gb-30d', '3 GB for 30 days', 200000, true),
-	('219c194d-0991-484b-913a-6b49e1caa8af', 'Airtel', 'airtel-10gb-30d', '10 GB for 30 days', 400000, true),
-	('6146761e-e1a8-4cd1-9154-6189043dcda1', 'Airtel', 'airtel-25gb-30d', '25 GB for 30 days', 800000, true),
-	('8dd16547-2dac-4e61-8a4f-de18f1841fff', 'Glo', 'glo-125mb-1d', '125 MB for 1 day', 10000, true),
-	('700d680c-57d0-40dc-aeba-fb6a59b2f1a8', 'Glo', 'glo-1_5gb-2d', '1.5 GB for 2 days', 50000, true),
-	('d6e54f15-e79d-476a-b4cf-db4f0f340ae1', 'Glo', 'glo-2_5gb-30d', '2.5 GB for 30 days', 100000, true),
-	('f82297da-80b9-4a3f-b174-364c2f4d5809', 'Glo', 'glo-6gb-7d', '6 GB for 7 days', 150000, true),
-	('ea46609c-715b-444b-ada4-76146bacf34a', 'Glo', 'glo-10gb-30d', '10 GB for 30 days', 300000, true),
-	('ab3edea0-a054-4ad3-b4ab-324602a7eaf7', 'Glo', 'glo-28gb-30d', '28 GB for 30 days', 800000, true),
-	('e6d0e36e-3c42-47f3-8ce3-e13a7789690c', '9mobile', '9mobile-100mb-1d', '100 MB for 1 day', 10000, true),
-	('6df2ad47-0dc2-4a63-9261-c1aa013029b0', '9mobile', '9mobile-650mb-3d', '650 MB for 3 days', 50000, true),
-	('e6bfbe7b-33fe-4a2c-8030-7cdc53f20de0', '9mobile', '9mobile-2gb-30d', '2 GB for 30 days', 100000, true),
-	('4f160ef9-6313-49c7-9398-e29fc575e383', '9mobile', '9mobile-4_5gb-30d', '4.5 GB for 30 days', 250000, true),
-	('790a50a4-aeb8-4de9-903a-9f7672f9798d', '9mobile', '9mobile-8gb-30d', '8 GB for 30 days', 400000, true),
-	('477226fd-3a8b-4af6-b7b7-b8f677d65e0e', '9mobile', '9mobile-11gb-30d', '11 GB for 30 days', 500000, true);
+	('be68c52a-da51-4b10-8c08-9bf4a2800530', 'MTN', 'mtn-100mb-1d', '100 MB for 1 day', 10000, true),
+	('3334cb9e-2426-4242-9e22-4d09ea7a5460', 'MTN', 'mtn-1gb-1d', '1 GB for 1 day', 50000, true),
+	('7bc5c399-b02c-48f6-a24e-e519eed3b78d', 'MTN', 'mtn-1_5gb-7d', '1.5 GB for 7 days', 100000, true),
+	('1dc902ad-5906-40b6-8aa0-d7083ead547c', 'MTN', 'mtn-2gb-30d', '2 GB for 30 days', 150000, true),
+	('7dcd1ae4-032d-4b06-bbcf-a784e21ec7c7', 'MTN', 'mtn-7gb-30d', '7 GB for 30 days', 350000, true),
+	('9efc5023-0003-4df4-b279-dbe05b49a4d4', 'MTN', 'mtn-20gb-30d', '20 GB for 30 days', 750000, true),
+	('0fcb3ac9-6049-45e9-b5db-b3259031a48f', 'Airtel', 'airtel-100mb-1d', '100 MB for 1 day', 10000, true),
+	('4082d2cb-33c3-4762-9733-637adbdb3d2a', 'Airtel', 'airtel-1gb-1d', '1 GB for 1 day', 50000, true),
+	('330b466d-a7bf-4acd-bedc-4c241bd6bcb0', 'Airtel', 'airtel-1_5gb-7d', '1.5 GB for 7 days', 100000, true),
+	('5bf4c2d3-4384-42b0-b301-5e8fb8addb78', 'Airtel', 'airtel-3gb-30d', '3 GB for 30 days', 200000, true),
+	('16e06518-4ba6-4048-b49e-1ff168d25294', 'Airtel', 'airtel-10gb-30d', '10 GB for 30 days', 400000, true),
+	('73ea653a-fb2c-4934-96ef-850bbbcfb782', 'Airtel', 'airtel-25gb-30d', '25 GB for 30 days', 800000, true),
+	('868f632f-9d8d-4d92-a0a1-a4b1fbf88de3', 'Glo', 'glo-125mb-1d', '125 MB for 1 day', 10000, true),
+	('2194de7c-228d-469a-bb6c-cc8824a83f14', 'Glo', 'glo-1_5gb-2d', '1.5 GB for 2 days', 50000, true),
+	('6fc1bb92-10b4-43a2-90b6-1d0c5addd5e6', 'Glo', 'glo-2_5gb-30d', '2.5 GB for 30 days', 100000, true),
+	('c1a1fc11-5268-4743-8a6a-3ee80d3d4394', 'Glo', 'glo-6gb-7d', '6 GB for 7 days', 150000, true),
+	('7817427c-b42b-418f-91dd-e49f91ba4467', 'Glo', 'glo-10gb-30d', '10 GB for 30 days', 300000, true),
+	('a6b5aab9-33ee-4baa-8d62-851d580f88bd', 'Glo', 'glo-28gb-30d', '28 GB for 30 days', 800000, true),
+	('6e0e2714-73dc-4177-9c4d-8abe5ff0af14', '9mobile', '9mobile-100mb-1d', '100 MB for 1 day', 10000, true),
+	('8697eb1e-7e95-4dec-bdb9-01f6c1a1cd1c', '9mobile', '9mobile-650mb-3d', '650 MB for 3 days', 50000, true),
+	('548a704e-7b33-4bd3-8602-9f7f48fd65ce', '9mobile', '9mobile-2gb-30d', '2 GB for 30 days', 100000, true),
+	('2aed04ec-a8fa-41fa-8e85-2dd242746c8f', '9mobile', '9mobile-4_5gb-30d', '4.5 GB for 30 days', 250000, true),
+	('f8c71b32-4f45-4e03-818f-5573a452418f', '9mobile', '9mobile-8gb-30d', '8 GB for 30 days', 400000, true),
+	('67d1d23b-0baa-4249-a7ab-86f52a3ff52c', '9mobile', '9mobile-11gb-30d', '11 GB for 30 days', 500000, true);
 INSERT INTO public.database_mark VALUES
 	('dev');
 INSERT INTO public.delivery_settings VALUES
-	('0c6e18b6-bae0-40c6-a072-5d38382edddc', 50000, '[{"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}]');
+	('24137b72-fa80-4106-b8a9-f2172a10d263', 50000, '[{"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}, {"opens": "00:00", "closes": "00:00"}]');
 INSERT INTO public.device_tokens VALUES
-	('d9947b30-36a5-402e-b643-207824b3a44b', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'android', 'a-push-token');
+	('31cdd8fd-7535-43b8-a54a-13cfa7c7cfd9', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'android', 'a-push-token');
 INSERT INTO public.events VALUES
-	('5c5cab32-a94f-4ef9-bf09-7c507444573d', 'Lagos', '', false);
+	('cd665515-69db-4be6-b16d-64650d806014', 'Lagos', '', false),
+	('41b03a6b-ab52-41ea-b2c9-9842c5c4de9b', 'Lagos', '', false);
 INSERT INTO public.favourite_stores VALUES
-	('5ff28927-d530-4184-8a3d-e9e60db46e89', '0c6e18b6-bae0-40c6-a072-5d38382edddc');
+	('cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '24137b72-fa80-4106-b8a9-f2172a10d263');
 INSERT INTO public.flags VALUES
-	('a50132f1-ff48-45d4-a46a-d37ac3563312', '01a2f262-733b-770b-9b6f-ed5c68dfb2c2', 'large_debit', '₦150,000.00 or more at once', '2027-01-07 23:01:08.062+00', NULL, NULL);
+	('8091c48c-1ed0-4cdf-9b06-283ef624e4bf', '01a2f31c-fd52-7733-b015-70e590ca064c', 'large_debit', '₦150,000.00 or more at once', '2027-01-08 02:24:53.105+00', NULL, NULL);
 INSERT INTO public.food_orders VALUES
-	('01a2f262-752d-75e8-839a-3f409552d7e1', '5ff28927-d530-4184-8a3d-e9e60db46e89', '0c6e18b6-bae0-40c6-a072-5d38382edddc', '[{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}]', 50000, '14 Bode Thomas Street, Surulere', '', 'delivered', DEFAULT, '[{"at": "2027-01-07T23:01:08.568Z", "status": "placed"}, {"at": "2027-01-07T23:01:08.582Z", "status": "delivered"}]', '2027-01-07 23:01:08.568+00'),
-	('01a2f262-7575-750a-b59c-be9180fc3adc', '5ff28927-d530-4184-8a3d-e9e60db46e89', '0c6e18b6-bae0-40c6-a072-5d38382edddc', '[{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}]', 50000, '14 Bode Thomas Street, Surulere', '', 'cancelled', DEFAULT, '[{"at": "2027-01-07T23:01:08.650Z", "status": "placed"}, {"at": "2027-01-07T23:01:08.660Z", "status": "cancelled"}]', '2027-01-07 23:01:08.65+00'),
-	('01a2f262-788b-70fd-95c4-2bcb56dc80b7', '5ff28927-d530-4184-8a3d-e9e60db46e89', '0c6e18b6-bae0-40c6-a072-5d38382edddc', '[{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}]', 50000, '14 Bode Thomas Street, Surulere', '', 'placed', DEFAULT, '[{"at": "2027-01-09T23:01:09.435Z", "status": "placed"}]', '2027-01-09 23:01:09.435+00');
+	('01a2f31c-feb0-71c1-a092-77e0758ba11a', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '24137b72-fa80-4106-b8a9-f2172a10d263', '[{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "5a5a8059-e35e-482c-8af6-0b5848112535"}]', 50000, '14 Bode Thomas Street, Surulere', '', 'delivered', DEFAULT, '[{"at": "2027-01-08T02:24:53.449Z", "status": "placed"}, {"at": "2027-01-08T02:24:53.457Z", "status": "delivered"}]', '2027-01-08 02:24:53.449+00'),
+	('01a2f31c-fed7-77cd-a08b-7b6442ec3b30', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '24137b72-fa80-4106-b8a9-f2172a10d263', '[{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "5a5a8059-e35e-482c-8af6-0b5848112535"}]', 50000, '14 Bode Thomas Street, Surulere', '', 'cancelled', DEFAULT, '[{"at": "2027-01-08T02:24:53.487Z", "status": "placed"}, {"at": "2027-01-08T02:24:53.494Z", "status": "cancelled"}]', '2027-01-08 02:24:53.487+00'),
+	('01a2f31d-01e0-731a-ba4d-e42a712568c0', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '24137b72-fa80-4106-b8a9-f2172a10d263', '[{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "5a5a8059-e35e-482c-8af6-0b5848112535"}]', 50000, '14 Bode Thomas Street, Surulere', '', 'placed', DEFAULT, '[{"at": "2027-01-10T02:24:54.277Z", "status": "placed"}]', '2027-01-10 02:24:54.277+00');
 INSERT INTO public.holds VALUES
-	('1ee185c5-0faa-4596-9d68-afcd8acf200c', '5ff28927-d530-4184-8a3d-e9e60db46e89', '01a2f262-7748-7267-8bc3-a67c63bc7852', '01a2f262-778c-75a8-b7b5-693e95acc578', '2027-01-09 23:01:09.109+00', '2027-01-09 23:01:09.109+00'),
-	('383b3320-4f31-4aee-9e78-8cee08f9cf2d', '5ff28927-d530-4184-8a3d-e9e60db46e89', '01a2f262-7748-7267-8bc3-a67c63bc7852', NULL, '2027-01-09 23:01:09.358+00', '2027-01-09 23:11:09.358+00');
+	('a246eb5f-b024-4e44-b9d9-2e6bee77f57a', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '01a2f31d-00e2-74c5-944c-c31aa36c810b', '01a2f31d-011a-732a-843e-dd3e61748b07', '2027-01-10 02:24:53.999+00', '2027-01-10 02:24:53.999+00'),
+	('2829483a-1391-4ea6-9888-de1de3920c69', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '01a2f31d-00e2-74c5-944c-c31aa36c810b', NULL, '2027-01-10 02:24:54.225+00', '2027-01-10 02:34:54.225+00');
 INSERT INTO public.last_book_check VALUES
-	(true, '{"exact": true, "faults": [], "cashKobo": 30430000, "feesKobo": 0, "heldKobo": 0, "totalKobo": 30430000, "pointsKobo": 160900, "storesKobo": 1039500, "rewardsKobo": -160400, "walletsKobo": 15630000, "clearingKobo": 0, "providersKobo": 13760000}', '2027-01-09 23:01:08.91+00');
+	(true, '{"exact": true, "faults": [], "cashKobo": 30430000, "feesKobo": 0, "heldKobo": 0, "totalKobo": 30430000, "pointsKobo": 160900, "storesKobo": 1039500, "rewardsKobo": -160400, "walletsKobo": 15630000, "clearingKobo": 0, "providersKobo": 13760000}', '2027-01-10 02:24:53.774+00');
 INSERT INTO public.ledger VALUES
-	('01a2f262-71ea-75af-9440-60a4c22eac51', 'intake', 'cards', 'clearing', 30000000, '2027-01-07 23:01:07.811+00'),
-	('01a2f262-71ea-75af-9440-60a4c22eac51', 'sale', 'clearing', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 30000000, '2027-01-07 23:01:07.817+00'),
-	('01a2f262-727d-72a1-9831-99872c92c368', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 50000, '2027-01-07 23:01:07.901+00'),
-	('01a2f262-727d-72a1-9831-99872c92c368', 'sale', 'clearing', 'providers', 50000, '2027-01-07 23:01:07.917+00'),
-	('01a2f262-727d-72a1-9831-99872c92c368', 'points', 'rewards', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 500, '2027-01-07 23:01:07.917+00'),
-	('01a2f262-72dd-7609-b494-35f8e362ca3c', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 50000, '2027-01-07 23:01:07.997+00'),
-	('01a2f262-72dd-7609-b494-35f8e362ca3c', 'sale', 'clearing', 'providers', 50000, '2027-01-07 23:01:08.011+00'),
-	('01a2f262-72dd-7609-b494-35f8e362ca3c', 'points', 'rewards', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 500, '2027-01-07 23:01:08.011+00'),
-	('01a2f262-733b-770b-9b6f-ed5c68dfb2c2', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 15000000, '2027-01-07 23:01:08.057+00'),
-	('01a2f262-733b-770b-9b6f-ed5c68dfb2c2', 'sale', 'clearing', 'providers', 15000000, '2027-01-07 23:01:08.072+00'),
-	('01a2f262-733b-770b-9b6f-ed5c68dfb2c2', 'points', 'rewards', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 150000, '2027-01-07 23:01:08.072+00'),
-	('01a2f262-7381-71e9-9f11-d3c97645e6ed', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 900000, '2027-01-07 23:01:08.128+00'),
-	('01a2f262-7381-71e9-9f11-d3c97645e6ed', 'sale', 'clearing', 'providers', 900000, '2027-01-07 23:01:08.136+00'),
-	('01a2f262-7381-71e9-9f11-d3c97645e6ed', 'points', 'rewards', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 9000, '2027-01-07 23:01:08.136+00'),
-	('01a2f262-73b5-707d-ba85-e346d8dadaa1', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'wallet:2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 250000, '2027-01-07 23:01:08.187+00'),
-	('01a2f262-73ea-7418-aa6b-bc945f6133f6', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:3cba2b7a-51f3-4a1e-827d-c8f93332e03a', 100000, '2027-01-07 23:01:08.234+00'),
-	('01a2f262-73ea-7418-aa6b-bc945f6133f6', 'points', 'store:3cba2b7a-51f3-4a1e-827d-c8f93332e03a', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 1000, '2027-01-07 23:01:08.234+00'),
-	('01a2f262-741c-757a-afc1-aa1a976b4507', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:0886c0f8-c545-4712-b0b1-8056195d6a0e', 200000, '2027-01-07 23:01:08.282+00'),
-	('01a2f262-741c-757a-afc1-aa1a976b4507', 'points', 'store:0886c0f8-c545-4712-b0b1-8056195d6a0e', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 2000, '2027-01-07 23:01:08.282+00'),
-	('01a2f262-744c-75b8-923a-4b098d1210f1', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 20000, '2027-01-07 23:01:08.34+00'),
-	('01a2f262-744c-75b8-923a-4b098d1210f1', 'sale', 'clearing', 'providers', 20000, '2027-01-07 23:01:08.347+00'),
-	('01a2f262-744c-75b8-923a-4b098d1210f1', 'points', 'rewards', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 200, '2027-01-07 23:01:08.347+00'),
-	('403bd270-a138-4400-9ac4-7181a203993c', 'points_redeemed', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 10000, '2027-01-07 23:01:08.356+00'),
-	('01a2f262-74b5-708d-8885-0d5fb304ec6f', 'intake', 'cards', 'clearing', 400000, '2027-01-07 23:01:08.443+00'),
-	('01a2f262-74b5-708d-8885-0d5fb304ec6f', 'sale', 'clearing', 'store:50391521-cca8-477a-8ca6-aeb26387c4d1', 400000, '2027-01-07 23:01:08.45+00'),
-	('01a2f262-74b5-708d-8885-0d5fb304ec6f', 'points', 'store:50391521-cca8-477a-8ca6-aeb26387c4d1', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 4000, '2027-01-07 23:01:08.45+00'),
-	('01a2f262-752d-75e8-839a-3f409552d7e1', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 350000, '2027-01-07 23:01:08.565+00'),
-	('01a2f262-752d-75e8-839a-3f409552d7e1', 'points', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 3500, '2027-01-07 23:01:08.565+00'),
-	('01a2f262-7575-750a-b59c-be9180fc3adc', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 350000, '2027-01-07 23:01:08.647+00'),
-	('01a2f262-7575-750a-b59c-be9180fc3adc', 'points', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 3500, '2027-01-07 23:01:08.647+00'),
-	('01a2f262-7575-750a-b59c-be9180fc3adc', 'refund', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 350000, '2027-01-07 23:01:08.661+00'),
-	('01a2f262-7575-750a-b59c-be9180fc3adc', 'points_back', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 3500, '2027-01-07 23:01:08.661+00'),
-	('01a2f262-75c3-774d-bbea-21b7e401f43e', 'opening', 'cards', 'wallet:f708bc8e-c61e-49a6-a3e1-add90471a0ad', 30000, '2027-01-07 23:01:08.676+00'),
-	('01a2f262-75d2-750c-8935-ce2bb6822a8d', 'sale', 'wallet:f708bc8e-c61e-49a6-a3e1-add90471a0ad', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 30000, '2027-01-07 23:01:08.72+00'),
-	('01a2f262-7690-7271-88c2-d91fca2ed612', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 20000, '2027-01-09 23:01:08.882+00'),
-	('01a2f262-7690-7271-88c2-d91fca2ed612', 'sale', 'clearing', 'providers', 20000, '2027-01-09 23:01:08.891+00'),
-	('01a2f262-7690-7271-88c2-d91fca2ed612', 'points', 'rewards', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 200, '2027-01-09 23:01:08.891+00'),
-	('01a2f262-76a7-756e-abd7-30b84e6008eb', 'prize', 'providers', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 2280000, '2027-01-09 23:01:08.904+00'),
-	('5d5c221b-8a78-4320-98d9-46aec2cbee03', 'payout', 'store:0886c0f8-c545-4712-b0b1-8056195d6a0e', 'banks', 150000, '2027-01-09 23:01:08.937+00'),
-	('01a2f262-778c-75a8-b7b5-693e95acc578', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:516cb645-f671-48ae-a496-d81e50f6d9b1', 200000, '2027-01-09 23:01:09.168+00'),
-	('01a2f262-778c-75a8-b7b5-693e95acc578', 'fee', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'fees', 10000, '2027-01-09 23:01:09.168+00'),
-	('01a2f262-778c-75a8-b7b5-693e95acc578', 'points', 'store:516cb645-f671-48ae-a496-d81e50f6d9b1', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 2100, '2027-01-09 23:01:09.168+00'),
-	('01a2f262-7800-73ef-80f6-4e69d7f19d9a', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'held', 70000, '2027-01-09 23:01:09.274+00'),
-	('01a2f262-788b-70fd-95c4-2bcb56dc80b7', 'sale', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 350000, '2027-01-09 23:01:09.43+00'),
-	('01a2f262-788b-70fd-95c4-2bcb56dc80b7', 'points', 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'points:5ff28927-d530-4184-8a3d-e9e60db46e89', 3500, '2027-01-09 23:01:09.43+00'),
-	('01a2f262-792d-751d-8d3b-a6099b69de03', 'intake', 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'clearing', 90000, '2027-01-09 23:01:09.574+00');
+	('01a2f31c-fcb1-774c-9358-e1853dcea4c5', 'intake', 'cards', 'clearing', 30000000, '2027-01-08 02:24:52.971+00'),
+	('01a2f31c-fcb1-774c-9358-e1853dcea4c5', 'sale', 'clearing', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 30000000, '2027-01-08 02:24:52.973+00'),
+	('01a2f31c-fcf8-74a9-99a9-63f527fbedf2', 'intake', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'clearing', 50000, '2027-01-08 02:24:53.022+00'),
+	('01a2f31c-fcf8-74a9-99a9-63f527fbedf2', 'sale', 'clearing', 'providers', 50000, '2027-01-08 02:24:53.032+00'),
+	('01a2f31c-fcf8-74a9-99a9-63f527fbedf2', 'points', 'rewards', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 500, '2027-01-08 02:24:53.032+00'),
+	('01a2f31c-fd2f-715b-9bfd-b158fcda227a', 'intake', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'clearing', 50000, '2027-01-08 02:24:53.06+00'),
+	('01a2f31c-fd2f-715b-9bfd-b158fcda227a', 'sale', 'clearing', 'providers', 50000, '2027-01-08 02:24:53.064+00'),
+	('01a2f31c-fd2f-715b-9bfd-b158fcda227a', 'points', 'rewards', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 500, '2027-01-08 02:24:53.064+00'),
+	('01a2f31c-fd52-7733-b015-70e590ca064c', 'intake', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'clearing', 15000000, '2027-01-08 02:24:53.103+00'),
+	('01a2f31c-fd52-7733-b015-70e590ca064c', 'sale', 'clearing', 'providers', 15000000, '2027-01-08 02:24:53.109+00'),
+	('01a2f31c-fd52-7733-b015-70e590ca064c', 'points', 'rewards', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 150000, '2027-01-08 02:24:53.109+00'),
+	('01a2f31c-fd82-7580-ad18-8451b30949ea', 'intake', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'clearing', 900000, '2027-01-08 02:24:53.156+00'),
+	('01a2f31c-fd82-7580-ad18-8451b30949ea', 'sale', 'clearing', 'providers', 900000, '2027-01-08 02:24:53.16+00'),
+	('01a2f31c-fd82-7580-ad18-8451b30949ea', 'points', 'rewards', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 9000, '2027-01-08 02:24:53.16+00'),
+	('01a2f31c-fdb5-763d-bfd9-049e27577451', 'sale', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'wallet:3ad45069-bd63-4d0a-8ea3-4be47603a549', 250000, '2027-01-08 02:24:53.201+00'),
+	('01a2f31c-fdde-7400-b8f3-77aa81b43129', 'sale', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'store:7da173ff-ca03-4047-b7bd-e315b08bc8f1', 100000, '2027-01-08 02:24:53.235+00'),
+	('01a2f31c-fdde-7400-b8f3-77aa81b43129', 'points', 'store:7da173ff-ca03-4047-b7bd-e315b08bc8f1', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 1000, '2027-01-08 02:24:53.235+00'),
+	('01a2f31c-fdf9-7163-b6c2-dbe51c324508', 'sale', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'store:e939d9b6-b267-4755-ba05-2da068ea4a65', 200000, '2027-01-08 02:24:53.261+00'),
+	('01a2f31c-fdf9-7163-b6c2-dbe51c324508', 'points', 'store:e939d9b6-b267-4755-ba05-2da068ea4a65', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 2000, '2027-01-08 02:24:53.261+00'),
+	('01a2f31c-fe16-71c8-8057-48dc0b39f021', 'intake', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'clearing', 20000, '2027-01-08 02:24:53.292+00'),
+	('01a2f31c-fe16-71c8-8057-48dc0b39f021', 'sale', 'clearing', 'providers', 20000, '2027-01-08 02:24:53.297+00'),
+	('01a2f31c-fe16-71c8-8057-48dc0b39f021', 'points', 'rewards', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 200, '2027-01-08 02:24:53.297+00'),
+	('1f842cca-2400-4bef-a0a1-690f527d89a0', 'points_redeemed', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 10000, '2027-01-08 02:24:53.302+00'),
+	('01a2f31c-fe5b-72b0-8f26-a0b243b4e6f5', 'intake', 'cards', 'clearing', 400000, '2027-01-08 02:24:53.367+00'),
+	('01a2f31c-fe5b-72b0-8f26-a0b243b4e6f5', 'sale', 'clearing', 'store:19b1b628-dbe5-437d-940f-c41de9962a6d', 400000, '2027-01-08 02:24:53.37+00'),
+	('01a2f31c-fe5b-72b0-8f26-a0b243b4e6f5', 'points', 'store:19b1b628-dbe5-437d-940f-c41de9962a6d', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 4000, '2027-01-08 02:24:53.37+00'),
+	('01a2f31c-feb0-71c1-a092-77e0758ba11a', 'sale', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'store:24137b72-fa80-4106-b8a9-f2172a10d263', 350000, '2027-01-08 02:24:53.447+00'),
+	('01a2f31c-feb0-71c1-a092-77e0758ba11a', 'points', 'store:24137b72-fa80-4106-b8a9-f2172a10d263', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 3500, '2027-01-08 02:24:53.447+00'),
+	('01a2f31c-fed7-77cd-a08b-7b6442ec3b30', 'sale', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'store:24137b72-fa80-4106-b8a9-f2172a10d263', 350000, '2027-01-08 02:24:53.485+00'),
+	('01a2f31c-fed7-77cd-a08b-7b6442ec3b30', 'points', 'store:24137b72-fa80-4106-b8a9-f2172a10d263', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 3500, '2027-01-08 02:24:53.485+00'),
+	('01a2f31c-fed7-77cd-a08b-7b6442ec3b30', 'refund', 'store:24137b72-fa80-4106-b8a9-f2172a10d263', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 350000, '2027-01-08 02:24:53.495+00'),
+	('01a2f31c-fed7-77cd-a08b-7b6442ec3b30', 'points_back', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'store:24137b72-fa80-4106-b8a9-f2172a10d263', 3500, '2027-01-08 02:24:53.495+00'),
+	('01a2f31c-ff08-72b6-a7c8-3c5a208ae1f4', 'opening', 'cards', 'wallet:7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 35000, '2027-01-08 02:24:53.513+00'),
+	('01a2f31c-ff12-761a-b436-b4c732142007', 'intake', 'wallet:7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 'clearing', 5000, '2027-01-08 02:24:53.576+00'),
+	('01a2f31c-ff12-761a-b436-b4c732142007', 'sale', 'clearing', 'providers', 5000, '2027-01-08 02:24:53.579+00'),
+	('01a2f31c-ff51-7758-922a-4350c7c5e89b', 'sale', 'wallet:7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 30000, '2027-01-08 02:24:53.609+00'),
+	('01a2f31c-ff12-761a-b436-b4c732142007', 'refund', 'providers', 'wallet:7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 5000, '2027-01-08 02:24:53.669+00'),
+	('9b544ef9-f2ff-493d-a14f-c62bf83930db', 'payout', 'wallet:7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 'banks', 5000, '2027-01-08 02:24:53.69+00'),
+	('01a2f31c-fff5-741e-9689-b2b57f25ecb4', 'intake', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'clearing', 20000, '2027-01-10 02:24:53.75+00'),
+	('01a2f31c-fff5-741e-9689-b2b57f25ecb4', 'sale', 'clearing', 'providers', 20000, '2027-01-10 02:24:53.757+00'),
+	('01a2f31c-fff5-741e-9689-b2b57f25ecb4', 'points', 'rewards', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 200, '2027-01-10 02:24:53.757+00'),
+	('01a2f31d-0009-7109-b8e9-89604091a42a', 'prize', 'providers', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 2280000, '2027-01-10 02:24:53.769+00'),
+	('8016e928-b8e3-4b7d-aadc-680ad89d5ddd', 'payout', 'store:e939d9b6-b267-4755-ba05-2da068ea4a65', 'banks', 150000, '2027-01-10 02:24:53.792+00'),
+	('01a2f31d-006d-7720-87a5-8a469cc9a16c', 'intake', 'cards', 'clearing', 200000, '2027-01-10 02:24:53.916+00'),
+	('01a2f31d-006d-7720-87a5-8a469cc9a16c', 'sale', 'clearing', 'store:5a8c9251-135d-4c48-bdbc-eaa973aa447e', 200000, '2027-01-10 02:24:53.917+00'),
+	('01a2f31d-006d-7720-87a5-8a469cc9a16c', 'points', 'store:5a8c9251-135d-4c48-bdbc-eaa973aa447e', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 2000, '2027-01-10 02:24:53.917+00'),
+	('01a2f31d-011a-732a-843e-dd3e61748b07', 'sale', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'store:1a49c51b-5220-455f-a219-2740d05f9370', 200000, '2027-01-10 02:24:54.101+00'),
+	('01a2f31d-011a-732a-843e-dd3e61748b07', 'fee', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'fees', 10000, '2027-01-10 02:24:54.101+00'),
+	('01a2f31d-011a-732a-843e-dd3e61748b07', 'points', 'store:1a49c51b-5220-455f-a219-2740d05f9370', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 2100, '2027-01-10 02:24:54.101+00'),
+	('01a2f31d-018e-773b-aff9-307423aef830', 'sale', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'held', 70000, '2027-01-10 02:24:54.209+00'),
+	('01a2f31d-01e0-731a-ba4d-e42a712568c0', 'sale', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'store:24137b72-fa80-4106-b8a9-f2172a10d263', 350000, '2027-01-10 02:24:54.274+00'),
+	('01a2f31d-01e0-731a-ba4d-e42a712568c0', 'points', 'store:24137b72-fa80-4106-b8a9-f2172a10d263', 'points:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 3500, '2027-01-10 02:24:54.274+00'),
+	('01a2f31d-0240-71ef-88a8-794d46abab28', 'intake', 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'clearing', 90000, '2027-01-10 02:24:54.356+00');
 INSERT INTO public.lottery_draws VALUES
-	('808e3e77-d152-41ee-bbb4-d39ed64367ef', '2027-01-01', 'Lagos Sundown', '2027-01-01 19:00:00+00', '2027-01-01 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{40,62,66,72,85}'),
-	('54bb51bd-470d-4942-b034-c747d76cc063', '2027-01-02', 'Lagos Sundown', '2027-01-02 19:00:00+00', '2027-01-02 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{1,4,20,60,76}'),
-	('46b016a7-6dff-4ff6-a133-f80a50175bff', '2027-01-03', 'Lagos Sundown', '2027-01-03 19:00:00+00', '2027-01-03 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{20,23,26,58,63}'),
-	('7bfccbfb-29b1-49fa-bbd8-1e8199515307', '2027-01-04', 'Lagos Sundown', '2027-01-04 19:00:00+00', '2027-01-04 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{4,6,14,30,56}'),
-	('bc643fd8-d1da-4181-9764-c93a8196b794', '2027-01-05', 'Lagos Sundown', '2027-01-05 19:00:00+00', '2027-01-05 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{18,49,58,70,88}'),
-	('3d6ba93a-4f18-4f19-a0fe-27fd2e3c307e', '2027-01-06', 'Lagos Sundown', '2027-01-06 19:00:00+00', '2027-01-06 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{11,12,14,27,62}'),
-	('485bcc9f-1f1a-405a-ba96-c56cadd098c4', '2027-01-07', 'Lagos Sundown', '2027-01-07 19:00:00+00', '2027-01-07 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{3,13,29,49,83}'),
-	('ba951085-251b-4cb7-bdeb-2f06b986198e', '2027-01-08', 'Lagos Sundown', '2027-01-08 19:00:00+00', '2027-01-08 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{39,43,48,52,82}'),
-	('1e16ce8a-2b0b-4c47-9d44-a85c7564bca5', '2027-01-09', 'Lagos Sundown', '2027-01-09 19:00:00+00', '2027-01-09 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{15,59,61,68,75}'),
-	('e340fa16-fb8d-4197-a210-d7f1f91c4ab6', '2027-01-10', 'Lagos Sundown', '2027-01-10 19:00:00+00', '2027-01-10 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, NULL),
-	('fd814260-db39-491b-abab-ffab6d3ab982', '2027-01-11', 'Lagos Sundown', '2027-01-11 19:00:00+00', '2027-01-11 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, NULL);
+	('2c737b66-4a5e-4b93-a596-71bc4b325d06', '2027-01-01', 'Lagos Sundown', '2027-01-01 19:00:00+00', '2027-01-01 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{40,62,66,72,85}'),
+	('394e0741-198c-4458-be69-32178790ca37', '2027-01-02', 'Lagos Sundown', '2027-01-02 19:00:00+00', '2027-01-02 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{1,4,20,60,76}'),
+	('497a4079-23d2-4090-b176-4459f8517558', '2027-01-03', 'Lagos Sundown', '2027-01-03 19:00:00+00', '2027-01-03 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{20,23,26,58,63}'),
+	('50114518-9924-4c0c-918e-dff3b32c0fa0', '2027-01-04', 'Lagos Sundown', '2027-01-04 19:00:00+00', '2027-01-04 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{4,6,14,30,56}'),
+	('e2544f0f-c4ab-4ec1-ac57-892636763942', '2027-01-05', 'Lagos Sundown', '2027-01-05 19:00:00+00', '2027-01-05 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{18,49,58,70,88}'),
+	('ef35758d-ebb0-40c4-9a40-02229ed6af26', '2027-01-06', 'Lagos Sundown', '2027-01-06 19:00:00+00', '2027-01-06 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{11,12,14,27,62}'),
+	('926e4738-d148-4ca2-a808-32ff1a112f53', '2027-01-07', 'Lagos Sundown', '2027-01-07 19:00:00+00', '2027-01-07 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{3,13,29,49,83}'),
+	('cb177e4d-1288-4a10-8d16-8bfbea3635b8', '2027-01-08', 'Lagos Sundown', '2027-01-08 19:00:00+00', '2027-01-08 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{39,43,48,52,82}'),
+	('cf964814-8a43-4743-823e-a5d948241cdb', '2027-01-09', 'Lagos Sundown', '2027-01-09 19:00:00+00', '2027-01-09 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, '{15,59,61,68,75}'),
+	('f3368ba1-3433-498e-bd5d-04dec43cdc27', '2027-01-10', 'Lagos Sundown', '2027-01-10 19:00:00+00', '2027-01-10 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, NULL),
+	('885c85e9-a99f-4fad-b17e-3b2c7234074f', '2027-01-11', 'Lagos Sundown', '2027-01-11 19:00:00+00', '2027-01-11 19:15:00+00', 10000, '[{"picks": 2, "prizeKobo": 2400000}, {"picks": 3, "prizeKobo": 21000000}, {"picks": 4, "prizeKobo": 60000000}, {"picks": 5, "prizeKobo": 440000000}]', 5, NULL);
 INSERT INTO public.lottery_entries VALUES
-	('01a2f262-7479-7103-88b0-e04e6534f36f', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'ba951085-251b-4cb7-bdeb-2f06b986198e', '01a2f262-744c-75b8-923a-4b098d1210f1', '{39,43}', 2400000, 120000, 'won'),
-	('01a2f262-7479-7103-88b0-e4fbff329045', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'ba951085-251b-4cb7-bdeb-2f06b986198e', '01a2f262-744c-75b8-923a-4b098d1210f1', '{1,2,3}', 21000000, 1050000, 'lost');
+	('01a2f31c-fe2f-74a9-82a1-d91945bfaade', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'cb177e4d-1288-4a10-8d16-8bfbea3635b8', '01a2f31c-fe16-71c8-8057-48dc0b39f021', '{39,43}', 2400000, 120000, 'won'),
+	('01a2f31c-fe30-73ef-a1a9-1b447b624783', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'cb177e4d-1288-4a10-8d16-8bfbea3635b8', '01a2f31c-fe16-71c8-8057-48dc0b39f021', '{1,2,3}', 21000000, 1050000, 'lost');
 INSERT INTO public.menu_items OVERRIDING SYSTEM VALUE VALUES
-	('cd5dabcd-b3c0-46c2-838a-86d65dde8ce6', '0c6e18b6-bae0-40c6-a072-5d38382edddc', '393509a9-4802-420d-823e-72feab68aae1', 1, 'Jollof', '', 300000, NULL, false, false),
-	('296f67af-c717-44b3-9670-94e7db0036e3', '0c6e18b6-bae0-40c6-a072-5d38382edddc', '6c55ed85-2802-4548-984e-6eb04111f62d', 2, 'Zobo', '', 50000, NULL, false, false);
+	('5a5a8059-e35e-482c-8af6-0b5848112535', '24137b72-fa80-4106-b8a9-f2172a10d263', '4fa1cba5-d9ab-4489-bbea-89efe98fcbd3', 1, 'Jollof', '', 300000, NULL, false, false),
+	('9fe500ef-2ec0-49d3-9e6c-e27141cd909c', '24137b72-fa80-4106-b8a9-f2172a10d263', '208d1720-9808-4c14-b64a-8973a1cb0175', 2, 'Zobo', '', 50000, NULL, false, false);
 INSERT INTO public.menu_sections VALUES
-	('393509a9-4802-420d-823e-72feab68aae1', '0c6e18b6-bae0-40c6-a072-5d38382edddc', 'Rice', 0),
-	('6c55ed85-2802-4548-984e-6eb04111f62d', '0c6e18b6-bae0-40c6-a072-5d38382edddc', 'Drinks', 1);
+	('4fa1cba5-d9ab-4489-bbea-89efe98fcbd3', '24137b72-fa80-4106-b8a9-f2172a10d263', 'Rice', 0),
+	('208d1720-9808-4c14-b64a-8973a1cb0175', '24137b72-fa80-4106-b8a9-f2172a10d263', 'Drinks', 1);
 INSERT INTO public.migrations VALUES
-	(1, '001_identity', '2027-01-07 23:01:06.26784'),
-	(2, '002_stores', '2027-01-07 23:01:06.26784'),
-	(3, '003_ledger', '2027-01-07 23:01:06.26784'),
-	(4, '004_checkout', '2027-01-07 23:01:06.26784'),
-	(5, '005_notices', '2027-01-07 23:01:06.26784'),
-	(6, '006_tickets', '2027-01-07 23:01:06.26784'),
-	(7, '007_movies', '2027-01-07 23:01:06.26784'),
-	(8, '008_door', '2027-01-07 23:01:06.26784'),
-	(9, '009_audit', '2027-01-07 23:01:06.26784'),
-	(10, '010_airtime', '2027-01-07 23:01:06.26784'),
-	(11, '011_bills', '2027-01-07 23:01:06.26784'),
-	(12, '012_send', '2027-01-07 23:01:06.26784'),
-	(13, '013_food', '2027-01-07 23:01:06.26784'),
-	(14, '014_events', '2027-01-07 23:01:06.26784'),
-	(15, '015_sales', '2027-01-07 23:01:06.26784'),
-	(16, '016_music', '2027-01-07 23:01:06.26784'),
-	(17, '017_lottery', '2027-01-07 23:01:06.26784'),
-	(18, '018_payouts', '2027-01-07 23:01:06.26784'),
-	(19, '019_flags', '2027-01-07 23:01:06.26784'),
-	(20, '020_data', '2027-01-07 23:01:06.26784');
+	(1, '001_identity', '2027-01-08 02:24:51.709132'),
+	(2, '002_stores', '2027-01-08 02:24:51.709132'),
+	(3, '003_ledger', '2027-01-08 02:24:51.709132'),
+	(4, '004_checkout', '2027-01-08 02:24:51.709132'),
+	(5, '005_notices', '2027-01-08 02:24:51.709132'),
+	(6, '006_tickets', '2027-01-08 02:24:51.709132'),
+	(7, '007_movies', '2027-01-08 02:24:51.709132'),
+	(8, '008_door', '2027-01-08 02:24:51.709132'),
+	(9, '009_audit', '2027-01-08 02:24:51.709132'),
+	(10, '010_airtime', '2027-01-08 02:24:51.709132'),
+	(11, '011_bills', '2027-01-08 02:24:51.709132'),
+	(12, '012_send', '2027-01-08 02:24:51.709132'),
+	(13, '013_food', '2027-01-08 02:24:51.709132'),
+	(14, '014_events', '2027-01-08 02:24:51.709132'),
+	(15, '015_sales', '2027-01-08 02:24:51.709132'),
+	(16, '016_music', '2027-01-08 02:24:51.709132'),
+	(17, '017_lottery', '2027-01-08 02:24:51.709132'),
+	(18, '018_payouts', '2027-01-08 02:24:51.709132'),
+	(19, '019_flags', '2027-01-08 02:24:51.709132'),
+	(20, '020_data', '2027-01-08 02:24:51.709132'),
+	(21, '021_uploads', '2027-01-08 02:24:51.709132'),
+	(22, '022_references', '2027-01-08 02:24:51.709132'),
+	(23, '023_moved_events', '2027-01-08 02:24:51.709132'),
+	(24, '024_closed_account_payouts', '2027-01-08 02:24:51.709132');
+INSERT INTO public.moved_tickets VALUES
+	('fc71fae1-408e-4539-8ad5-fee6ede5bdde');
 INSERT INTO public.movies VALUES
-	('87c53e65-ed62-4452-8208-190a07f46b90', 'Film 87c53e65', '', 'Drama', 'PG', 120, NULL, NULL, NULL, NULL, false, false, '516cb645-f671-48ae-a496-d81e50f6d9b1');
+	('16f603d4-0bcb-46c2-91f1-29e613541df0', 'Movie 16f603d4', '', 'Drama', 'PG', 120, NULL, NULL, NULL, NULL, false, false, '1a49c51b-5220-455f-a219-2740d05f9370');
 INSERT INTO public.notices OVERRIDING SYSTEM VALUE VALUES
-	('504290c9-e81d-49b1-a1c3-32eb87c64a16', 1, '2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'money_received', 'Bọ́lá Akinlade sent you ₦2,500.00', 'For Ṣadé’s cake', '/payments/01a2f262-73dc-76b3-953b-6a2af52500fc', false, '2027-01-07 23:01:08.191+00'),
-	('c4b905f4-00a2-4a9b-b8e0-ec11444b661a', 2, '2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'ticket_received', 'Bọ́lá Akinlade sent you a ticket', 'Rooftop Jazz, Wed 13 Jan, 12:01 am', '/tickets/97cd3dcf-8851-4416-b4ee-0b7bb2fa0ee2', false, '2027-01-07 23:01:08.485+00'),
-	('73b37111-1dc9-44e0-8e21-c1827033f512', 3, '5ff28927-d530-4184-8a3d-e9e60db46e89', 'order_status', 'Order delivered', 'Mama Tobi has delivered your order.', '/orders/01a2f262-752d-75e8-839a-3f409552d7e1', false, '2027-01-07 23:01:08.583+00'),
-	('5eeae386-5dec-4928-bda7-5e7ace5e39f0', 4, '5ff28927-d530-4184-8a3d-e9e60db46e89', 'order_status', 'Order cancelled', 'Refunded ₦3,500.00 to your wallet. Mama Tobi: The gas has finished', '/orders/01a2f262-7575-750a-b59c-be9180fc3adc', false, '2027-01-07 23:01:08.666+00'),
-	('db4a8b3f-1007-4297-9e71-d9edbeae5b95', 6, '5ff28927-d530-4184-8a3d-e9e60db46e89', 'lottery_result', 'You won ₦22,800.00', 'Lagos Sundown, Fri 8 Jan drew 39, 43, 48, 52, 82. The money is in your wallet.', '/lottery/entries', false, '2027-01-09 23:01:08.905+00');
+	('1620c617-1ff4-4ba4-9bc7-8655a541a4b8', 1, '3ad45069-bd63-4d0a-8ea3-4be47603a549', 'money_received', 'Bọ́lá Akinlade sent you ₦2,500.00', 'For Ṣadé’s cake', '/payments/01a2f31c-fdd2-721b-a401-178d41af9238', false, '2027-01-08 02:24:53.203+00'),
+	('5de8bda9-3f17-4c62-8a69-53078ff6d5f5', 2, '3ad45069-bd63-4d0a-8ea3-4be47603a549', 'ticket_received', 'Bọ́lá Akinlade sent you a ticket', 'Rooftop Jazz, Wed 13 Jan, 3:24 am', '/tickets/0867c186-de91-4ed9-8b57-59ae56316c2c', false, '2027-01-08 02:24:53.397+00'),
+	('ebc71022-3574-40d7-9e3b-2c38ec81e7b1', 3, 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'order_status', 'Order delivered', 'Mama Tobi has delivered your order.', '/orders/01a2f31c-feb0-71c1-a092-77e0758ba11a', false, '2027-01-08 02:24:53.459+00'),
+	('e34f3d99-6f43-492b-9735-2788ec538b2c', 4, 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'order_status', 'Order cancelled', 'Refunded ₦3,500.00 to your wallet. Mama Tobi: The gas has finished', '/orders/01a2f31c-fed7-77cd-a08b-7b6442ec3b30', false, '2027-01-08 02:24:53.506+00'),
+	('f71eca8a-a0e1-4822-8622-7cc6e00117f2', 6, '7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 'payment_settled', 'MTN airtime', 'Refunded in full: ₦50.00 to your wallet', '/payments/01a2f31c-ff12-761a-b436-b4c732142007', false, '2027-01-08 02:24:53.673+00'),
+	('ea1f8797-61c0-41cf-a178-98e5b7f728c9', 7, 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'lottery_result', 'You won ₦22,800.00', 'Lagos Sundown, Fri 8 Jan drew 39, 43, 48, 52, 82. The money is in your wallet.', '/lottery/entries', false, '2027-01-10 02:24:53.77+00');
 INSERT INTO public.payments VALUES
-	('01a2f262-72dd-7609-b494-35f8e362ca3c', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'data', 'success', 'out', '{"kind": "data", "phone": "+2348031110001", "planCode": "mtn-1gb-1d"}', '{"asked": {"phone": "+2348031110001"}, "network": "MTN", "planCode": "mtn-1gb-1d"}', 'MTN data', '0803 111 0001', NULL, '[{"label": "Data", "amountKobo": 50000}]', '[{"label": "Plan", "value": "1 GB for 1 day"}]', 50000, 0, DEFAULT, 5, 'providers', '0803 111 0001', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f262-72dd-7609-b494-35f8e362ca3c-vend', '{}', '[{"at": "2027-01-07T23:01:07.998Z", "step": "debited", "title": "Wallet debited", "detail": "₦299,500.00 to ₦299,000.00"}, {"at": "2027-01-07T23:01:08.012Z", "step": "delivered", "title": "Data delivered", "detail": "₦500.00 to 0803 111 0001"}]', NULL, '2027-01-07 23:01:07.997+00', '2027-01-07 23:11:07.933+00', '2027-01-08 23:00:00+00'),
-	('01a2f262-71ea-75af-9440-60a4c22eac51', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'fund', 'success', 'in', '{"kind": "fund", "amountKobo": 30000000}', 'null', 'Wallet funding', 'From your debit card', NULL, '[{"label": "Added to your wallet", "amountKobo": 30000000}]', '[]', 30000000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'your wallet', '{card}', 'Verve ending 4417', NULL, NULL, 0, NULL, 'fake-01a2f262-71ea-75af-9440-60a4c22eac51-charge', '{}', '[{"at": "2027-01-07T23:01:07.797Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-07T23:01:07.814Z", "step": "charged", "title": "Card charged", "detail": "₦300,000.00 from Verve ending 4417"}, {"at": "2027-01-07T23:01:07.819Z", "step": "delivered", "title": "Wallet funded", "detail": "₦300,000.00 to your wallet"}]', NULL, '2027-01-07 23:01:07.794+00', '2027-01-07 23:11:07.69+00', '2027-01-08 23:00:00+00'),
-	('01a2f262-727d-72a1-9831-99872c92c368', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'airtime', 'success', 'out', '{"kind": "airtime", "phone": "+2348031234567", "amountKobo": 50000}', '{"asked": {"phone": "+2348031234567"}, "network": "MTN"}', 'MTN airtime', '0803 123 4567', NULL, '[{"label": "Airtime", "amountKobo": 50000}]', '[{"label": "Network", "value": "MTN"}]', 50000, 0, DEFAULT, 5, 'providers', '0803 123 4567', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f262-727d-72a1-9831-99872c92c368-vend', '{}', '[{"at": "2027-01-07T23:01:07.902Z", "step": "debited", "title": "Wallet debited", "detail": "₦300,000.00 to ₦299,500.00"}, {"at": "2027-01-07T23:01:07.918Z", "step": "delivered", "title": "Airtime delivered", "detail": "₦500.00 to 0803 123 4567"}]', NULL, '2027-01-07 23:01:07.901+00', '2027-01-07 23:11:07.837+00', '2027-01-08 23:00:00+00'),
-	('01a2f262-741c-757a-afc1-aa1a976b4507', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'instore', 'success', 'out', '{"kind": "instore", "storeCode": "RQ7VYX", "amountKobo": 200000}', 'null', 'Oja Mart', 'Bill of ₦2,000.00', NULL, '[{"label": "Bill", "amountKobo": 200000}]', '[{"label": "Branch", "value": "Yaba, Lagos"}]', 200000, 0, DEFAULT, 20, 'store:0886c0f8-c545-4712-b0b1-8056195d6a0e', 'Oja Mart', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.287Z", "step": "debited", "title": "Wallet debited", "detail": "₦136,500.00 to ₦134,500.00"}, {"at": "2027-01-07T23:01:08.287Z", "step": "delivered", "title": "Store paid", "detail": "₦2,000.00 to Oja Mart"}]', NULL, '2027-01-07 23:01:08.282+00', '2027-01-07 23:11:08.252+00', '2027-01-08 23:00:00+00'),
-	('01a2f262-733b-770b-9b6f-ed5c68dfb2c2', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'bill', 'success', 'out', '{"kind": "bill", "amountKobo": 15000000, "billerCode": "power", "accountNumber": "0100200300"}', '{"service": "prepaid", "billerId": "60930223-d819-4fe6-bce1-03e872bc9272", "billerCode": "power", "customerName": "Tamuno Ezeani", "accountNumber": "0100200300"}', 'Electricity token', 'Eko power, prepaid', NULL, '[{"label": "Electricity", "amountKobo": 15000000}]', '[{"label": "Customer", "value": "Tamuno Ezeani"}, {"label": "Meter", "value": "0100 2003 00"}, {"label": "Units", "value": "666.7 kWh"}]', 15000000, 0, DEFAULT, 1500, 'providers', 'Eko power', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f262-733b-770b-9b6f-ed5c68dfb2c2-vend', '{90517010242602028542}', '[{"at": "2027-01-07T23:01:08.061Z", "step": "debited", "title": "Wallet debited", "detail": "₦299,000.00 to ₦149,000.00"}, {"at": "2027-01-07T23:01:08.073Z", "step": "delivered", "title": "Biller paid", "detail": "₦150,000.00 to Eko power"}]', NULL, '2027-01-07 23:01:08.057+00', '2027-01-07 23:11:08.027+00', '2027-01-08 23:00:00+00'),
-	('01a2f262-7381-71e9-9f11-d3c97645e6ed', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'bill', 'success', 'out', '{"kind": "bill", "planCode": "month", "billerCode": "fibre", "accountNumber": "0400500600"}', '{"service": "internet", "billerId": "63f699d1-0ed1-498c-9b3e-0e2812f494ef", "planCode": "month", "billerCode": "fibre", "customerName": "Danjuma Ezeani", "accountNumber": "0400500600"}', 'Internet plan', 'Eko fibre', NULL, '[{"label": "One month", "amountKobo": 900000}]', '[{"label": "Customer", "value": "Danjuma Ezeani"}, {"label": "Account", "value": "0400 5006 00"}]', 900000, 0, DEFAULT, 90, 'providers', 'Eko fibre', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f262-7381-71e9-9f11-d3c97645e6ed-vend', '{}', '[{"at": "2027-01-07T23:01:08.129Z", "step": "debited", "title": "Wallet debited", "detail": "₦149,000.00 to ₦140,000.00"}, {"at": "2027-01-07T23:01:08.138Z", "step": "delivered", "title": "Biller paid", "detail": "₦9,000.00 to Eko fibre"}]', NULL, '2027-01-07 23:01:08.128+00', '2027-01-07 23:11:08.097+00', '2027-01-08 23:00:00+00'),
-	('01a2f262-73dc-76b3-953b-6a2af52500fc', '2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'receive', 'success', 'in', NULL, NULL, 'From Bọ́lá Akinlade', 'To your wallet', NULL, '[]', '[{"label": "Note", "value": "For Ṣadé’s cake"}, {"label": "Sender’s reference", "value": "E346-D8DA-DAA1"}]', 250000, 0, DEFAULT, 0, 'wallet:2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.188Z", "step": "credited", "title": "Wallet credited", "detail": "₦2,500.00 to your wallet"}]', NULL, '2027-01-07 23:01:08.188+00', '2027-01-07 23:01:08.188+00', NULL),
-	('01a2f262-73b5-707d-ba85-e346d8dadaa1', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'send', 'success', 'out', '{"kind": "send", "note": "For Ṣadé’s cake", "phone": "+2348148707453", "amountKobo": 250000}', '{"note": "For Ṣadé’s cake", "phone": "+2348148707453", "senderName": "Bọ́lá Akinlade", "recipientId": "2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421"}', 'To Efosa Idahosa', '0814 870 7453', NULL, '[{"label": "Amount", "amountKobo": 250000}]', '[{"label": "Note", "value": "For Ṣadé’s cake"}]', 250000, 0, DEFAULT, 0, 'wallet:2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'Efosa Idahosa', '{wallet}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.194Z", "step": "debited", "title": "Wallet debited", "detail": "₦140,000.00 to ₦137,500.00"}, {"at": "2027-01-07T23:01:08.194Z", "step": "delivered", "title": "Money delivered", "detail": "₦2,500.00 to Efosa Idahosa"}]', NULL, '2027-01-07 23:01:08.185+00', '2027-01-07 23:11:08.149+00', '2027-01-08 23:00:00+00'),
-	('01a2f262-73ea-7418-aa6b-bc945f6133f6', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'donate', 'success', 'out', '{"kind": "donate", "storeId": "3cba2b7a-51f3-4a1e-827d-c8f93332e03a", "amountKobo": 100000}', 'null', 'School Shoes Fund', 'Donation', NULL, '[{"label": "Your gift", "amountKobo": 100000}]', '[]', 100000, 0, DEFAULT, 10, 'store:3cba2b7a-51f3-4a1e-827d-c8f93332e03a', 'School Shoes Fund', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.236Z", "step": "debited", "title": "Wallet debited", "detail": "₦137,500.00 to ₦136,500.00"}, {"at": "2027-01-07T23:01:08.236Z", "step": "delivered", "title": "Donation received", "detail": "₦1,000.00 to School Shoes Fund"}]', NULL, '2027-01-07 23:01:08.234+00', '2027-01-07 23:11:08.202+00', '2027-01-08 23:00:00+00'),
-	('01a2f262-744c-75b8-923a-4b098d1210f1', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'lottery', 'success', 'out', '{"kind": "lottery", "drawId": "ba951085-251b-4cb7-bdeb-2f06b986198e", "entries": [[39, 43], [1, 2, 3]]}', '{"drawId": "ba951085-251b-4cb7-bdeb-2f06b986198e", "stakes": [{"numbers": [39, 43], "taxKobo": 120000, "prizeKobo": 2400000}, {"numbers": [1, 2, 3], "taxKobo": 1050000, "prizeKobo": 21000000}], "drawRef": "2027-01-08"}', 'Lottery, 2 entries', 'Lagos Sundown · Fri 8 Jan, 8:15 pm', NULL, '[{"label": "2 entries × ₦100.00", "amountKobo": 20000}]', '[{"label": "Numbers", "value": "39, 43 · 1, 2, 3"}]', 20000, 0, DEFAULT, 2, 'providers', 'Lagos Sundown', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f262-744c-75b8-923a-4b098d1210f1-vend', '{}', '[{"at": "2027-01-07T23:01:08.340Z", "step": "debited", "title": "Wallet debited", "detail": "₦134,500.00 to ₦134,300.00"}, {"at": "2027-01-07T23:01:08.348Z", "step": "delivered", "title": "Entered in the draw", "detail": "₦200.00 to Lagos Sundown"}]', NULL, '2027-01-07 23:01:08.339+00', '2027-01-07 23:11:08.3+00', '2027-01-08 23:00:00+00'),
-	('403bd270-a138-4400-9ac4-7181a203993c', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'reward', 'success', 'in', NULL, NULL, 'Points redeemed', '100 points', NULL, '[]', '[]', 10000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.356Z", "step": "credited", "title": "Wallet credited", "detail": "₦100.00 to your wallet"}]', NULL, '2027-01-07 23:01:08.356+00', '2027-01-07 23:01:08.356+00', NULL),
-	('01a2f262-752d-75e8-839a-3f409552d7e1', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'food', 'success', 'out', '{"kind": "food", "items": [{"qty": 1, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "0c6e18b6-bae0-40c6-a072-5d38382edddc"}', '{"note": "", "items": [{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "0c6e18b6-bae0-40c6-a072-5d38382edddc", "deliveryFeeKobo": 50000}', 'Mama Tobi', '1 item for delivery', NULL, '[{"label": "1 × Jollof", "amountKobo": 300000}, {"label": "Delivery", "amountKobo": 50000}]', '[{"label": "Deliver to", "value": "14 Bode Thomas Street, Surulere"}]', 350000, 0, DEFAULT, 35, 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'Mama Tobi', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.573Z", "step": "debited", "title": "Wallet debited", "detail": "₦134,400.00 to ₦130,900.00"}, {"at": "2027-01-07T23:01:08.573Z", "step": "delivered", "title": "Order placed", "detail": "₦3,500.00 to Mama Tobi"}]', NULL, '2027-01-07 23:01:08.565+00', '2027-01-07 23:11:08.525+00', '2027-01-08 23:00:00+00'),
-	('01a2f262-74b5-708d-8885-0d5fb304ec6f', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'event', 'success', 'out', '{"kind": "event", "tierId": "7cff11d5-9c75-4a33-9b7e-e7212de1a706", "quantity": 2}', '{"tier": "Regular", "tierId": "7cff11d5-9c75-4a33-9b7e-e7212de1a706", "eventId": "5c5cab32-a94f-4ef9-bf09-7c507444573d", "quantity": 2, "startsAt": "2027-01-12T23:01:08.372Z"}', 'Rooftop Jazz', 'Wed 13 Jan, 12:01 am · 2 × Regular', NULL, '[{"label": "2 tickets × ₦2,000.00", "amountKobo": 400000}]', '[{"label": "Venue", "value": "The Roof, Yaba"}]', 400000, 0, DEFAULT, 40, 'store:50391521-cca8-477a-8ca6-aeb26387c4d1', 'Yaba Nights', '{wallet,card}', 'Verve ending 4417', NULL, NULL, 0, NULL, 'fake-01a2f262-74b5-708d-8885-0d5fb304ec6f-charge', '{}', '[{"at": "2027-01-07T23:01:08.439Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-07T23:01:08.443Z", "step": "charged", "title": "Card charged", "detail": "₦4,000.00 from Verve ending 4417"}, {"at": "2027-01-07T23:01:08.451Z", "step": "delivered", "title": "Tickets issued", "detail": "₦4,000.00 to Yaba Nights"}]', NULL, '2027-01-07 23:01:08.434+00', '2027-01-07 23:11:08.405+00', '2027-01-13 23:00:00+00'),
-	('01a2f262-75b6-771f-b532-91c83468ad9a', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'reversal', 'success', 'in', NULL, NULL, 'Refund: Mama Tobi', '1 item for delivery', NULL, '[]', '[]', 350000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.662Z", "step": "failed", "title": "Cancelled by the store", "detail": "The gas has finished"}, {"at": "2027-01-07T23:01:08.662Z", "step": "refunded", "title": "Refunded in full", "detail": "₦3,500.00 to your wallet"}]', '01a2f262-7575-750a-b59c-be9180fc3adc', '2027-01-07 23:01:08.662+00', '2027-01-07 23:01:08.662+00', NULL),
-	('01a2f262-778c-75a8-b7b5-693e95acc578', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'movie', 'success', 'out', '{"kind": "movie", "holdId": "1ee185c5-0faa-4596-9d68-afcd8acf200c"}', '{"seats": ["A1"], "format": "2D", "holdId": "1ee185c5-0faa-4596-9d68-afcd8acf200c", "startsAt": "2027-01-11T18:00:00.000Z", "showtimeId": "01a2f262-7748-7267-8bc3-a67c63bc7852"}', 'Film 87c53e65', 'Mon 11 Jan, 7:00 pm · Seat A1', NULL, '[{"label": "1 seat × ₦2,000.00", "amountKobo": 200000}]', '[{"label": "Cinema", "value": "Rex, Dugbe"}, {"label": "Showing in", "value": "Screen 1 · 2D"}]', 200000, 10000, DEFAULT, 21, 'store:516cb645-f671-48ae-a496-d81e50f6d9b1', 'Rex, Dugbe', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-09T23:01:09.174Z", "step": "debited", "title": "Wallet debited", "detail": "₦153,800.00 to ₦151,700.00"}, {"at": "2027-01-09T23:01:09.174Z", "step": "delivered", "title": "Tickets issued", "detail": "₦2,000.00 to Rex, Dugbe"}]', NULL, '2027-01-09 23:01:09.167+00', '2027-01-09 23:11:09.109+00', '2027-01-11 23:00:00+00'),
-	('01a2f262-7800-73ef-80f6-4e69d7f19d9a', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'send', 'success', 'out', '{"kind": "send", "phone": "+2348051110002", "amountKobo": 70000}', '{"note": null, "phone": "+2348051110002", "senderName": "Bọ́lá Akinlade", "recipientId": null}', 'To 0805 111 0002', 'No account yet, so invited by SMS', NULL, '[{"label": "Amount", "amountKobo": 70000}]', '[]', 70000, 0, DEFAULT, 0, 'held', '0805 111 0002', '{wallet}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-09T23:01:09.276Z", "step": "debited", "title": "Wallet debited", "detail": "₦151,700.00 to ₦151,000.00"}, {"at": "2027-01-09T23:01:09.276Z", "step": "held", "title": "Held for 0805 111 0002", "detail": "They get ₦700.00 when they sign in. Unclaimed, it comes back to you after 14 days."}]', NULL, '2027-01-09 23:01:09.274+00', '2027-01-09 23:11:09.248+00', '2027-01-10 23:00:00+00'),
-	('01a2f262-7575-750a-b59c-be9180fc3adc', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'food', 'reversed', 'out', '{"kind": "food", "items": [{"qty": 1, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "0c6e18b6-bae0-40c6-a072-5d38382edddc"}', '{"note": "", "items": [{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "0c6e18b6-bae0-40c6-a072-5d38382edddc", "deliveryFeeKobo": 50000}', 'Mama Tobi', '1 item for delivery', NULL, '[{"label": "1 × Jollof", "amountKobo": 300000}, {"label": "Delivery", "amountKobo": 50000}]', '[{"label": "Deliver to", "value": "14 Bode Thomas Street, Surulere"}]', 350000, 0, DEFAULT, 35, 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'Mama Tobi', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.651Z", "step": "debited", "title": "Wallet debited", "detail": "₦130,900.00 to ₦127,400.00"}, {"at": "2027-01-07T23:01:08.651Z", "step": "delivered", "title": "Order placed", "detail": "₦3,500.00 to Mama Tobi"}, {"at": "2027-01-07T23:01:08.663Z", "step": "failed", "title": "Cancelled by the store", "detail": "The gas has finished"}, {"at": "2027-01-07T23:01:08.663Z", "step": "refunded", "title": "Refunded in full", "detail": "₦3,500.00 to your wallet"}]', NULL, '2027-01-07 23:01:08.647+00', '2027-01-07 23:11:08.597+00', '2027-01-08 23:00:00+00'),
-	('01a2f262-75c3-774d-bbea-21b7e401f43e', 'f708bc8e-c61e-49a6-a3e1-add90471a0ad', 'fund', 'success', 'in', NULL, NULL, 'Wallet funding', '', NULL, '[]', '[]', 30000, 0, DEFAULT, 0, 'wallet:f708bc8e-c61e-49a6-a3e1-add90471a0ad', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.675Z", "step": "credited", "title": "Wallet credited", "detail": "₦300.00 to your wallet"}]', NULL, '2027-01-07 23:01:08.675+00', '2027-01-07 23:01:08.675+00', NULL),
-	('01a2f262-75d2-750c-8935-ce2bb6822a8d', 'f708bc8e-c61e-49a6-a3e1-add90471a0ad', 'send', 'success', 'out', '{"kind": "send"}', '{"note": null, "phone": "", "senderName": "a closed account", "recipientId": "5ff28927-d530-4184-8a3d-e9e60db46e89"}', 'Money sent', '', NULL, '[{"label": "Amount", "amountKobo": 30000}]', '[]', 30000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'someone', '{wallet}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.726Z", "step": "debited", "title": "Wallet debited", "detail": "₦300.00 to ₦0.00"}, {"at": "2027-01-07T23:01:08.726Z", "step": "delivered", "title": "Money delivered", "detail": ""}]', NULL, '2027-01-07 23:01:08.72+00', '2027-01-07 23:11:08.69+00', '2027-01-08 23:00:00+00'),
-	('01a2f262-75f1-7056-b9fb-ae01361751cb', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'receive', 'success', 'in', NULL, NULL, 'From a closed account', '', NULL, '[]', '[{"label": "Sender’s reference", "value": "CE2B-B682-2A8D"}]', 30000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-07T23:01:08.721Z", "step": "credited", "title": "Wallet credited", "detail": "₦300.00 to your wallet"}]', NULL, '2027-01-07 23:01:08.721+00', '2027-01-07 23:01:08.721+00', NULL),
-	('01a2f262-7690-7271-88c2-d91fca2ed612', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'airtime', 'success', 'out', '{"kind": "airtime", "phone": "+2348031110001", "amountKobo": 20000}', '{"asked": {"phone": "+2348031110001"}, "network": "MTN"}', 'MTN airtime', '0803 111 0001', NULL, '[{"label": "Airtime", "amountKobo": 20000}]', '[{"label": "Network", "value": "MTN"}]', 20000, 0, DEFAULT, 2, 'providers', '0803 111 0001', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f262-7690-7271-88c2-d91fca2ed612-vend', '{}', '[{"at": "2027-01-09T23:01:08.883Z", "step": "debited", "title": "Wallet debited", "detail": "₦131,200.00 to ₦131,000.00"}, {"at": "2027-01-09T23:01:08.892Z", "step": "delivered", "title": "Airtime delivered", "detail": "₦200.00 to 0803 111 0001"}]', NULL, '2027-01-09 23:01:08.882+00', '2027-01-09 23:11:08.88+00', '2027-01-10 23:00:00+00'),
-	('01a2f262-76a7-756e-abd7-30b84e6008eb', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'lottery', 'success', 'in', NULL, NULL, 'Lottery prize', 'Lagos Sundown, Fri 8 Jan', NULL, '[]', '[{"label": "Won with", "value": "39, 43"}, {"label": "Prize", "value": "₦24,000.00"}, {"label": "Tax withheld", "value": "−₦1,200.00"}]', 2280000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-09T23:01:08.903Z", "step": "credited", "title": "Wallet credited", "detail": "₦22,800.00 to your wallet"}]', '01a2f262-744c-75b8-923a-4b098d1210f1', '2027-01-09 23:01:08.903+00', '2027-01-09 23:01:08.903+00', NULL),
-	('01a2f262-788b-70fd-95c4-2bcb56dc80b7', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'food', 'success', 'out', '{"kind": "food", "items": [{"qty": 1, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "0c6e18b6-bae0-40c6-a072-5d38382edddc"}', '{"note": "", "items": [{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "cd5dabcd-b3c0-46c2-838a-86d65dde8ce6"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "0c6e18b6-bae0-40c6-a072-5d38382edddc", "deliveryFeeKobo": 50000}', 'Mama Tobi', '1 item for delivery', NULL, '[{"label": "1 × Jollof", "amountKobo": 300000}, {"label": "Delivery", "amountKobo": 50000}]', '[{"label": "Deliver to", "value": "14 Bode Thomas Street, Surulere"}]', 350000, 0, DEFAULT, 35, 'store:0c6e18b6-bae0-40c6-a072-5d38382edddc', 'Mama Tobi', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-09T23:01:09.439Z", "step": "debited", "title": "Wallet debited", "detail": "₦151,000.00 to ₦147,500.00"}, {"at": "2027-01-09T23:01:09.439Z", "step": "delivered", "title": "Order placed", "detail": "₦3,500.00 to Mama Tobi"}]', NULL, '2027-01-09 23:01:09.43+00', '2027-01-09 23:11:09.387+00', '2027-01-10 23:00:00+00'),
-	('01a2f262-78d1-7308-8168-141d135da932', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'fund', 'pending', 'in', '{"kind": "fund", "amountKobo": 400000}', 'null', 'Wallet funding', 'From your debit card', NULL, '[{"label": "Added to your wallet", "amountKobo": 400000}]', '[]', 400000, 0, DEFAULT, 0, 'wallet:5ff28927-d530-4184-8a3d-e9e60db46e89', 'your wallet', '{card}', 'Verve ending 4417', 'card-b0dc1d21-a9ac-4e10-af4c-40aae59f9b20', 'charge', 0, '2027-01-09 23:01:11.498+00', NULL, '{}', '[{"at": "2027-01-09T23:01:09.492Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-09T23:01:09.498Z", "step": "waiting", "title": "Your bank has not answered yet", "detail": "If it charges you, you get your order or the money in your wallet."}]', NULL, '2027-01-09 23:01:09.492+00', '2027-01-09 23:11:09.457+00', '2027-01-10 23:00:00+00'),
-	('01a2f262-792d-751d-8d3b-a6099b69de03', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'airtime', 'pending', 'out', '{"kind": "airtime", "phone": "+2348031234567", "amountKobo": 90000}', '{"asked": {"phone": "+2348031234567"}, "network": "MTN"}', 'MTN airtime', '0803 123 4567', NULL, '[{"label": "Airtime", "amountKobo": 90000}]', '[{"label": "Network", "value": "MTN"}]', 90000, 0, DEFAULT, 9, 'providers', '0803 123 4567', '{wallet,card}', 'Wallet', NULL, 'vend', 0, '2027-01-09 23:01:11.578+00', NULL, '{}', '[{"at": "2027-01-09T23:01:09.575Z", "step": "debited", "title": "Wallet debited", "detail": "₦147,500.00 to ₦146,600.00"}, {"at": "2027-01-09T23:01:09.578Z", "step": "waiting", "title": "The provider has not answered yet", "detail": "We are holding your money. It comes back if this fails."}]', NULL, '2027-01-09 23:01:09.574+00', '2027-01-09 23:11:09.549+00', '2027-01-10 23:00:00+00');
+	('01a2f31c-fcb1-774c-9358-e1853dcea4c5', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'fund', 'success', 'in', '{"kind": "fund", "amountKobo": 30000000}', 'null', 'Wallet funding', 'From your debit card', NULL, '[{"label": "Added to your wallet", "amountKobo": 30000000}]', '[]', 30000000, 0, DEFAULT, 0, 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'your wallet', '{card}', 'Verve ending 4417', NULL, NULL, 0, NULL, 'fake-01a2f31c-fcb1-774c-9358-e1853dcea4c5-charge', '{}', '[{"at": "2027-01-08T02:24:52.961Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-08T02:24:52.969Z", "step": "charged", "title": "Card charged", "detail": "₦300,000.00 from Verve ending 4417"}, {"at": "2027-01-08T02:24:52.973Z", "step": "delivered", "title": "Wallet funded", "detail": "₦300,000.00 to your wallet"}]', NULL, '2027-01-08 02:24:52.959+00', '2027-01-08 02:34:52.913+00', '2027-01-08 23:00:00+00'),
+	('01a2f31c-fcf8-74a9-99a9-63f527fbedf2', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'airtime', 'success', 'out', '{"kind": "airtime", "phone": "+2348031234567", "amountKobo": 50000}', '{"asked": {"phone": "+2348031234567"}, "network": "MTN"}', 'MTN airtime', '0803 123 4567', NULL, '[{"label": "Airtime", "amountKobo": 50000}]', '[{"label": "Network", "value": "MTN"}]', 50000, 0, DEFAULT, 5, 'providers', '0803 123 4567', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f31c-fcf8-74a9-99a9-63f527fbedf2-vend', '{}', '[{"at": "2027-01-08T02:24:53.026Z", "step": "debited", "title": "Wallet debited", "detail": "₦300,000.00 to ₦299,500.00"}, {"at": "2027-01-08T02:24:53.032Z", "step": "delivered", "title": "Airtime delivered", "detail": "₦500.00 to 0803 123 4567"}]', NULL, '2027-01-08 02:24:53.022+00', '2027-01-08 02:34:52.984+00', '2027-01-08 23:00:00+00'),
+	('01a2f31c-fd2f-715b-9bfd-b158fcda227a', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'data', 'success', 'out', '{"kind": "data", "phone": "+2348031110001", "planCode": "mtn-1gb-1d"}', '{"asked": {"phone": "+2348031110001"}, "network": "MTN", "planCode": "mtn-1gb-1d"}', 'MTN data', '0803 111 0001', NULL, '[{"label": "Data", "amountKobo": 50000}]', '[{"label": "Plan", "value": "1 GB for 1 day"}]', 50000, 0, DEFAULT, 5, 'providers', '0803 111 0001', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f31c-fd2f-715b-9bfd-b158fcda227a-vend', '{}', '[{"at": "2027-01-08T02:24:53.061Z", "step": "debited", "title": "Wallet debited", "detail": "₦299,500.00 to ₦299,000.00"}, {"at": "2027-01-08T02:24:53.065Z", "step": "delivered", "title": "Data delivered", "detail": "₦500.00 to 0803 111 0001"}]', NULL, '2027-01-08 02:24:53.06+00', '2027-01-08 02:34:53.039+00', '2027-01-08 23:00:00+00'),
+	('01a2f31c-fd52-7733-b015-70e590ca064c', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'bill', 'success', 'out', '{"kind": "bill", "amountKobo": 15000000, "billerCode": "power", "accountNumber": "0100200300"}', '{"service": "prepaid", "billerId": "8f70c49e-77e7-43d0-83ff-033f20b17e3d", "billerCode": "power", "customerName": "Tamuno Ezeani", "accountNumber": "0100200300"}', 'Electricity token', 'Eko power, prepaid', NULL, '[{"label": "Electricity", "amountKobo": 15000000}]', '[{"label": "Customer", "value": "Tamuno Ezeani"}, {"label": "Meter", "value": "0100 2003 00"}, {"label": "Units", "value": "666.7 kWh"}]', 15000000, 0, DEFAULT, 1500, 'providers', 'Eko power', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f31c-fd52-7733-b015-70e590ca064c-vend', '{08472764613720051112}', '[{"at": "2027-01-08T02:24:53.104Z", "step": "debited", "title": "Wallet debited", "detail": "₦299,000.00 to ₦149,000.00"}, {"at": "2027-01-08T02:24:53.110Z", "step": "delivered", "title": "Biller paid", "detail": "₦150,000.00 to Eko power"}]', NULL, '2027-01-08 02:24:53.103+00', '2027-01-08 02:34:53.074+00', '2027-01-08 23:00:00+00'),
+	('01a2f31c-fd82-7580-ad18-8451b30949ea', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'bill', 'success', 'out', '{"kind": "bill", "planCode": "month", "billerCode": "fibre", "accountNumber": "0400500600"}', '{"service": "internet", "billerId": "15430070-b1d4-476f-bf0c-55d91982fb1a", "planCode": "month", "billerCode": "fibre", "customerName": "Danjuma Ezeani", "accountNumber": "0400500600"}', 'Internet plan', 'Eko fibre', NULL, '[{"label": "One month", "amountKobo": 900000}]', '[{"label": "Customer", "value": "Danjuma Ezeani"}, {"label": "Account", "value": "0400 5006 00"}]', 900000, 0, DEFAULT, 90, 'providers', 'Eko fibre', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f31c-fd82-7580-ad18-8451b30949ea-vend', '{}', '[{"at": "2027-01-08T02:24:53.157Z", "step": "debited", "title": "Wallet debited", "detail": "₦149,000.00 to ₦140,000.00"}, {"at": "2027-01-08T02:24:53.160Z", "step": "delivered", "title": "Biller paid", "detail": "₦9,000.00 to Eko fibre"}]', NULL, '2027-01-08 02:24:53.156+00', '2027-01-08 02:34:53.122+00', '2027-01-08 23:00:00+00'),
+	('01a2f31c-fdd2-721b-a401-178d41af9238', '3ad45069-bd63-4d0a-8ea3-4be47603a549', 'receive', 'success', 'in', NULL, NULL, 'From Bọ́lá Akinlade', 'To your wallet', NULL, '[]', '[{"label": "Note", "value": "For Ṣadé’s cake"}, {"label": "Sender’s reference", "value": "049E-2757-7451"}]', 250000, 0, DEFAULT, 0, 'wallet:3ad45069-bd63-4d0a-8ea3-4be47603a549', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-08T02:24:53.202Z", "step": "credited", "title": "Wallet credited", "detail": "₦2,500.00 to your wallet"}]', NULL, '2027-01-08 02:24:53.202+00', '2027-01-08 02:24:53.202+00', NULL),
+	('01a2f31c-fdb5-763d-bfd9-049e27577451', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'send', 'success', 'out', '{"kind": "send", "note": "For Ṣadé’s cake", "phone": "+2348177052269", "amountKobo": 250000}', '{"note": "For Ṣadé’s cake", "phone": "+2348177052269", "senderName": "Bọ́lá Akinlade", "recipientId": "3ad45069-bd63-4d0a-8ea3-4be47603a549"}', 'To Efosa Idahosa', '0817 705 2269', NULL, '[{"label": "Amount", "amountKobo": 250000}]', '[{"label": "Note", "value": "For Ṣadé’s cake"}]', 250000, 0, DEFAULT, 0, 'wallet:3ad45069-bd63-4d0a-8ea3-4be47603a549', 'Efosa Idahosa', '{wallet}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-08T02:24:53.208Z", "step": "debited", "title": "Wallet debited", "detail": "₦140,000.00 to ₦137,500.00"}, {"at": "2027-01-08T02:24:53.208Z", "step": "delivered", "title": "Money delivered", "detail": "₦2,500.00 to Efosa Idahosa"}]', NULL, '2027-01-08 02:24:53.2+00', '2027-01-08 02:34:53.173+00', '2027-01-08 23:00:00+00'),
+	('01a2f31c-fdde-7400-b8f3-77aa81b43129', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'donate', 'success', 'out', '{"kind": "donate", "storeId": "7da173ff-ca03-4047-b7bd-e315b08bc8f1", "amountKobo": 100000}', 'null', 'School Shoes Fund', 'Donation', NULL, '[{"label": "Your gift", "amountKobo": 100000}]', '[]', 100000, 0, DEFAULT, 10, 'store:7da173ff-ca03-4047-b7bd-e315b08bc8f1', 'School Shoes Fund', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-08T02:24:53.236Z", "step": "debited", "title": "Wallet debited", "detail": "₦137,500.00 to ₦136,500.00"}, {"at": "2027-01-08T02:24:53.236Z", "step": "delivered", "title": "Donation received", "detail": "₦1,000.00 to School Shoes Fund"}]', NULL, '2027-01-08 02:24:53.235+00', '2027-01-08 02:34:53.214+00', '2027-01-08 23:00:00+00'),
+	('01a2f31c-fdf9-7163-b6c2-dbe51c324508', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'instore', 'success', 'out', '{"kind": "instore", "storeCode": "VXN4Y9", "amountKobo": 200000}', 'null', 'Oja Mart', 'Bill of ₦2,000.00', NULL, '[{"label": "Bill", "amountKobo": 200000}]', '[{"label": "Branch", "value": "Yaba, Lagos"}]', 200000, 0, DEFAULT, 20, 'store:e939d9b6-b267-4755-ba05-2da068ea4a65', 'Oja Mart', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-08T02:24:53.261Z", "step": "debited", "title": "Wallet debited", "detail": "₦136,500.00 to ₦134,500.00"}, {"at": "2027-01-08T02:24:53.261Z", "step": "delivered", "title": "Store paid", "detail": "₦2,000.00 to Oja Mart"}]', NULL, '2027-01-08 02:24:53.261+00', '2027-01-08 02:34:53.241+00', '2027-01-08 23:00:00+00'),
+	('01a2f31c-fe16-71c8-8057-48dc0b39f021', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'lottery', 'success', 'out', '{"kind": "lottery", "drawId": "cb177e4d-1288-4a10-8d16-8bfbea3635b8", "entries": [[39, 43], [1, 2, 3]]}', '{"drawId": "cb177e4d-1288-4a10-8d16-8bfbea3635b8", "stakes": [{"numbers": [39, 43], "taxKobo": 120000, "prizeKobo": 2400000}, {"numbers": [1, 2, 3], "taxKobo": 1050000, "prizeKobo": 21000000}], "drawRef": "2027-01-08"}', 'Lottery, 2 entries', 'Lagos Sundown · Fri 8 Jan, 8:15 pm', NULL, '[{"label": "2 entries × ₦100.00", "amountKobo": 20000}]', '[{"label": "Numbers", "value": "39, 43 · 1, 2, 3"}]', 20000, 0, DEFAULT, 2, 'providers', 'Lagos Sundown', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f31c-fe16-71c8-8057-48dc0b39f021-vend', '{}', '[{"at": "2027-01-08T02:24:53.293Z", "step": "debited", "title": "Wallet debited", "detail": "₦134,500.00 to ₦134,300.00"}, {"at": "2027-01-08T02:24:53.297Z", "step": "delivered", "title": "Entered in the draw", "detail": "₦200.00 to Lagos Sundown"}]', NULL, '2027-01-08 02:24:53.292+00', '2027-01-08 02:34:53.27+00', '2027-01-08 23:00:00+00'),
+	('1f842cca-2400-4bef-a0a1-690f527d89a0', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'reward', 'success', 'in', NULL, NULL, 'Points redeemed', '100 points', NULL, '[]', '[]', 10000, 0, DEFAULT, 0, 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-08T02:24:53.302Z", "step": "credited", "title": "Wallet credited", "detail": "₦100.00 to your wallet"}]', NULL, '2027-01-08 02:24:53.302+00', '2027-01-08 02:24:53.302+00', NULL),
+	('01a2f31c-ff69-767f-8c41-a448a5c7dbdc', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'receive', 'success', 'in', NULL, NULL, 'From a closed account', '', NULL, '[]', '[{"label": "Sender’s reference", "value": "4350-C7C5-E89B"}]', 30000, 0, DEFAULT, 0, 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-08T02:24:53.609Z", "step": "credited", "title": "Wallet credited", "detail": "₦300.00 to your wallet"}]', NULL, '2027-01-08 02:24:53.609+00', '2027-01-08 02:24:53.609+00', NULL),
+	('01a2f31d-020d-77b5-8eb0-dbbef7e007fc', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'fund', 'pending', 'in', '{"kind": "fund", "amountKobo": 400000}', 'null', 'Wallet funding', 'From your debit card', NULL, '[{"label": "Added to your wallet", "amountKobo": 400000}]', '[]', 400000, 0, DEFAULT, 0, 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'your wallet', '{card}', 'Verve ending 4417', 'card-c9b4107a-a0f6-48f1-826e-f6f1b0d7d919', 'charge', 0, '2027-01-10 02:24:56.31+00', NULL, '{}', '[{"at": "2027-01-10T02:24:54.307Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-10T02:24:54.310Z", "step": "waiting", "title": "Your bank has not answered yet", "detail": "If it charges you, you get your order or the money in your wallet."}]', NULL, '2027-01-10 02:24:54.307+00', '2027-01-10 02:34:54.285+00', '2027-01-10 23:00:00+00'),
+	('01a2f31d-0240-71ef-88a8-794d46abab28', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'airtime', 'pending', 'out', '{"kind": "airtime", "phone": "+2348031234567", "amountKobo": 90000}', '{"asked": {"phone": "+2348031234567"}, "network": "MTN"}', 'MTN airtime', '0803 123 4567', NULL, '[{"label": "Airtime", "amountKobo": 90000}]', '[{"label": "Network", "value": "MTN"}]', 90000, 0, DEFAULT, 9, 'providers', '0803 123 4567', '{wallet,card}', 'Wallet', NULL, 'vend', 0, '2027-01-10 02:24:56.359+00', NULL, '{}', '[{"at": "2027-01-10T02:24:54.357Z", "step": "debited", "title": "Wallet debited", "detail": "₦147,500.00 to ₦146,600.00"}, {"at": "2027-01-10T02:24:54.359Z", "step": "waiting", "title": "The provider has not answered yet", "detail": "We are holding your money. It comes back if this fails."}]', NULL, '2027-01-10 02:24:54.356+00', '2027-01-10 02:34:54.336+00', '2027-01-10 23:00:00+00'),
+	('01a2f31c-fe5b-72b0-8f26-a0b243b4e6f5', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'event', 'success', 'out', '{"kind": "event", "tierId": "cf7b0ab6-f37e-484f-bfea-a041ee9b163e", "quantity": 2}', '{"tier": "Regular", "tierId": "cf7b0ab6-f37e-484f-bfea-a041ee9b163e", "eventId": "cd665515-69db-4be6-b16d-64650d806014", "quantity": 2, "startsAt": "2027-01-13T02:24:53.317Z"}', 'Rooftop Jazz', 'Wed 13 Jan, 3:24 am · 2 × Regular', NULL, '[{"label": "2 tickets × ₦2,000.00", "amountKobo": 400000}]', '[{"label": "Venue", "value": "The Roof, Yaba"}]', 400000, 0, DEFAULT, 40, 'store:19b1b628-dbe5-437d-940f-c41de9962a6d', 'Yaba Nights', '{wallet,card}', 'Verve ending 4417', NULL, NULL, 0, NULL, 'fake-01a2f31c-fe5b-72b0-8f26-a0b243b4e6f5-charge', '{}', '[{"at": "2027-01-08T02:24:53.364Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-08T02:24:53.366Z", "step": "charged", "title": "Card charged", "detail": "₦4,000.00 from Verve ending 4417"}, {"at": "2027-01-08T02:24:53.370Z", "step": "delivered", "title": "Tickets issued", "detail": "₦4,000.00 to Yaba Nights"}]', NULL, '2027-01-08 02:24:53.359+00', '2027-01-08 02:34:53.339+00', '2027-01-13 23:00:00+00'),
+	('01a2f31c-feb0-71c1-a092-77e0758ba11a', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'food', 'success', 'out', '{"kind": "food", "items": [{"qty": 1, "menuItemId": "5a5a8059-e35e-482c-8af6-0b5848112535"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "24137b72-fa80-4106-b8a9-f2172a10d263"}', '{"note": "", "items": [{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "5a5a8059-e35e-482c-8af6-0b5848112535"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "24137b72-fa80-4106-b8a9-f2172a10d263", "deliveryFeeKobo": 50000}', 'Mama Tobi', '1 item for delivery', NULL, '[{"label": "1 × Jollof", "amountKobo": 300000}, {"label": "Delivery", "amountKobo": 50000}]', '[{"label": "Deliver to", "value": "14 Bode Thomas Street, Surulere"}]', 350000, 0, DEFAULT, 35, 'store:24137b72-fa80-4106-b8a9-f2172a10d263', 'Mama Tobi', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-08T02:24:53.452Z", "step": "debited", "title": "Wallet debited", "detail": "₦134,400.00 to ₦130,900.00"}, {"at": "2027-01-08T02:24:53.452Z", "step": "delivered", "title": "Order placed", "detail": "₦3,500.00 to Mama Tobi"}]', NULL, '2027-01-08 02:24:53.446+00', '2027-01-08 02:34:53.424+00', '2027-01-08 23:00:00+00'),
+	('01a2f31c-fef8-726e-9e82-8465b882dc34', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'reversal', 'success', 'in', NULL, NULL, 'Refund: Mama Tobi', '1 item for delivery', NULL, '[]', '[]', 350000, 0, DEFAULT, 0, 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-08T02:24:53.496Z", "step": "failed", "title": "Cancelled by the store", "detail": "The gas has finished"}, {"at": "2027-01-08T02:24:53.496Z", "step": "refunded", "title": "Refunded in full", "detail": "₦3,500.00 to your wallet"}]', '01a2f31c-fed7-77cd-a08b-7b6442ec3b30', '2027-01-08 02:24:53.496+00', '2027-01-08 02:24:53.496+00', NULL),
+	('01a2f31c-fed7-77cd-a08b-7b6442ec3b30', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'food', 'reversed', 'out', '{"kind": "food", "items": [{"qty": 1, "menuItemId": "5a5a8059-e35e-482c-8af6-0b5848112535"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "24137b72-fa80-4106-b8a9-f2172a10d263"}', '{"note": "", "items": [{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "5a5a8059-e35e-482c-8af6-0b5848112535"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "24137b72-fa80-4106-b8a9-f2172a10d263", "deliveryFeeKobo": 50000}', 'Mama Tobi', '1 item for delivery', NULL, '[{"label": "1 × Jollof", "amountKobo": 300000}, {"label": "Delivery", "amountKobo": 50000}]', '[{"label": "Deliver to", "value": "14 Bode Thomas Street, Surulere"}]', 350000, 0, DEFAULT, 35, 'store:24137b72-fa80-4106-b8a9-f2172a10d263', 'Mama Tobi', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-08T02:24:53.488Z", "step": "debited", "title": "Wallet debited", "detail": "₦130,900.00 to ₦127,400.00"}, {"at": "2027-01-08T02:24:53.488Z", "step": "delivered", "title": "Order placed", "detail": "₦3,500.00 to Mama Tobi"}, {"at": "2027-01-08T02:24:53.497Z", "step": "failed", "title": "Cancelled by the store", "detail": "The gas has finished"}, {"at": "2027-01-08T02:24:53.497Z", "step": "refunded", "title": "Refunded in full", "detail": "₦3,500.00 to your wallet"}]', NULL, '2027-01-08 02:24:53.485+00', '2027-01-08 02:34:53.463+00', '2027-01-08 23:00:00+00'),
+	('01a2f31c-ff12-761a-b436-b4c732142007', '7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 'airtime', 'reversed', 'out', '{"kind": "airtime"}', '{}', 'MTN airtime', '', NULL, '[{"label": "Airtime", "amountKobo": 5000}]', '[]', 5000, 0, DEFAULT, 0, 'providers', 'a phone line', '{wallet,card}', NULL, NULL, NULL, 0, NULL, 'fake-01a2f31c-ff12-761a-b436-b4c732142007-vend', '{}', '[{"at": "2027-01-08T02:24:53.576Z", "step": "debited", "title": "Wallet debited", "detail": "₦350.00 to ₦300.00"}, {"at": "2027-01-08T02:24:53.580Z", "step": "delivered", "title": "Airtime delivered", "detail": ""}, {"at": "2027-01-08T02:24:53.670Z", "step": "failed", "title": "Cancelled by Faaji support", "detail": "The airtime never came"}, {"at": "2027-01-08T02:24:53.670Z", "step": "refunded", "title": "Refunded in full", "detail": "₦50.00 to your wallet"}]', NULL, '2027-01-08 02:24:53.576+00', '2027-01-08 02:34:53.522+00', '2027-01-08 23:00:00+00'),
+	('01a2f31c-ff08-72b6-a7c8-3c5a208ae1f4', '7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 'fund', 'success', 'in', NULL, NULL, 'Wallet funding', '', NULL, '[]', '[]', 35000, 0, DEFAULT, 0, 'wallet:7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-08T02:24:53.512Z", "step": "credited", "title": "Wallet credited", "detail": "₦350.00 to your wallet"}]', NULL, '2027-01-08 02:24:53.512+00', '2027-01-08 02:24:53.512+00', NULL),
+	('01a2f31c-ff51-7758-922a-4350c7c5e89b', '7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 'send', 'success', 'out', '{"kind": "send"}', '{"note": null, "phone": "", "senderName": "a closed account", "recipientId": "cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13"}', 'Money sent', '', NULL, '[{"label": "Amount", "amountKobo": 30000}]', '[]', 30000, 0, DEFAULT, 0, 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'someone', '{wallet}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-08T02:24:53.611Z", "step": "debited", "title": "Wallet debited", "detail": "₦300.00 to ₦0.00"}, {"at": "2027-01-08T02:24:53.611Z", "step": "delivered", "title": "Money delivered", "detail": ""}]', NULL, '2027-01-08 02:24:53.608+00', '2027-01-08 02:34:53.585+00', '2027-01-08 23:00:00+00'),
+	('01a2f31c-ffa6-7084-ab88-6ed180edb949', '7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 'reversal', 'success', 'in', NULL, NULL, 'Refund: MTN airtime', '', NULL, '[]', '[]', 5000, 0, DEFAULT, 0, 'wallet:7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-08T02:24:53.670Z", "step": "failed", "title": "Cancelled by Faaji support", "detail": "The airtime never came"}, {"at": "2027-01-08T02:24:53.670Z", "step": "refunded", "title": "Refunded in full", "detail": "₦50.00 to your wallet"}]', '01a2f31c-ff12-761a-b436-b4c732142007', '2027-01-08 02:24:53.67+00', '2027-01-08 02:24:53.67+00', NULL),
+	('01a2f31c-fff5-741e-9689-b2b57f25ecb4', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'airtime', 'success', 'out', '{"kind": "airtime", "phone": "+2348031110001", "amountKobo": 20000}', '{"asked": {"phone": "+2348031110001"}, "network": "MTN"}', 'MTN airtime', '0803 111 0001', NULL, '[{"label": "Airtime", "amountKobo": 20000}]', '[{"label": "Network", "value": "MTN"}]', 20000, 0, DEFAULT, 2, 'providers', '0803 111 0001', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, 'fake-01a2f31c-fff5-741e-9689-b2b57f25ecb4-vend', '{}', '[{"at": "2027-01-10T02:24:53.750Z", "step": "debited", "title": "Wallet debited", "detail": "₦131,200.00 to ₦131,000.00"}, {"at": "2027-01-10T02:24:53.757Z", "step": "delivered", "title": "Airtime delivered", "detail": "₦200.00 to 0803 111 0001"}]', NULL, '2027-01-10 02:24:53.75+00', '2027-01-10 02:34:53.749+00', '2027-01-10 23:00:00+00'),
+	('01a2f31d-0009-7109-b8e9-89604091a42a', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'lottery', 'success', 'in', NULL, NULL, 'Lottery prize', 'Lagos Sundown, Fri 8 Jan', NULL, '[]', '[{"label": "Won with", "value": "39, 43"}, {"label": "Prize", "value": "₦24,000.00"}, {"label": "Tax withheld", "value": "−₦1,200.00"}]', 2280000, 0, DEFAULT, 0, 'wallet:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'your wallet', '{}', NULL, NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-10T02:24:53.769Z", "step": "credited", "title": "Wallet credited", "detail": "₦22,800.00 to your wallet"}]', '01a2f31c-fe16-71c8-8057-48dc0b39f021', '2027-01-10 02:24:53.769+00', '2027-01-10 02:24:53.769+00', NULL),
+	('01a2f31d-006d-7720-87a5-8a469cc9a16c', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'event', 'success', 'out', '{"kind": "event", "tierId": "55142e17-0b44-40ab-bdd5-c7d8cca6f9cc", "quantity": 1}', '{"tier": "Regular", "tierId": "55142e17-0b44-40ab-bdd5-c7d8cca6f9cc", "eventId": "41b03a6b-ab52-41ea-b2c9-9842c5c4de9b", "quantity": 1, "startsAt": "2027-01-19T02:24:53.843Z"}', 'Rooftop Jazz', 'Tue 19 Jan, 3:24 am · 1 × Regular', NULL, '[{"label": "1 ticket × ₦2,000.00", "amountKobo": 200000}]', '[{"label": "Venue", "value": "The Roof, Yaba"}]', 200000, 0, DEFAULT, 20, 'store:5a8c9251-135d-4c48-bdbc-eaa973aa447e', 'Yaba Nights', '{wallet,card}', 'Verve ending 4417', NULL, NULL, 0, NULL, 'fake-01a2f31d-006d-7720-87a5-8a469cc9a16c-charge', '{}', '[{"at": "2027-01-10T02:24:53.911Z", "step": "charging", "title": "We asked your bank", "detail": "Verve ending 4417"}, {"at": "2027-01-10T02:24:53.915Z", "step": "charged", "title": "Card charged", "detail": "₦2,000.00 from Verve ending 4417"}, {"at": "2027-01-10T02:24:53.918Z", "step": "delivered", "title": "Tickets issued", "detail": "₦2,000.00 to Yaba Nights"}]', NULL, '2027-01-10 02:24:53.909+00', '2027-01-10 02:34:53.869+00', '2027-01-19 23:00:00+00'),
+	('01a2f31d-011a-732a-843e-dd3e61748b07', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'movie', 'success', 'out', '{"kind": "movie", "holdId": "a246eb5f-b024-4e44-b9d9-2e6bee77f57a"}', '{"seats": ["A1"], "format": "2D", "holdId": "a246eb5f-b024-4e44-b9d9-2e6bee77f57a", "startsAt": "2027-01-11T18:00:00.000Z", "showtimeId": "01a2f31d-00e2-74c5-944c-c31aa36c810b"}', 'Movie 16f603d4', 'Mon 11 Jan, 7:00 pm · Seat A1', NULL, '[{"label": "1 seat × ₦2,000.00", "amountKobo": 200000}]', '[{"label": "Cinema", "value": "Rex, Dugbe"}, {"label": "Showing in", "value": "Screen 1 · 2D"}]', 200000, 10000, DEFAULT, 21, 'store:1a49c51b-5220-455f-a219-2740d05f9370', 'Rex, Dugbe', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-10T02:24:54.102Z", "step": "debited", "title": "Wallet debited", "detail": "₦153,800.00 to ₦151,700.00"}, {"at": "2027-01-10T02:24:54.102Z", "step": "delivered", "title": "Tickets issued", "detail": "₦2,000.00 to Rex, Dugbe"}]', NULL, '2027-01-10 02:24:54.1+00', '2027-01-10 02:34:53.999+00', '2027-01-11 23:00:00+00'),
+	('01a2f31d-018e-773b-aff9-307423aef830', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'send', 'success', 'out', '{"kind": "send", "phone": "+2348051110002", "amountKobo": 70000}', '{"note": null, "phone": "+2348051110002", "senderName": "Bọ́lá Akinlade", "recipientId": null}', 'To 0805 111 0002', 'No account yet, so invited by SMS', NULL, '[{"label": "Amount", "amountKobo": 70000}]', '[]', 70000, 0, DEFAULT, 0, 'held', '0805 111 0002', '{wallet}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-10T02:24:54.210Z", "step": "debited", "title": "Wallet debited", "detail": "₦151,700.00 to ₦151,000.00"}, {"at": "2027-01-10T02:24:54.210Z", "step": "held", "title": "Held for 0805 111 0002", "detail": "They get ₦700.00 when they sign in. Unclaimed, it comes back to you after 14 days."}]', NULL, '2027-01-10 02:24:54.208+00', '2027-01-10 02:34:54.158+00', '2027-01-10 23:00:00+00'),
+	('01a2f31d-01e0-731a-ba4d-e42a712568c0', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'food', 'success', 'out', '{"kind": "food", "items": [{"qty": 1, "menuItemId": "5a5a8059-e35e-482c-8af6-0b5848112535"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "24137b72-fa80-4106-b8a9-f2172a10d263"}', '{"note": "", "items": [{"qty": 1, "name": "Jollof", "priceKobo": 300000, "menuItemId": "5a5a8059-e35e-482c-8af6-0b5848112535"}], "address": "14 Bode Thomas Street, Surulere", "storeId": "24137b72-fa80-4106-b8a9-f2172a10d263", "deliveryFeeKobo": 50000}', 'Mama Tobi', '1 item for delivery', NULL, '[{"label": "1 × Jollof", "amountKobo": 300000}, {"label": "Delivery", "amountKobo": 50000}]', '[{"label": "Deliver to", "value": "14 Bode Thomas Street, Surulere"}]', 350000, 0, DEFAULT, 35, 'store:24137b72-fa80-4106-b8a9-f2172a10d263', 'Mama Tobi', '{wallet,card}', 'Wallet', NULL, NULL, 0, NULL, NULL, '{}', '[{"at": "2027-01-10T02:24:54.278Z", "step": "debited", "title": "Wallet debited", "detail": "₦151,000.00 to ₦147,500.00"}, {"at": "2027-01-10T02:24:54.278Z", "step": "delivered", "title": "Order placed", "detail": "₦3,500.00 to Mama Tobi"}]', NULL, '2027-01-10 02:24:54.274+00', '2027-01-10 02:34:54.24+00', '2027-01-10 23:00:00+00');
 INSERT INTO public.payouts VALUES
-	('5d5c221b-8a78-4320-98d9-46aec2cbee03', '0886c0f8-c545-4712-b0b1-8056195d6a0e', 150000, 'NIP0001', '2027-01-09 23:01:08.936+00');
+	('9b544ef9-f2ff-493d-a14f-c62bf83930db', NULL, 5000, 'NIP0002', '2027-01-08 02:24:53.689+00', '7feabd3b-8879-4588-8ba1-d03d99a1dc9a'),
+	('8016e928-b8e3-4b7d-aadc-680ad89d5ddd', 'e939d9b6-b267-4755-ba05-2da068ea4a65', 150000, 'NIP0001', '2027-01-10 02:24:53.792+00', NULL);
 INSERT INTO public.places VALUES
-	('7cff11d5-9c75-4a33-9b7e-e7212de1a706', 3, NULL, NULL),
-	('7cff11d5-9c75-4a33-9b7e-e7212de1a706', 4, NULL, NULL),
-	('7cff11d5-9c75-4a33-9b7e-e7212de1a706', 1, '01a2f262-74b5-708d-8885-0d5fb304ec6f', NULL),
-	('7cff11d5-9c75-4a33-9b7e-e7212de1a706', 2, '01a2f262-74b5-708d-8885-0d5fb304ec6f', NULL);
+	('cf7b0ab6-f37e-484f-bfea-a041ee9b163e', 3, NULL, NULL),
+	('cf7b0ab6-f37e-484f-bfea-a041ee9b163e', 4, NULL, NULL),
+	('cf7b0ab6-f37e-484f-bfea-a041ee9b163e', 1, '01a2f31c-fe5b-72b0-8f26-a0b243b4e6f5', NULL),
+	('cf7b0ab6-f37e-484f-bfea-a041ee9b163e', 2, '01a2f31c-fe5b-72b0-8f26-a0b243b4e6f5', NULL),
+	('55142e17-0b44-40ab-bdd5-c7d8cca6f9cc', 2, NULL, NULL),
+	('55142e17-0b44-40ab-bdd5-c7d8cca6f9cc', 1, '01a2f31d-006d-7720-87a5-8a469cc9a16c', NULL);
 INSERT INTO public.rate_counts VALUES
-	('codesPerAddress:127.0.0.1', 1, '2027-01-10 00:01:08.942+00'),
-	('codesOverall:everyone', 1, '2027-01-10 00:01:08.942+00'),
-	('listingChanges:3d7052e7-5938-489a-8d4c-bac8e879ab90', 2, '2027-01-10 00:01:09.021+00'),
-	('ticketTransfers:5ff28927-d530-4184-8a3d-e9e60db46e89', 1, '2027-01-10 00:01:09.198+00'),
-	('recipientLookUps:5ff28927-d530-4184-8a3d-e9e60db46e89:+2348051110002', 1, '2027-01-09 23:11:09.246+00'),
-	('recipientLookUps:5ff28927-d530-4184-8a3d-e9e60db46e89', 1, '2027-01-09 23:11:09.246+00'),
-	('invitations:5ff28927-d530-4184-8a3d-e9e60db46e89', 2, '2027-01-10 00:01:09.237+00'),
-	('recipientLookUps:3d7052e7-5938-489a-8d4c-bac8e879ab90', 1, '2027-01-09 23:11:09.301+00'),
-	('invitations:3d7052e7-5938-489a-8d4c-bac8e879ab90', 1, '2027-01-10 00:01:09.338+00'),
-	('holds:5ff28927-d530-4184-8a3d-e9e60db46e89', 2, '2027-01-09 23:11:09.099+00'),
-	('cardSetups:5ff28927-d530-4184-8a3d-e9e60db46e89', 1, '2027-01-10 00:01:09.371+00'),
-	('ruleChanges:5ff28927-d530-4184-8a3d-e9e60db46e89', 1, '2027-01-10 00:01:09.505+00'),
-	('quotes:5ff28927-d530-4184-8a3d-e9e60db46e89', 5, '2027-01-09 23:11:09.125+00');
+	('codesPerAddress:127.0.0.1', 1, '2027-01-10 03:24:53.797+00'),
+	('codesOverall:everyone', 1, '2027-01-10 03:24:53.798+00'),
+	('listingChanges:d67a6a79-51d2-4645-ab6f-47be3f8f52c7', 3, '2027-01-10 03:24:53.848+00'),
+	('listingChanges:7d3fa4de-c150-4d71-8aca-e8ea3f83274f', 2, '2027-01-10 03:24:53.953+00'),
+	('ticketTransfers:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 1, '2027-01-10 03:24:54.121+00'),
+	('recipientLookUps:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13:+2348051110002', 1, '2027-01-10 02:34:54.155+00'),
+	('recipientLookUps:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 1, '2027-01-10 02:34:54.156+00'),
+	('invitations:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 2, '2027-01-10 03:24:54.147+00'),
+	('recipientLookUps:7d3fa4de-c150-4d71-8aca-e8ea3f83274f', 1, '2027-01-10 02:34:54.215+00'),
+	('invitations:7d3fa4de-c150-4d71-8aca-e8ea3f83274f', 1, '2027-01-10 03:24:54.218+00'),
+	('holds:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 2, '2027-01-10 02:34:53.995+00'),
+	('cardSetups:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 1, '2027-01-10 03:24:54.231+00'),
+	('ruleChanges:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 1, '2027-01-10 03:24:54.313+00'),
+	('quotes:cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 6, '2027-01-10 02:34:53.867+00');
 INSERT INTO public.scan_conflicts VALUES
-	('e8ab2a7c-963c-4173-962e-a607723a6e6f', '50391521-cca8-477a-8ca6-aeb26387c4d1', 'f4955f1e-8853-4424-9ebf-5199a9a0e711', '5c5cab32-a94f-4ef9-bf09-7c507444573d', 'fd91d157-0288-491b-ae6b-f1f5e1eac336', 'already_used', 'd3f612c2-38d6-4d9d-9e47-50bee375d972', '2027-01-07 23:01:08.497+00');
+	('ced1c734-235f-4061-92a6-1eebfffce13e', '19b1b628-dbe5-437d-940f-c41de9962a6d', 'a1c2864b-754f-4f46-a82c-5f4dc4f9c5c4', 'cd665515-69db-4be6-b16d-64650d806014', 'c959bc43-acc3-421e-ab43-57bc596e8fb1', 'already_used', 'b38d20cb-35ce-4c98-82b7-6205c403d1ce', '2027-01-08 02:24:53.406+00');
 INSERT INTO public.scans VALUES
-	('fd91d157-0288-491b-ae6b-f1f5e1eac336', 'e9f61f3d-a434-41d9-9196-f65606f0eb95', 'd3f612c2-38d6-4d9d-9e47-50bee375d972', '2027-01-07 23:01:08.494+00');
+	('c959bc43-acc3-421e-ab43-57bc596e8fb1', 'd5440cc8-af5f-43dd-a3be-b00bae69be8d', 'b38d20cb-35ce-4c98-82b7-6205c403d1ce', '2027-01-08 02:24:53.404+00');
 INSERT INTO public.screens VALUES
-	('0bbe5b1b-4a63-48b6-9eeb-7dcb6ea2ec0f', '516cb645-f671-48ae-a496-d81e50f6d9b1', 'Screen 1', '{oo|oo,wo|oo}', false);
+	('f335358c-77f2-4837-aaaa-777b8cd9c8ba', '1a49c51b-5220-455f-a219-2740d05f9370', 'Screen 1', '{oo|oo,wo|oo}', false);
 INSERT INTO public.services VALUES
 	('movie', 10000, false);
 INSERT INTO public.sessions VALUES
-	('6944e9ab-4808-4bd6-b152-6fe6133fcadc', '20ec2774-be97-414c-a29d-7b72628b6c12', 'Dev panel', 'Hn6Ib4Xk5wF4VmRHLnfPlqd3Qmm6XdM_sdScsrxd4ZI', '3hDfr27-icN8NTF1SpGCtBmw0jBaqMb-OHNbsINFQ4U', '2027-01-07 23:01:07.33+00', '2027-01-07 23:01:07.33+00'),
-	('4592f0ac-295d-4001-ba60-8b9968f9231c', '871fe16f-dc9a-4e5a-a2b2-3fb417b3f6af', 'Dev panel', 'scSHoP2ohLXx8UHsvX5A9DMqSwMDgFpq_npumIjRHbE', '85edWnDWwilhgmE0HoKvOXc4A7cAvrMbgOXLqxmNcIw', '2027-01-07 23:01:07.365+00', '2027-01-07 23:01:07.365+00'),
-	('a44b9795-a8cb-4252-808a-7f1c1cde0c82', '4b5c3366-c8b8-4d38-926f-b32e49087a79', 'Dev panel', 'ehdPnEIiq_kt_EkANJTIr_behifsP_XoAeQj99tqtLM', 'SAb4rrQRvawSMhD6wG-ddO3977t1ln-WEzcK28dwaTM', '2027-01-07 23:01:07.639+00', '2027-01-07 23:01:07.639+00'),
-	('e98c002d-ffd2-4781-990d-d0a013f47f9a', 'd3f612c2-38d6-4d9d-9e47-50bee375d972', 'Dev panel', 'ymI4c80412-z0j5pfxPqKq59RRxRfXxb60Z7KFRCY0o', '3goRaTkyxZrrl_jvbScIBmSVZrZX_CG3fv3KxTP1Uzc', '2027-01-07 23:01:08.37+00', '2027-01-07 23:01:08.37+00'),
-	('70b971cd-d521-4ffe-bdc8-c0370a0d6d7e', '705667dc-81a5-4fe9-a469-668069c268ef', 'Dev panel', 'abej5hYaOro7oKRZfVmtSSaRIis_rQBloygFNO24eNA', 'ukIVBrphXMhpc2oqJriFSnO22vAwZ7gHI4XqX1Y-2L4', '2027-01-07 23:01:07.294+00', '2027-01-09 23:01:08.928+00'),
-	('51f400b8-5547-4e5c-a46d-f655fb184a19', '2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 'Dev panel', 'ViWpuBd217c7k8C5JEr7KvpnWkH7_LZh33xnLdZHgoI', 'XEatFP3Kzafy2LmfiYqkl40t4tRih5CfE51J8KFomt4', '2027-01-07 23:01:07.268+00', '2027-01-09 23:01:08.951+00'),
-	('2d1b2446-c5fd-4163-85de-b382cdf99f46', '3d7052e7-5938-489a-8d4c-bac8e879ab90', 'Dev panel', 's7l1UeG4DONuB0xvJrWnNcjImNIioe_x3Gt0Mvp0HjQ', 'W_KoY6Mri4QKcYq44dXWD26p_vmiAhnXS17HdQ_QGRI', '2027-01-09 23:01:09.011+00', '2027-01-09 23:01:09.011+00'),
-	('d9947b30-36a5-402e-b643-207824b3a44b', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'Dev panel', 'c7NTLRTAPrgGZt_WDesLRjTL5EqEF4KkSAIGxZpl8TQ', '472lPj0koy0V1zff-pvlUioOEAB4dvScCXR7UuX0x8s', '2027-01-07 23:01:07.225+00', '2027-01-09 23:01:09.089+00');
+	('c9bc6768-1b3e-4f01-a484-e5d77e3cbabb', '9ec2ee86-ac52-46af-9d6c-cd00393c468d', 'Dev panel', '_h93YeFiaQqpapLEQzUNqCAh-Q8irlzq5N5-wzGHExs', 'tT5jYy2Py_c3hJoj36twXhOHcC8A8XW90R8igZxYcgY', '2027-01-08 02:24:52.734+00', '2027-01-08 02:24:52.734+00'),
+	('a889463b-ada5-4872-a1ae-40275323ea65', '1add6afc-5cef-441a-ab5d-9e921375b1ea', 'Dev panel', '5XJ8o-y88bmP-kGPtvr6u0H_Y3wi0AbBeSkWYp6oonQ', 'fGhpmtnyiD_GBSe_5jEJjB7JRIlECk1bDvc8-dk-Q9w', '2027-01-08 02:24:52.762+00', '2027-01-08 02:24:52.762+00'),
+	('7725204a-d4e7-434d-852b-5afb9cdd67fb', 'df71d33d-f950-4b6e-8b2f-7797ff60f597', 'Dev panel', '115sk0NEc1uGFhwWypTLOSUQAbTlpENCourjdtBhOB4', 'D1FAWrvyB-dfrhh-CAYWw2f7LtQSVrcAD1Fl0eyhQ2I', '2027-01-08 02:24:52.897+00', '2027-01-08 02:24:52.897+00'),
+	('0235fbba-de8d-419a-babe-143d5f27e030', 'b38d20cb-35ce-4c98-82b7-6205c403d1ce', 'Dev panel', 'lzLjy5-fVH2fMlizd7Idsm_AmDYtq3rq1FOhPf_OUvY', 'Mg78RtLvoqwdlGcb6HZJj7N4xp3OwjrYnif_ZiMBWOw', '2027-01-08 02:24:53.316+00', '2027-01-08 02:24:53.316+00'),
+	('700c0f62-cecd-4993-9011-6278a70df26f', 'd57d0c6c-f840-4990-8de5-6ce3eb329be6', 'Dev panel', 'iAi5TOmgAJ35fmfWEhQAx3THiQLRzO1Un8__kGKyK10', 'Ces0rBJi3hPoxwTkbupqF0V_yR710qOY56NN1GLny3I', '2027-01-08 02:24:52.702+00', '2027-01-10 02:24:53.786+00'),
+	('943b47b5-c609-4bdb-bd2d-622090ce70ae', '3ad45069-bd63-4d0a-8ea3-4be47603a549', 'Dev panel', 'mFKHEOPgKHGdO2YJmY58bqqST3SpgKhgyYouNpcQEfk', 'gxG3JScS7pG1yXiQFWq2a5VTDra9d9FQ3QK359C_hes', '2027-01-08 02:24:52.677+00', '2027-01-10 02:24:53.803+00'),
+	('807eb737-6d34-417b-8aab-3a8111d2c159', 'd67a6a79-51d2-4645-ab6f-47be3f8f52c7', 'Dev panel', 'UooKbsyyj5IjpATrS_vF09DGQU7sRyoblPSTdmHN9zs', 'yxr4s0-zO8cQaNjjNCGXZuR32iDc8iFZB2TUMsX1vEc', '2027-01-10 02:24:53.839+00', '2027-01-10 02:24:53.839+00'),
+	('31cdd8fd-7535-43b8-a54a-13cfa7c7cfd9', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'Dev panel', 'SlKHbPlrowzXgtyc0zS83-5BdEknk4OLqtfpjHVLhf0', 'XGOB_SLEkSnw8c2cvH0VAKpxT4OR-u-PTSAc2RUvg7g', '2027-01-08 02:24:52.637+00', '2027-01-10 02:24:53.864+00'),
+	('5721551b-e8ea-4911-8bcb-dc6da2061fdf', '7d3fa4de-c150-4d71-8aca-e8ea3f83274f', 'Dev panel', 'nYioSOOdH9P9foGkgxXfsQZW0dSM22kiFwNqSfYfqps', '10YnzkEAHQVhfWXaUwPMZZiBuKcThG5kq1RvtH-pF8A', '2027-01-10 02:24:53.946+00', '2027-01-10 02:24:53.946+00');
 INSERT INTO public.shows VALUES
-	('5c5cab32-a94f-4ef9-bf09-7c507444573d', 'event', '50391521-cca8-477a-8ca6-aeb26387c4d1', 'Rooftop Jazz', 'The Roof, Yaba', NULL, NULL, 4, '2027-01-12 23:01:08.372+00', '2027-01-13 02:01:08.372+00', false, '', false, 608563),
-	('01a2f262-7748-7267-8bc3-a67c63bc7852', 'movie', '516cb645-f671-48ae-a496-d81e50f6d9b1', 'Film 87c53e65', 'Rex, Dugbe', 'Screen 1', NULL, 8, '2027-01-11 18:00:00+00', '2027-01-11 20:00:00+00', false, '', false, 608982);
+	('cd665515-69db-4be6-b16d-64650d806014', 'event', '19b1b628-dbe5-437d-940f-c41de9962a6d', 'Rooftop Jazz', 'The Roof, Yaba', NULL, NULL, 4, '2027-01-13 02:24:53.317+00', '2027-01-13 05:24:53.317+00', false, '', false, 600660),
+	('41b03a6b-ab52-41ea-b2c9-9842c5c4de9b', 'event', '5a8c9251-135d-4c48-bdbc-eaa973aa447e', 'Rooftop Jazz', 'The Garden, Ikoyi', NULL, NULL, 2, '2027-01-19 02:24:53.843+00', '2027-01-19 05:24:53.843+00', false, '', false, 600897),
+	('01a2f31d-00e2-74c5-944c-c31aa36c810b', 'movie', '1a49c51b-5220-455f-a219-2740d05f9370', 'Movie 16f603d4', 'Rex, Dugbe', 'Screen 1', NULL, 8, '2027-01-11 18:00:00+00', '2027-01-11 20:00:00+00', false, '', false, 600922);
 INSERT INTO public.showtimes VALUES
-	('01a2f262-7748-7267-8bc3-a67c63bc7852', '87c53e65-ed62-4452-8208-190a07f46b90', '0bbe5b1b-4a63-48b6-9eeb-7dcb6ea2ec0f', '2D', 200000, '2027-01-11 18:00:00+00', '2027-01-11 20:00:00+00', false);
+	('01a2f31d-00e2-74c5-944c-c31aa36c810b', '16f603d4-0bcb-46c2-91f1-29e613541df0', 'f335358c-77f2-4837-aaaa-777b8cd9c8ba', '2D', 200000, '2027-01-11 18:00:00+00', '2027-01-11 20:00:00+00', false);
 INSERT INTO public.songs VALUES
-	('1b57f9b5-28fc-4b7c-8129-6f51c80b99f7', 'Up NEPA', 'DJ Changeover', '', '2027-01-07 23:01:07.563+00', '77064124a1ccce7d41d6/audio.m4a', 24591, NULL, false, '705667dc-81a5-4fe9-a469-668069c268ef');
+	('09f5495f-7e27-47d7-8aa6-e57a19867045', 'Up NEPA', 'DJ Changeover', '', '2027-01-08 02:24:52.867+00', '77064124a1ccce7d41d6/audio.m4a', 24591, NULL, false, 'd57d0c6c-f840-4990-8de5-6ce3eb329be6');
 INSERT INTO public.store_days VALUES
-	('0886c0f8-c545-4712-b0b1-8056195d6a0e', '2027-01-07 23:00:00+00', 1, 0, 200000, 0, 2000, 0, 198000),
-	('0c6e18b6-bae0-40c6-a072-5d38382edddc', '2027-01-07 23:00:00+00', 2, 1, 700000, 350000, 3500, 0, 346500),
-	('3cba2b7a-51f3-4a1e-827d-c8f93332e03a', '2027-01-07 23:00:00+00', 1, 0, 100000, 0, 1000, 0, 99000),
-	('50391521-cca8-477a-8ca6-aeb26387c4d1', '2027-01-07 23:00:00+00', 1, 0, 400000, 0, 4000, 0, 396000);
+	('19b1b628-dbe5-437d-940f-c41de9962a6d', '2027-01-07 23:00:00+00', 1, 0, 400000, 0, 4000, 0, 396000),
+	('24137b72-fa80-4106-b8a9-f2172a10d263', '2027-01-07 23:00:00+00', 2, 1, 700000, 350000, 3500, 0, 346500),
+	('7da173ff-ca03-4047-b7bd-e315b08bc8f1', '2027-01-07 23:00:00+00', 1, 0, 100000, 0, 1000, 0, 99000),
+	('e939d9b6-b267-4755-ba05-2da068ea4a65', '2027-01-07 23:00:00+00', 1, 0, 200000, 0, 2000, 0, 198000);
 INSERT INTO public.store_invitations VALUES
-	('+2348051110002', '516cb645-f671-48ae-a496-d81e50f6d9b1', 'staff');
+	('+2348051110002', '1a49c51b-5220-455f-a219-2740d05f9370', 'staff');
 INSERT INTO public.store_members VALUES
-	('871fe16f-dc9a-4e5a-a2b2-3fb417b3f6af', '0c6e18b6-bae0-40c6-a072-5d38382edddc', 'staff'),
-	('20ec2774-be97-414c-a29d-7b72628b6c12', '0c6e18b6-bae0-40c6-a072-5d38382edddc', 'owner'),
-	('2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', '0886c0f8-c545-4712-b0b1-8056195d6a0e', 'owner'),
-	('4b5c3366-c8b8-4d38-926f-b32e49087a79', '3cba2b7a-51f3-4a1e-827d-c8f93332e03a', 'owner'),
-	('d3f612c2-38d6-4d9d-9e47-50bee375d972', '50391521-cca8-477a-8ca6-aeb26387c4d1', 'owner'),
-	('3d7052e7-5938-489a-8d4c-bac8e879ab90', '516cb645-f671-48ae-a496-d81e50f6d9b1', 'owner');
+	('1add6afc-5cef-441a-ab5d-9e921375b1ea', '24137b72-fa80-4106-b8a9-f2172a10d263', 'staff'),
+	('9ec2ee86-ac52-46af-9d6c-cd00393c468d', '24137b72-fa80-4106-b8a9-f2172a10d263', 'owner'),
+	('3ad45069-bd63-4d0a-8ea3-4be47603a549', 'e939d9b6-b267-4755-ba05-2da068ea4a65', 'owner'),
+	('df71d33d-f950-4b6e-8b2f-7797ff60f597', '7da173ff-ca03-4047-b7bd-e315b08bc8f1', 'owner'),
+	('b38d20cb-35ce-4c98-82b7-6205c403d1ce', '19b1b628-dbe5-437d-940f-c41de9962a6d', 'owner'),
+	('d67a6a79-51d2-4645-ab6f-47be3f8f52c7', '5a8c9251-135d-4c48-bdbc-eaa973aa447e', 'owner'),
+	('7d3fa4de-c150-4d71-8aca-e8ea3f83274f', '1a49c51b-5220-455f-a219-2740d05f9370', 'owner');
 INSERT INTO public.stores VALUES
-	('0c6e18b6-bae0-40c6-a072-5d38382edddc', 'restaurant', 'Mama Tobi', 'Lagos', 'Obalende', '', NULL, 0, NULL, false),
-	('0886c0f8-c545-4712-b0b1-8056195d6a0e', 'retail', 'Oja Mart', 'Lagos', 'Yaba', '', NULL, 0, 'RQ7VYX', false),
-	('3cba2b7a-51f3-4a1e-827d-c8f93332e03a', 'charity', 'School Shoes Fund', 'Lagos', 'Yaba', '', NULL, 0, NULL, false),
-	('50391521-cca8-477a-8ca6-aeb26387c4d1', 'organiser', 'Yaba Nights', 'Lagos', 'Yaba', '', NULL, 0, NULL, false),
-	('516cb645-f671-48ae-a496-d81e50f6d9b1', 'cinema', 'Rex', 'Ibadan', 'Dugbe', '', NULL, 0, NULL, false);
+	('24137b72-fa80-4106-b8a9-f2172a10d263', 'restaurant', 'Mama Tobi', 'Lagos', 'Obalende', '', NULL, 0, NULL, false),
+	('e939d9b6-b267-4755-ba05-2da068ea4a65', 'retail', 'Oja Mart', 'Lagos', 'Yaba', '', NULL, 0, 'VXN4Y9', false),
+	('7da173ff-ca03-4047-b7bd-e315b08bc8f1', 'charity', 'School Shoes Fund', 'Lagos', 'Yaba', '', NULL, 0, NULL, false),
+	('19b1b628-dbe5-437d-940f-c41de9962a6d', 'organiser', 'Yaba Nights', 'Lagos', 'Yaba', '', NULL, 0, NULL, false),
+	('5a8c9251-135d-4c48-bdbc-eaa973aa447e', 'organiser', 'Yaba Nights', 'Lagos', 'Yaba', '', NULL, 0, NULL, false),
+	('1a49c51b-5220-455f-a219-2740d05f9370', 'cinema', 'Rex', 'Ibadan', 'Dugbe', '', NULL, 0, NULL, false);
 INSERT INTO public.taken_seats VALUES
-	('01a2f262-7748-7267-8bc3-a67c63bc7852', 'A1', NULL, NULL, '01a2f262-778c-75a8-b7b5-693e95acc578'),
-	('01a2f262-7748-7267-8bc3-a67c63bc7852', 'B2', '383b3320-4f31-4aee-9e78-8cee08f9cf2d', '2027-01-09 23:11:09.358+00', NULL);
+	('01a2f31d-00e2-74c5-944c-c31aa36c810b', 'A1', NULL, NULL, '01a2f31d-011a-732a-843e-dd3e61748b07'),
+	('01a2f31d-00e2-74c5-944c-c31aa36c810b', 'B2', '2829483a-1391-4ea6-9888-de1de3920c69', '2027-01-10 02:34:54.225+00', NULL);
 INSERT INTO public.texts VALUES
-	('01ec770b-83c5-42f0-a467-8650ef31e2f9', '+2348051110002', 'Bola Akinlade sent you a ticket. Sign in to Faaji with this number to get it. Film 87c53e65, Mon 11 Jan, 7:00 pm', '2027-01-09 23:01:09.238+00', '2027-01-10 23:01:09.238+00'),
-	('f174d126-27ee-4ba7-bb98-e6fbec8de3c0', '+2348051110002', 'Bola Akinlade sent you N700.00. Sign in to Faaji with this number within 14 days to get it.', '2027-01-09 23:01:09.275+00', '2027-01-10 23:01:09.275+00'),
-	('ecb197fa-7e79-4208-9c25-77fd09f612e7', '+2348051110002', 'You have been added to Rex. Sign in to Faaji with this number, then open Account.', '2027-01-09 23:01:09.345+00', '2027-01-10 23:01:09.345+00');
+	('0ddb3b99-57ff-483a-9366-eeeef503603e', '+2348051110002', 'Bola Akinlade sent you a ticket. Sign in to Faaji with this number to get it. Movie 16f603d4, Mon 11 Jan, 7:00 pm https://faaji.example', '2027-01-10 02:24:54.148+00', '2027-01-11 02:24:54.148+00'),
+	('20e3bb37-501c-437b-ba32-1f58f6576aae', '+2348051110002', 'Bola Akinlade sent you N700.00. Sign in to Faaji with this number within 14 days to get it. https://faaji.example', '2027-01-10 02:24:54.209+00', '2027-01-11 02:24:54.209+00'),
+	('038a622b-6259-4892-9724-e169584e226b', '+2348051110002', 'You have been added to Rex. Sign in to Faaji with this number, then open Account. https://faaji.example', '2027-01-10 02:24:54.219+00', '2027-01-11 02:24:54.219+00');
 INSERT INTO public.tickets VALUES
-	('5c63cbb2-b1a6-4c8e-a710-3c40897d1158', '5c5cab32-a94f-4ef9-bf09-7c507444573d', '01a2f262-74b5-708d-8885-0d5fb304ec6f', '5ff28927-d530-4184-8a3d-e9e60db46e89', NULL, 'Regular', 'transferred', '7KTVER1B1FCS45NY7FMBM2XBB7ZQ3PX3', 'W545Q4QKDMA1', NULL, NULL, '2027-01-07 23:01:08.447+00', 608637),
-	('97cd3dcf-8851-4416-b4ee-0b7bb2fa0ee2', '5c5cab32-a94f-4ef9-bf09-7c507444573d', '01a2f262-74b5-708d-8885-0d5fb304ec6f', '2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', NULL, 'Regular', 'active', '0X0SMA6TNFA9ATEJTSAG6W6S5106A3KT', 'N6HHZE0RXDKZ', '5c63cbb2-b1a6-4c8e-a710-3c40897d1158', '+2348148707453', '2027-01-07 23:01:08.483+00', 608637),
-	('fd91d157-0288-491b-ae6b-f1f5e1eac336', '5c5cab32-a94f-4ef9-bf09-7c507444573d', '01a2f262-74b5-708d-8885-0d5fb304ec6f', '5ff28927-d530-4184-8a3d-e9e60db46e89', NULL, 'Regular', 'used', '22V4NPPGR1E5KY2S73XHVPEWHVZHWSCF', 'FBYD1DNY01W5', NULL, NULL, '2027-01-07 23:01:08.447+00', 608645),
-	('c459fd2c-3dd0-45d0-8242-ae365347897b', '01a2f262-7748-7267-8bc3-a67c63bc7852', '01a2f262-778c-75a8-b7b5-693e95acc578', '5ff28927-d530-4184-8a3d-e9e60db46e89', 'A1', '2D', 'transferred', '31JWKT3JC6WMCPXZS1312NWZRCJD5MC3', 'HSS1RGT1TC4Y', NULL, NULL, '2027-01-09 23:01:09.17+00', 609065),
-	('891d2995-4e90-4c2d-93ef-455a2246ff9e', '01a2f262-7748-7267-8bc3-a67c63bc7852', '01a2f262-778c-75a8-b7b5-693e95acc578', NULL, 'A1', '2D', 'active', 'NCPQDFQM3R6CJXKEG8VE388NXHYE1QSB', 'XM8QV3Z4J8T2', 'c459fd2c-3dd0-45d0-8242-ae365347897b', '+2348051110002', '2027-01-09 23:01:09.235+00', 609065);
+	('654ed2a9-5c9d-4412-8047-331a84646f2a', 'cd665515-69db-4be6-b16d-64650d806014', '01a2f31c-fe5b-72b0-8f26-a0b243b4e6f5', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', NULL, 'Regular', 'transferred', 'RR8F5WGFP3NZJ22PSQX6YSB5Q1YNADGY', '91V3HR5P5WTF', NULL, NULL, '2027-01-08 02:24:53.368+00', 600681),
+	('0867c186-de91-4ed9-8b57-59ae56316c2c', 'cd665515-69db-4be6-b16d-64650d806014', '01a2f31c-fe5b-72b0-8f26-a0b243b4e6f5', '3ad45069-bd63-4d0a-8ea3-4be47603a549', NULL, 'Regular', 'active', 'A1HWFBGPEK3MN18967S2WH8MAEGF8HVY', '5Q6FKPSTEKCE', '654ed2a9-5c9d-4412-8047-331a84646f2a', '+2348177052269', '2027-01-08 02:24:53.395+00', 600681),
+	('c959bc43-acc3-421e-ab43-57bc596e8fb1', 'cd665515-69db-4be6-b16d-64650d806014', '01a2f31c-fe5b-72b0-8f26-a0b243b4e6f5', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', NULL, 'Regular', 'used', 'GWS0JYZCYHN3C1ETJ9G86QPFXTD1MWXP', 'RDZE4PC17WXF', NULL, NULL, '2027-01-08 02:24:53.368+00', 600685),
+	('fc71fae1-408e-4539-8ad5-fee6ede5bdde', '41b03a6b-ab52-41ea-b2c9-9842c5c4de9b', '01a2f31d-006d-7720-87a5-8a469cc9a16c', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', NULL, 'Regular', 'active', 'DJJTCDEH9EQA45ZJNMDP15HRTWJWZ42S', 'P42RKB2VSZHQ', NULL, NULL, '2027-01-10 02:24:53.916+00', 600891),
+	('2b9b1b97-5698-43a4-92e3-9d918f8c40da', '01a2f31d-00e2-74c5-944c-c31aa36c810b', '01a2f31d-011a-732a-843e-dd3e61748b07', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 'A1', '2D', 'transferred', 'TF3VKAS6EKQZX81403BFQED4DXVB11XN', '5NF7YGHAEQWX', NULL, NULL, '2027-01-10 02:24:54.102+00', 600992),
+	('613e6c43-2dcc-4231-828f-e2151b3a5d4d', '01a2f31d-00e2-74c5-944c-c31aa36c810b', '01a2f31d-011a-732a-843e-dd3e61748b07', NULL, 'A1', '2D', 'active', 'P5FFY66KD15QCZ6NDFTJWTTVQWGM4TEF', '2KG2261QEMFG', '2b9b1b97-5698-43a4-92e3-9d918f8c40da', '+2348051110002', '2027-01-10 02:24:54.146+00', 600992);
 INSERT INTO public.tiers VALUES
-	('7cff11d5-9c75-4a33-9b7e-e7212de1a706', '5c5cab32-a94f-4ef9-bf09-7c507444573d', 'Regular', '', 200000, 4, false);
+	('cf7b0ab6-f37e-484f-bfea-a041ee9b163e', 'cd665515-69db-4be6-b16d-64650d806014', 'Regular', '', 200000, 4, false),
+	('55142e17-0b44-40ab-bdd5-c7d8cca6f9cc', '41b03a6b-ab52-41ea-b2c9-9842c5c4de9b', 'Regular', '', 200000, 2, false);
 INSERT INTO public.transfers VALUES
-	('01a2f262-73b5-707d-ba85-e346d8dadaa1', '5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348148707453', 250000, 'claimed', '01a2f262-73dc-76b3-953b-6a2af52500fc', '2027-01-07 23:01:08.185+00', '2027-01-21 23:01:08.185+00'),
-	('01a2f262-75d2-750c-8935-ce2bb6822a8d', 'f708bc8e-c61e-49a6-a3e1-add90471a0ad', '', 30000, 'claimed', '01a2f262-75f1-7056-b9fb-ae01361751cb', '2027-01-07 23:01:08.72+00', '2027-01-21 23:01:08.72+00'),
-	('01a2f262-7800-73ef-80f6-4e69d7f19d9a', '5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348051110002', 70000, 'held', NULL, '2027-01-09 23:01:09.274+00', '2027-01-23 23:01:09.274+00');
+	('01a2f31c-fdb5-763d-bfd9-049e27577451', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '+2348177052269', 250000, 'claimed', '01a2f31c-fdd2-721b-a401-178d41af9238', '2027-01-08 02:24:53.2+00', '2027-01-22 02:24:53.2+00'),
+	('01a2f31c-ff51-7758-922a-4350c7c5e89b', '7feabd3b-8879-4588-8ba1-d03d99a1dc9a', '', 30000, 'claimed', '01a2f31c-ff69-767f-8c41-a448a5c7dbdc', '2027-01-08 02:24:53.608+00', '2027-01-22 02:24:53.608+00'),
+	('01a2f31d-018e-773b-aff9-307423aef830', 'cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '+2348051110002', 70000, 'held', NULL, '2027-01-10 02:24:54.208+00', '2027-01-24 02:24:54.208+00');
+INSERT INTO public.uploads VALUES
+	('77064124a1ccce7d41d6/audio.m4a', false, '2027-01-15 02:24:52.859+00');
 INSERT INTO public.users VALUES
-	('5ff28927-d530-4184-8a3d-e9e60db46e89', '+2348031110001', 'Bọ́lá Akinlade', false, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:07.206+00', NULL),
-	('705667dc-81a5-4fe9-a469-668069c268ef', '+2348176621207', NULL, true, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:07.283+00', NULL),
-	('20ec2774-be97-414c-a29d-7b72628b6c12', '+2348155035816', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:07.318+00', NULL),
-	('871fe16f-dc9a-4e5a-a2b2-3fb417b3f6af', '+2348118812967', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:07.346+00', NULL),
-	('4b5c3366-c8b8-4d38-926f-b32e49087a79', '+2348148026139', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:07.62+00', NULL),
-	('d3f612c2-38d6-4d9d-9e47-50bee375d972', '+2348179842552', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:08.363+00', NULL),
-	('f708bc8e-c61e-49a6-a3e1-add90471a0ad', '', 'Closed account', false, NULL, 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-07 23:01:08.671+00', '2027-01-07 23:01:08.768+00'),
-	('2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', '+2348148707453', 'Efosa Idahosa', false, '$argon2id$v=19$m=19456,t=2,p=1$MoI9vfxhi+6KMsfz4aF2pA$VUzoqTlhNjtpfJDB+T1QN68zY/nASHBRJZtZ3T3xa/w', 0, NULL, '2027-01-09 23:01:08.997+00', '2027-01-09 23:01:08.997+00', false, false, DEFAULT, '2027-01-07 23:01:07.254+00', NULL),
-	('3d7052e7-5938-489a-8d4c-bac8e879ab90', '+2348122903952', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$VA8CCkDQ7xxRlnPot/7fwg$7igFFjsEB+kGIdAJPff8qX+TiqC+R7ZVxQiDmW8EXRM', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-09 23:01:09.003+00', NULL);
+	('cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', '+2348031110001', 'Bọ́lá Akinlade', false, '$argon2id$v=19$m=19456,t=2,p=1$mMu1wz1C5qhH6LHr8ZVckg$bPn8MVG9eR/Kt3O3iJDwELDflRBivpKEUrGuv5SBztU', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-08 02:24:52.621+00', NULL),
+	('d57d0c6c-f840-4990-8de5-6ce3eb329be6', '+2348137616612', NULL, true, '$argon2id$v=19$m=19456,t=2,p=1$mMu1wz1C5qhH6LHr8ZVckg$bPn8MVG9eR/Kt3O3iJDwELDflRBivpKEUrGuv5SBztU', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-08 02:24:52.692+00', NULL),
+	('9ec2ee86-ac52-46af-9d6c-cd00393c468d', '+2348172379288', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$mMu1wz1C5qhH6LHr8ZVckg$bPn8MVG9eR/Kt3O3iJDwELDflRBivpKEUrGuv5SBztU', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-08 02:24:52.72+00', NULL),
+	('1add6afc-5cef-441a-ab5d-9e921375b1ea', '+2348181672133', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$mMu1wz1C5qhH6LHr8ZVckg$bPn8MVG9eR/Kt3O3iJDwELDflRBivpKEUrGuv5SBztU', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-08 02:24:52.743+00', NULL),
+	('df71d33d-f950-4b6e-8b2f-7797ff60f597', '+2348128816665', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$mMu1wz1C5qhH6LHr8ZVckg$bPn8MVG9eR/Kt3O3iJDwELDflRBivpKEUrGuv5SBztU', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-08 02:24:52.891+00', NULL),
+	('b38d20cb-35ce-4c98-82b7-6205c403d1ce', '+2348138186834', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$mMu1wz1C5qhH6LHr8ZVckg$bPn8MVG9eR/Kt3O3iJDwELDflRBivpKEUrGuv5SBztU', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-08 02:24:53.306+00', NULL),
+	('7feabd3b-8879-4588-8ba1-d03d99a1dc9a', '', 'Closed account', false, NULL, 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-08 02:24:53.509+00', '2027-01-08 02:24:53.644+00'),
+	('3ad45069-bd63-4d0a-8ea3-4be47603a549', '+2348177052269', 'Efosa Idahosa', false, '$argon2id$v=19$m=19456,t=2,p=1$Zap1P6WzgGK+xryVVaQ5wQ$emqhEBvMZV3bSoi/CBAAwqa//bMR66bM6YwkLEDr8R0', 0, NULL, '2027-01-10 02:24:53.828+00', '2027-01-10 02:24:53.828+00', false, false, DEFAULT, '2027-01-08 02:24:52.665+00', NULL),
+	('d67a6a79-51d2-4645-ab6f-47be3f8f52c7', '+2348159188146', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$mMu1wz1C5qhH6LHr8ZVckg$bPn8MVG9eR/Kt3O3iJDwELDflRBivpKEUrGuv5SBztU', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-10 02:24:53.834+00', NULL),
+	('7d3fa4de-c150-4d71-8aca-e8ea3f83274f', '+2348165624729', NULL, false, '$argon2id$v=19$m=19456,t=2,p=1$mMu1wz1C5qhH6LHr8ZVckg$bPn8MVG9eR/Kt3O3iJDwELDflRBivpKEUrGuv5SBztU', 0, NULL, NULL, NULL, false, false, DEFAULT, '2027-01-10 02:24:53.933+00', NULL);
 INSERT INTO public.wallets VALUES
-	('705667dc-81a5-4fe9-a469-668069c268ef', 0, 0, '2027-01-07 23:01:07.283+00'),
-	('20ec2774-be97-414c-a29d-7b72628b6c12', 0, 0, '2027-01-07 23:01:07.318+00'),
-	('871fe16f-dc9a-4e5a-a2b2-3fb417b3f6af', 0, 0, '2027-01-07 23:01:07.346+00'),
-	('4b5c3366-c8b8-4d38-926f-b32e49087a79', 0, 0, '2027-01-07 23:01:07.62+00'),
-	('2ddc5d8d-a056-4a3d-95bb-cb4cb4fc0421', 250000, 0, '2027-01-07 23:01:08.187+00'),
-	('d3f612c2-38d6-4d9d-9e47-50bee375d972', 0, 0, '2027-01-07 23:01:08.363+00'),
-	('f708bc8e-c61e-49a6-a3e1-add90471a0ad', 0, 0, '2027-01-07 23:01:08.72+00'),
-	('3d7052e7-5938-489a-8d4c-bac8e879ab90', 0, 0, '2027-01-09 23:01:09.003+00'),
-	('5ff28927-d530-4184-8a3d-e9e60db46e89', 14660000, 1665, '2027-01-09 23:01:09.574+00');
+	('d57d0c6c-f840-4990-8de5-6ce3eb329be6', 0, 0, '2027-01-08 02:24:52.692+00'),
+	('9ec2ee86-ac52-46af-9d6c-cd00393c468d', 0, 0, '2027-01-08 02:24:52.72+00'),
+	('1add6afc-5cef-441a-ab5d-9e921375b1ea', 0, 0, '2027-01-08 02:24:52.743+00'),
+	('df71d33d-f950-4b6e-8b2f-7797ff60f597', 0, 0, '2027-01-08 02:24:52.891+00'),
+	('3ad45069-bd63-4d0a-8ea3-4be47603a549', 250000, 0, '2027-01-08 02:24:53.201+00'),
+	('b38d20cb-35ce-4c98-82b7-6205c403d1ce', 0, 0, '2027-01-08 02:24:53.306+00'),
+	('7feabd3b-8879-4588-8ba1-d03d99a1dc9a', 0, 0, '2027-01-08 02:24:53.69+00'),
+	('d67a6a79-51d2-4645-ab6f-47be3f8f52c7', 0, 0, '2027-01-10 02:24:53.834+00'),
+	('7d3fa4de-c150-4d71-8aca-e8ea3f83274f', 0, 0, '2027-01-10 02:24:53.933+00'),
+	('cad9c44c-0ff9-4fe0-9b4c-7a7a38504d13', 14660000, 1685, '2027-01-10 02:24:54.356+00');
 SELECT pg_catalog.setval('public.codes_id_seq', 1, true);
 SELECT pg_catalog.setval('public.menu_items_position_seq', 2, true);
-SELECT pg_catalog.setval('public.migrations_id_seq', 20, true);
-SELECT pg_catalog.setval('public.notices_position_seq', 6, true);
+SELECT pg_catalog.setval('public.migrations_id_seq', 24, true);
+SELECT pg_catalog.setval('public.notices_position_seq', 7, true);
 ALTER TABLE ONLY dev.acts
     ADD CONSTRAINT acts_pkey PRIMARY KEY (reference);
 ALTER TABLE ONLY dev.card_forms
@@ -1143,6 +1190,8 @@ ALTER TABLE ONLY public.menu_sections
     ADD CONSTRAINT menu_sections_store_id_id_key UNIQUE (store_id, id);
 ALTER TABLE ONLY public.migrations
     ADD CONSTRAINT migrations_pkey PRIMARY KEY (id);
+ALTER TABLE ONLY public.moved_tickets
+    ADD CONSTRAINT moved_tickets_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.movies
     ADD CONSTRAINT movies_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.airtime_rules
@@ -1221,8 +1270,12 @@ ALTER TABLE ONLY public.tiers
     ADD CONSTRAINT tiers_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.payouts
     ADD CONSTRAINT transfer_counts_once UNIQUE (store_id, bank_reference);
+ALTER TABLE ONLY public.payouts
+    ADD CONSTRAINT transfer_to_customer_counts_once UNIQUE (user_id, bank_reference);
 ALTER TABLE ONLY public.transfers
     ADD CONSTRAINT transfers_pkey PRIMARY KEY (id);
+ALTER TABLE ONLY public.uploads
+    ADD CONSTRAINT uploads_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.wallets
@@ -1252,9 +1305,11 @@ CREATE INDEX holds_user_id_expires_at_idx ON public.holds USING btree (user_id, 
 CREATE INDEX ledger_from_account_created_at_idx ON public.ledger USING btree (from_account, created_at);
 CREATE INDEX ledger_to_account_created_at_idx ON public.ledger USING btree (to_account, created_at);
 CREATE INDEX lottery_draws_closes_at_idx ON public.lottery_draws USING btree (closes_at);
+CREATE INDEX lottery_entries_payment_id_idx ON public.lottery_entries USING btree (payment_id);
 CREATE INDEX lottery_entries_pending ON public.lottery_entries USING btree (draw_id, user_id) WHERE (status = 'pending'::text);
 CREATE INDEX lottery_entries_user_id_draw_id_idx ON public.lottery_entries USING btree (user_id, draw_id);
 CREATE INDEX lottery_entries_user_id_id_idx ON public.lottery_entries USING btree (user_id, id);
+CREATE INDEX menu_items_image_url_idx ON public.menu_items USING btree (image_url);
 CREATE INDEX menu_items_section_id_position_idx ON public.menu_items USING btree (section_id, "position");
 CREATE INDEX movies_title_id_idx ON public.movies USING btree (title, id);
 CREATE INDEX notices_user_id_position_id_idx ON public.notices USING btree (user_id, "position", id);
@@ -1269,6 +1324,7 @@ CREATE INDEX payments_by_payable_day ON public.payments USING btree (payee, paya
 CREATE INDEX payments_by_payee ON public.payments USING btree (payee, created_at, id) INCLUDE (kind, status, amount_kobo) WHERE (status <> 'quoted'::text);
 CREATE INDEX payments_by_reference ON public.payments USING btree ("right"((id)::text, 12) text_pattern_ops) WHERE (status <> 'quoted'::text);
 CREATE INDEX payments_due ON public.payments USING btree (next_attempt_at) WHERE (next_attempt_at IS NOT NULL);
+CREATE INDEX payments_image_url_idx ON public.payments USING btree (image_url) WHERE (image_url IS NOT NULL);
 CREATE INDEX payments_newest ON public.payments USING btree (created_at, id) WHERE (status <> 'quoted'::text);
 CREATE INDEX payments_quoted ON public.payments USING btree (expires_at) WHERE (status = 'quoted'::text);
 CREATE INDEX payments_troubled ON public.payments USING btree (status, created_at, id) WHERE (status = ANY (ARRAY['pending'::text, 'failed'::text, 'reversed'::text]));
@@ -1279,9 +1335,12 @@ CREATE INDEX places_free ON public.places USING btree (tier_id, number) WHERE (p
 CREATE INDEX places_reserved ON public.places USING btree (tier_id, reserved_until) WHERE (reserved_until IS NOT NULL);
 CREATE INDEX places_taken ON public.places USING btree (tier_id, number) WHERE (payment_id IS NOT NULL);
 CREATE INDEX rate_counts_expires_at_idx ON public.rate_counts USING btree (expires_at);
+CREATE INDEX scan_conflicts_show_id_idx ON public.scan_conflicts USING btree (show_id);
 CREATE INDEX scan_conflicts_store_id_scanned_at_id_idx ON public.scan_conflicts USING btree (store_id, scanned_at, id);
+CREATE INDEX scan_conflicts_ticket_id_idx ON public.scan_conflicts USING btree (ticket_id);
 CREATE INDEX sessions_refreshed_at_idx ON public.sessions USING btree (refreshed_at);
 CREATE INDEX sessions_user_id_created_at_id_idx ON public.sessions USING btree (user_id, created_at, id);
+CREATE INDEX shows_image_url_idx ON public.shows USING btree (image_url);
 CREATE INDEX shows_refunding ON public.shows USING btree (store_id) WHERE refunding;
 CREATE INDEX shows_store_id_ends_at_idx ON public.shows USING btree (store_id, ends_at);
 CREATE INDEX shows_store_id_starts_at_id_idx ON public.shows USING btree (store_id, starts_at, id);
@@ -1300,9 +1359,11 @@ CREATE INDEX tickets_payment_id_idx ON public.tickets USING btree (payment_id);
 CREATE INDEX tickets_show_id_changed_in_id_idx ON public.tickets USING btree (show_id, changed_in, id);
 CREATE INDEX tickets_waiting ON public.tickets USING btree (recipient_phone) WHERE (owner_id IS NULL);
 CREATE INDEX transfers_due ON public.transfers USING btree (expires_at) WHERE (status = 'held'::text);
+CREATE INDEX transfers_entry_id_idx ON public.transfers USING btree (entry_id);
 CREATE INDEX transfers_held_by_sender ON public.transfers USING btree (sender_id, created_at, id) WHERE (status = 'held'::text);
 CREATE INDEX transfers_phone_idx ON public.transfers USING btree (phone);
 CREATE INDEX transfers_sender_id_created_at_idx ON public.transfers USING btree (sender_id, created_at);
+CREATE INDEX uploads_check_at_idx ON public.uploads USING btree (check_at);
 CREATE INDEX users_by_name ON public.users USING gin (public.folded(display_name) public.gin_trgm_ops);
 CREATE INDEX users_closed ON public.users USING btree (created_at, id) WHERE (closed_at IS NOT NULL);
 CREATE INDEX users_created_at_id_idx ON public.users USING btree (created_at, id);
@@ -1365,6 +1426,8 @@ ALTER TABLE ONLY public.menu_items
     ADD CONSTRAINT menu_items_store_id_section_id_fkey FOREIGN KEY (store_id, section_id) REFERENCES public.menu_sections(store_id, id);
 ALTER TABLE ONLY public.menu_sections
     ADD CONSTRAINT menu_sections_store_id_fkey FOREIGN KEY (store_id) REFERENCES public.stores(id);
+ALTER TABLE ONLY public.moved_tickets
+    ADD CONSTRAINT moved_tickets_id_fkey FOREIGN KEY (id) REFERENCES public.tickets(id);
 ALTER TABLE ONLY public.movies
     ADD CONSTRAINT movies_editor_id_fkey FOREIGN KEY (editor_id) REFERENCES public.stores(id);
 ALTER TABLE ONLY public.notices
@@ -1373,6 +1436,8 @@ ALTER TABLE ONLY public.payments
     ADD CONSTRAINT payments_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.payouts
     ADD CONSTRAINT payouts_store_id_fkey FOREIGN KEY (store_id) REFERENCES public.stores(id);
+ALTER TABLE ONLY public.payouts
+    ADD CONSTRAINT payouts_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.places
     ADD CONSTRAINT places_payment_id_fkey FOREIGN KEY (payment_id) REFERENCES public.payments(id);
 ALTER TABLE ONLY public.scan_conflicts

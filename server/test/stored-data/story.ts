@@ -86,16 +86,26 @@ async function eatIn({ customer, restaurant }) {
   await refuseOrder(restaurant, await customer.pay(foodRequest(restaurant)));
 }
 
-async function leave(server, { customer }) {
-  const leaver = await server.user({ balanceKobo: naira(300) });
+async function leave(server, { customer, admin }) {
+  const leaver = await server.user({ balanceKobo: naira(350) });
+  const disputed = await leaver.pay(airtime(50));
   await leaver.pay({ kind: 'send', phone: customer.phone, amountKobo: naira(300) });
   await leaver.post('/me/close', { pin: leaver.pin });
+
+  const reason = 'The airtime never came';
+  await admin.post(`/admin/payments/${disputed.id}/reverse`, { reason });
+  const payout = { amountKobo: naira(50), bankReference: 'NIP0002', reason };
+  await admin.post(`/admin/customers/${leaver.id}/payouts`, payout);
 }
 
 const addRule = (server, { phone, pin, post }, frequency) =>
   post('/airtime-rules', { phone, amountKobo: naira(200), frequency, startsAt: server.clock.now(), pin });
 
 async function leaveUnfinished(server, { customer, restaurant }) {
+  const event = await makeEvent(server, { tier: { capacity: 2 }, startsInMs: 9 * DAY_MS });
+  await buyTickets(customer, event, 1, customer.card);
+  await event.edit({ venue: 'The Garden, Ikoyi' });
+
   const cinema = await openCinema(server);
   const show = await cinema.schedule([cinema.at('19:00', 1)]);
   await buySeats(customer, show, ['A1']);
