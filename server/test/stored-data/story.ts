@@ -92,9 +92,8 @@ async function leave(server, { customer, admin }) {
   await leaver.pay({ kind: 'send', phone: customer.phone, amountKobo: naira(300) });
   await leaver.post('/me/close', { pin: leaver.pin });
 
-  const reason = 'The airtime never came';
-  await admin.post(`/admin/payments/${disputed.id}/reverse`, { reason });
-  const payout = { amountKobo: naira(50), bankReference: 'NIP0002', reason };
+  await admin.post(`/admin/payments/${disputed.id}/reverse`, { reason: 'The airtime never came' });
+  const payout = { amountKobo: naira(50), bankReference: 'NIP0002', reason: 'The airtime never came' };
   await admin.post(`/admin/customers/${leaver.id}/payouts`, payout);
 }
 
