@@ -112,7 +112,7 @@ export function PayScreen({
       keypad={
         // The warning stands above the keys, so that they stay under the thumb as it comes and goes.
         <>
-          {warning && <Callout tone="bad">{warning}</Callout>}
+          {!!warning && <Callout tone="bad">{warning}</Callout>}
           {source && !lockedUntil && !frozenBy && (
             <MyPinPad value={paying ? '•'.repeat(PIN_LENGTH) : pin} onChange={type} />
           )}

@@ -74,7 +74,7 @@ const Facts = ({ lines, facts, tickets, payableAt, ...sale }: SaleDetail) => (
       <Fact key={fact.label} {...fact} />
     ))}
     {tickets.length > 0 && <Fact label="Admitted" value={`${usedIn(tickets)} of ${tickets.length}`} />}
-    {sale.status === 'success' && payableAt && (
+    {sale.status === 'success' && !!payableAt && (
       <>
         <Fact label="Rewards you pay for" value={plural(sale.points, 'point')} />
         <Fact label="Payable from" value={formatDay(payableAt, serverNow())} />

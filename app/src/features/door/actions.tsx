@@ -25,7 +25,8 @@ export function Actions({ scans, onNext, onType }: Props) {
     <>
       {remedy ? (
         <Row>
-          <Button compact grow {...next} /> <Button compact grow variant="main" {...remedy} />
+          <Button compact grow {...next} />
+          <Button compact grow variant="main" {...remedy} />
         </Row>
       ) : (
         (scans.verdict || scans.isPending) && (

@@ -27,7 +27,7 @@ export function Greeting() {
         <Heading level={1} variant="small" colour="muted">
           Good {partOfDay(hour)}
         </Heading>
-        {displayName && (
+        {!!displayName && (
           <Text strong numberOfLines={1}>
             {displayName}
           </Text>

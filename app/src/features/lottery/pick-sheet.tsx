@@ -37,7 +37,7 @@ export function PickSheet({ draw, picked, onChange, onAdd, onClose }: Props) {
       <Grid picked={picked} onChange={onChange} />
       <Divider />
       <Column gap={8} padding={16} style={{ paddingTop: 8 }}>
-        {prize && (
+        {!!prize && (
           <Text variant="small" colour="muted" align="center">
             {prize}
           </Text>

@@ -53,7 +53,7 @@ export function MovieScreen() {
   const invitation = `${movie.data.title} on ${APP_NAME}: ${publicUrl(`/movies/${id}`)}`;
   return (
     <HeroScreen hero={<Hero movie={movie.data} />} footer={footer} onShare={() => share('Link', invitation)}>
-      {schedule.data?.date && (
+      {!!schedule.data?.date && (
         <Days
           dates={schedule.data.dates}
           chosen={day?.date ?? date ?? schedule.data.date}

@@ -52,7 +52,7 @@ export function SendScreen() {
             <Column gap={12} aria-live="polite">
               {recent.length > 0 && <RecentRecipients people={recent} onPick={field.handleChange} />}
               <ContactField {...bind(field)} />
-              {phone && (
+              {!!phone && (
                 <RecipientCard phone={phone} known={recent.find((person) => person.phone === phone)} />
               )}
             </Column>

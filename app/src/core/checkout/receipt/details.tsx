@@ -21,7 +21,7 @@ export function Details({ payment }: { payment: Payment }) {
       <Divider />
       {lines.length > 0 && <Lines payment={payment} />}
       <Fact label="Total" value={formatNaira(totalKobo)} />
-      {paidWith && <Fact label={status === 'failed' ? 'Tried with' : 'Paid with'} value={paidWith} />}
+      {!!paidWith && <Fact label={status === 'failed' ? 'Tried with' : 'Paid with'} value={paidWith} />}
       {status === 'success' && points > 0 && (
         <Fact label="Points earned" value={`+${plural(points, 'point')}`} colour="good" />
       )}
@@ -38,7 +38,7 @@ export function Details({ payment }: { payment: Payment }) {
           onPress={() => copy('Reference', reference)}
         />
       </Row>
-      {causeId && (
+      {!!causeId && (
         <Button
           compact
           variant="link"

@@ -64,7 +64,7 @@ function Details({ payment }: { payment: PaymentCase }) {
       <Fact label="Phone" value={formatPhone(phone) || 'Erased'} />
       <Fact label="Balance now" value={formatNaira(balanceKobo)} />
       <Fact label="Made" value={paidAt(payment)} />
-      {paidWith && <Fact label="Source" value={paidWith} />}
+      {!!paidWith && <Fact label="Source" value={paidWith} />}
       {feeKobo > 0 && <Fact label="Fee" value={formatNaira(feeKobo)} />}
       {facts.map((fact) => (
         <Fact key={fact.label} {...fact} />
@@ -73,7 +73,7 @@ function Details({ payment }: { payment: PaymentCase }) {
         <Fact key={token} label="Token" value={inFours(token)} />
       ))}
       {attempts > 0 && <Fact label="Provider asked again" value={plural(attempts, 'time')} />}
-      {externalRef && <Fact label="Provider’s reference" value={externalRef} />}
+      {!!externalRef && <Fact label="Provider’s reference" value={externalRef} />}
       <Button
         compact
         icon={User}

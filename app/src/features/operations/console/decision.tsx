@@ -89,7 +89,7 @@ function DecisionForm({ payment, flagId }: Props) {
       <Failure error={error} />
       <Row align="flex-end">
         {payment.awaiting && <Button compact grow icon={RotateCw} label="Ask again" {...button('ask')} />}
-        {flagId && (
+        {!!flagId && (
           <Button
             compact
             grow
