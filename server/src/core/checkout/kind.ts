@@ -1,7 +1,7 @@
 import type { PaymentKind, RequestOf } from '@faaji/contract/api';
 import type { Notice } from '@faaji/contract/api/notices';
 import type { Payment } from '@faaji/contract/api/payments';
-import { MINUTE_MS } from '@faaji/contract/time';
+import { addMs, earliest, MINUTE_MS } from '@faaji/contract/time';
 import { Refusal } from '../../platform/errors.ts';
 import type { Context, Transaction } from '../context.ts';
 import type { Account } from '../ledger/accounts.ts';
@@ -9,6 +9,10 @@ import type { PaymentRow } from './tables.ts';
 
 /** How long stock waits for a card charge. One that succeeds later goes to the wallet. */
 export const RESERVATION_MS = 30 * MINUTE_MS;
+
+/** When a payment's seats or places stop waiting for it, which is never after the show starts. */
+export const reservedUntil = ({ createdAt, terms }: PaymentRow<{ startsAt: string }>): Date =>
+  earliest(addMs(createdAt, RESERVATION_MS), new Date(terms.startsAt));
 
 export interface Price<Terms> {
   title: string;

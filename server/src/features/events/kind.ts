@@ -1,8 +1,8 @@
 import { whySalesEnded } from '@faaji/contract/events';
 import { formatNaira } from '@faaji/contract/money';
-import { addMs, earliest, formatDateTime } from '@faaji/contract/time';
+import { formatDateTime } from '@faaji/contract/time';
 import { plural } from '@faaji/contract/words';
-import { type Kind, RESERVATION_MS } from '../../core/checkout/kind.ts';
+import { type Kind, reservedUntil } from '../../core/checkout/kind.ts';
 import type { Context, Transaction } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
 import { issueTickets, refundTickets, showLock } from '../../core/tickets/issue.ts';
@@ -80,10 +80,10 @@ export const eventKind: Kind<'event', Terms> = {
     };
   },
 
-  async reserve(tx, { id, status, createdAt, terms }) {
+  async reserve(tx, payment) {
+    const { id, status, terms } = payment;
     await holdStart(tx, terms);
-    const until = earliest(addMs(createdAt, RESERVATION_MS), new Date(terms.startsAt));
-    await takePlaces(tx, id, terms, status === 'pending' ? until : null);
+    await takePlaces(tx, id, terms, status === 'pending' ? reservedUntil(payment) : null);
   },
 
   release: freePlaces,

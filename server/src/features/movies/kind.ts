@@ -2,7 +2,7 @@ import { formatNaira } from '@faaji/contract/money';
 import { formatSeats, HOLD_MS } from '@faaji/contract/seats';
 import { addMs, earliest, formatDateTime } from '@faaji/contract/time';
 import { plural } from '@faaji/contract/words';
-import { type Kind, RESERVATION_MS } from '../../core/checkout/kind.ts';
+import { type Kind, reservedUntil } from '../../core/checkout/kind.ts';
 import type { PaymentRow } from '../../core/checkout/tables.ts';
 import type { Transaction } from '../../core/context.ts';
 import { storeAccount } from '../../core/ledger/accounts.ts';
@@ -22,10 +22,10 @@ interface Terms {
 
 const holdExpired = () => new Refusal('hold_expired', 'Your hold has expired. Choose your seats again.');
 
-async function keepSeats(tx: Transaction, { id, createdAt, terms }: PaymentRow<Terms>): Promise<void> {
-  const until = earliest(addMs(createdAt, RESERVATION_MS), new Date(terms.startsAt));
+async function keepSeats(tx: Transaction, payment: PaymentRow<Terms>): Promise<void> {
+  const { holdId, seats } = payment.terms;
   // In the hold's last instant, someone else may have taken a seat since it was priced.
-  if ((await moveExpiry(tx, terms.holdId, until, id)) < terms.seats.length) throw holdExpired();
+  if ((await moveExpiry(tx, holdId, reservedUntil(payment), payment.id)) < seats.length) throw holdExpired();
 }
 
 async function sellSeats(tx: Transaction, { id, terms }: PaymentRow<Terms>): Promise<void> {
