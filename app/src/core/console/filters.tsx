@@ -1,4 +1,3 @@
-import { LIMITS } from '@faaji/contract/limits';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Chip } from '../../ui/chip';
@@ -10,7 +9,7 @@ import { useSettled } from '../../ui/settled';
 /** The box above a list, and what is in it once typing pauses. A link can fill it in with `?search=`. */
 export function useSearch(field: FieldProps) {
   const [typed, setTyped] = useState(useLocalSearchParams<{ search?: string }>().search ?? '');
-  const box = <SearchField maxLength={LIMITS.nameLength} {...field} value={typed} onChangeText={setTyped} />;
+  const box = <SearchField {...field} value={typed} onChangeText={setTyped} />;
   return { search: useSettled(typed.trim()), box, clear: () => setTyped('') };
 }
 

@@ -55,7 +55,6 @@ export function AccountScreen({ signOutWarning }: { signOutWarning?: string }) {
                 icon={Store}
                 title={name}
                 subtitle={`${area} · ${role === 'owner' ? 'Owner' : 'Staff'}`}
-
                 onPress={() => router.push(`/console/${id}/home`)}
               />
             ))}

@@ -27,12 +27,7 @@ export function EventsScreen() {
   };
   const header = (
     <>
-      <SearchField
-        label="Search events"
-
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <SearchField label="Search events" value={typed} onChangeText={setTyped} />
       <Cities chosen={city} />
     </>
   );

@@ -58,12 +58,7 @@ export function StoresScreen() {
 
   const header = (
     <>
-      <SearchField
-        label="Search dishes, stores or areas"
-
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <SearchField label="Search dishes, stores or areas" value={typed} onChangeText={setTyped} />
       <Rail>
         <Chip
           label="Favourites"

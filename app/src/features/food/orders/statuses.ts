@@ -18,6 +18,5 @@ export const ORDER_STATUSES: Record<OrderStatus, { label: string; icon: Glyph; t
   cancelled: { label: 'Cancelled', icon: X, tone: 'bad' },
 };
 
-/** The end of the receipt's reference, short enough to call across a kitchen. */
 /** The start of its reference, which is what the store's and the admin's searches match. */
 export const orderNumber = ({ reference }: Order): string => `Order ${reference.slice(0, 4)}`;

@@ -1,10 +1,8 @@
-import { LIMITS } from '@faaji/contract/limits';
 import { goToPage } from '../../../core/console/pages';
 
 export const PAYMENT_SEARCH = {
   label: 'Search transactions',
   placeholder: 'Name, phone or reference',
-  maxLength: LIMITS.nameLength,
 };
 
 export const findTransactions = (search: string): void => goToPage('admin', 'transactions', { search });

@@ -21,7 +21,6 @@ function statusOf({ withdrawn, editable }: ListedMovie) {
 
 const COLUMNS: TableColumn<ListedMovie>[] = [
   { title: 'Movie', share: 3, cell: (movie) => <MovieLine movie={movie} /> },
-
   { title: 'Status', right: true, cell: statusOf },
 ];
 
